@@ -1,0 +1,64 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const typescript = require('typescript-eslint');
+
+const UNSHIPPED = ['**/dev/**', '**/test/**', '@test/*', '@arba/dev', '@arba/dev/*'];
+const APP_LAYERS = ['@/features/*', '@/infrastructure/*'];
+
+/** Forbids the `patterns` imports in `files`, in addition to anything from dev/ or test/. */
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: [...UNSHIPPED, ...patterns],
+              message: 'This import crosses a layer boundary; see docs/architecture.md.',
+            },
+          ],
+        },
+      ],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.build/', '**/.expo/', 'reports/']),
+  expo,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // The compiler and the bundlers check these.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['**/__tests__/**', 'test/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  restrictImports(['index.ts'], []),
+  restrictImports(['server/src/**'], ['../../*']),
+  restrictImports(['app/**', 'src/**'], ['@/infrastructure/*', '../../*']),
+  restrictImports(['src/{components,hooks,store,theme,i18n}/**'], [...APP_LAYERS, '../../*']),
+  restrictImports(['src/core/**'], [...APP_LAYERS, '@/components/*', '@/hooks/*', '@/store/*']),
+  restrictImports(['src/infrastructure/**'], ['@/features/*', '@/components/*', '@/hooks/*']),
+  restrictImports(['packages/domain/**'], ['react*', 'expo*', '@nestjs/*', 'typeorm', 'node:*']),
+  prettier,
+]);
