@@ -1,0 +1,4 @@
+export * from './definitions';
+export * from './describeNotice';
+export * from './endpoints';
+export * from './schemas';

@@ -1,0 +1,17 @@
+import { apiErrors } from '../api/errors';
+import { authErrors } from '../auth/errors';
+import { groupErrors } from '../groups/errors';
+import { inputErrors } from '../input/errors';
+import { inviteErrors } from '../invites/errors';
+import { rulesErrors } from '../rules/errors';
+import { sessionErrors } from '../sessions/errors';
+
+export const errors = {
+  ...apiErrors,
+  ...authErrors,
+  ...groupErrors,
+  ...inputErrors,
+  ...inviteErrors,
+  ...rulesErrors,
+  ...sessionErrors,
+};

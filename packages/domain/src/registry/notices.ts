@@ -1,0 +1,5 @@
+import { sessionNotices } from '../sessions/notices';
+
+export const notices = {
+  ...sessionNotices,
+};

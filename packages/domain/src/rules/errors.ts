@@ -1,0 +1,5 @@
+import type { ErrorMap } from '../api/definitions';
+
+export const rulesErrors = {
+  late_tier_duplicate: { status: 400, message: 'Two lateTiers have the same afterMin.' },
+} satisfies ErrorMap;

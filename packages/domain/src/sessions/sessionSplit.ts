@@ -1,0 +1,35 @@
+import { getMinutesBetween, type Instant } from '../common';
+import { splitCost, type CostSplit, type SplitPlayer } from '../split/splitCost';
+import { getPlaceHolders } from './places';
+import type { SessionState, SignupState } from './schemas';
+
+function toSplitPlayers(session: SessionState, signup: SignupState): SplitPlayer[] {
+  const { userId, status } = signup;
+  if (status === 'confirmed') {
+    const arrivedAt: Instant = signup.checkInAt ?? session.start;
+    return [{ userId, minutesLate: getMinutesBetween(session.start, arrivedAt) }];
+  }
+  const paysNoShowFee =
+    status === 'noShow' ||
+    status === 'offered' ||
+    (signup.isReplaced && !session.rules.offerWaivesFee);
+  return paysNoShowFee ? [{ userId, minutesLate: null }] : [];
+}
+
+/**
+ * Splits the session's cost. Before the finish the result is provisional: it assumes that players
+ * yet to check in arrive on time and that open offers stay untaken.
+ */
+export function splitSessionCost(session: SessionState): CostSplit {
+  return splitCost({
+    costFils: session.courtCostFils,
+    rules: session.rules,
+    players: session.signups.flatMap((signup) => toSplitPlayers(session, signup)),
+  });
+}
+
+/** The cost per head if everyone who holds a place plays on time; null while nobody does. */
+export function estimateShareFils(session: SessionState): number | null {
+  const playerCount = getPlaceHolders(session).length;
+  return playerCount === 0 ? null : Math.ceil(session.courtCostFils / playerCount);
+}

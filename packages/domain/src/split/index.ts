@@ -1,0 +1,2 @@
+export * from './splitCost';
+export * from './working';
