@@ -1,0 +1,45 @@
+import 'reflect-metadata';
+import { NestFactory } from '@nestjs/core';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { systemClock, type Clock } from '#platform/clock';
+import { createHttpAdapter } from '#platform/http/http-adapter';
+import { serveOpenApi } from '#platform/http/openapi';
+import { serveWebApp } from '#platform/http/web-app';
+import { Sweeper } from '#platform/jobs/sweeper';
+import { createLogger, toNestLogger } from '#platform/logger';
+import type { Settings } from '#platform/settings';
+import { AppModule } from './app.module';
+
+export { readSettings } from '#platform/settings';
+
+export interface BootstrapOptions {
+  settings: Settings;
+  clock?: Clock;
+  /** The exported web app. Without it only the API is served. */
+  webDirectory?: string;
+  /** Runs before the server listens, so that an entry point can register Fastify plugins. */
+  configure?: (app: NestFastifyApplication) => Promise<void>;
+}
+
+export interface RunningServer {
+  app: NestFastifyApplication;
+  /** Does the work that is due by the clock without waiting for the next sweep interval. */
+  runSweeps: () => Promise<void>;
+}
+
+/** Migrates the database and starts the server. Every entry point goes through this function. */
+export async function bootstrap(options: BootstrapOptions): Promise<RunningServer> {
+  const { settings, clock = systemClock, webDirectory, configure } = options;
+  const logger = createLogger(settings);
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.register({ settings, clock, logger }),
+    createHttpAdapter(clock, logger),
+    { logger: toNestLogger(logger), bodyParser: false, abortOnError: false },
+  );
+  app.setGlobalPrefix('api');
+  serveOpenApi(app);
+  if (webDirectory) await serveWebApp(app, webDirectory);
+  await configure?.(app);
+  await app.listen(settings.port, settings.host);
+  return { app, runSweeps: () => app.get(Sweeper).runAll() };
+}

@@ -1,0 +1,17 @@
+export { AuditEntryEntity } from '#modules/audit/audit-entry.entity';
+export { SignInCodeEntity } from '#modules/auth/sign-in-code.entity';
+export { ClubStaffEntity } from '#modules/clubs/club-staff.entity';
+export { ClubEntity } from '#modules/clubs/club.entity';
+export { GroupEntity } from '#modules/groups/group.entity';
+export { MembershipEntity } from '#modules/groups/membership.entity';
+export { InviteEntity } from '#modules/invites/invite.entity';
+export { NoticeEntity } from '#modules/notices/notice.entity';
+export { RulesEntity } from '#modules/rules/rules.entity';
+export { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
+export { SessionEntity } from '#modules/sessions/session.entity';
+export { SignupEntity } from '#modules/sessions/signup.entity';
+export { UserEntity } from '#modules/users/user.entity';
+export { AuthTokenEntity } from '#platform/auth/auth-token.entity';
+export { IdempotencyKeyEntity } from '#platform/commands/idempotency-key.entity';
+export { LiveAttachmentEntity } from '#platform/live/live-attachment.entity';
+export { RateLimitEntity } from '#platform/rate-limits/rate-limit.entity';

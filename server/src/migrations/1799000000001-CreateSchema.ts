@@ -1,0 +1,553 @@
+import type { MigrationInterface, QueryRunner } from 'typeorm';
+
+export class CreateSchema1799000000001 implements MigrationInterface {
+  name = 'CreateSchema1799000000001';
+
+  public async up(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
+            CREATE TABLE "auth_tokens" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "userId" uuid NOT NULL,
+                "tokenHash" text NOT NULL,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_323c4ca6708c6a8b81af2b4ee06" UNIQUE ("tokenHash"),
+                CONSTRAINT "PK_41e9ddfbb32da18c4e85e45c2fd" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_c25fb956ebada4b256501585cc" ON "auth_tokens" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_3f15c629d1a555fc924f74d301" ON "auth_tokens" ("expiresAt")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "idempotency_keys" (
+                "userId" uuid NOT NULL,
+                "key" uuid NOT NULL,
+                "requestHash" text NOT NULL,
+                "status" smallint NOT NULL,
+                "body" json NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_9c0cd5f4363be416d112d6ce689" PRIMARY KEY ("userId", "key")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_39829cdd18d40184d32a8a4abe" ON "idempotency_keys" ("createdAt")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "rate_limits" (
+                "key" character varying(255) NOT NULL,
+                "points" integer NOT NULL DEFAULT '0',
+                "expire" bigint,
+                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "audit_entries" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "groupId" uuid,
+                "sessionId" uuid,
+                "actorId" uuid,
+                "action" text NOT NULL,
+                "targetId" uuid NOT NULL,
+                "subjectId" uuid,
+                "before" jsonb,
+                "after" jsonb,
+                "at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_6b1623bcad4d04530b76548d619" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_84d61c552b5f49480d2ec176fe" ON "audit_entries" ("sessionId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_f254d5990c888a89732352dd7e" ON "audit_entries" ("groupId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sign_in_codes" (
+                "emailHash" text NOT NULL,
+                "codeHash" text NOT NULL,
+                "attemptCount" smallint NOT NULL,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_8d7964d4d8750c3d1a518d1f05f" PRIMARY KEY ("emailHash")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "users" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "kind" text NOT NULL DEFAULT 'account',
+                "email" text,
+                "displayName" text NOT NULL DEFAULT '',
+                "level" smallint NOT NULL DEFAULT '3',
+                "avatarId" text,
+                "photoUrl" text,
+                "role" text NOT NULL DEFAULT 'player',
+                "look" smallint NOT NULL DEFAULT '1',
+                "locale" text NOT NULL DEFAULT 'en',
+                "pushToken" text,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
+                CONSTRAINT "CHK_53dbf9eddbc4c972d163165259" CHECK (
+                    level BETWEEN 1 AND 7
+                ),
+                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "clubs" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text NOT NULL,
+                "bookingMode" text NOT NULL,
+                "lat" double precision,
+                "lng" double precision,
+                "courts" smallint NOT NULL,
+                "createdBy" uuid NOT NULL,
+                CONSTRAINT "CHK_36e92727b88ce25eee80054df8" CHECK (
+                    courts BETWEEN 1 AND 64
+                ),
+                CONSTRAINT "PK_bb09bd0c8d5238aeaa8f86ee0d4" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_fb4bc497bfa8b8d75e67f6049a" ON "clubs" ("createdBy")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "club_staff" (
+                "clubId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                CONSTRAINT "PK_4fe656429573b7d05b6c60ed7f3" PRIMARY KEY ("clubId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_599dabdfa8e5d4e70dc7fee5fc" ON "club_staff" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "rules" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "maxPerCourt" smallint NOT NULL,
+                "cutoffHours" smallint NOT NULL,
+                "lateTiers" jsonb NOT NULL,
+                "noShowFeeFils" integer NOT NULL,
+                "offerWaivesFee" boolean NOT NULL,
+                "allowGuests" boolean NOT NULL,
+                CONSTRAINT "CHK_84fa09f542f9f934a6d4bd252b" CHECK (
+                    "maxPerCourt" BETWEEN 2 AND 6
+                    AND "cutoffHours" >= 0
+                    AND "noShowFeeFils" >= 0
+                ),
+                CONSTRAINT "PK_10fef696a7d61140361b1b23608" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "groups" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text NOT NULL,
+                "ownerId" uuid NOT NULL,
+                "rulesId" uuid NOT NULL,
+                "memberCount" integer NOT NULL DEFAULT '0',
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_659d1483316afb28afd3a90646e" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "memberships" (
+                "groupId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "role" text NOT NULL,
+                "joinedAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_1b73e5ee75de28dea0b6172841d" PRIMARY KEY ("groupId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "invites" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "code" text NOT NULL,
+                "groupId" uuid NOT NULL,
+                "createdBy" uuid NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "revoked" boolean NOT NULL DEFAULT false,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE,
+                CONSTRAINT "UQ_33fd8a248db1cd832baa8aa25bf" UNIQUE ("code"),
+                CONSTRAINT "PK_aa52e96b44a714372f4dd31a0af" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_21ee1676d0221799eb71cfc2d3" ON "invites" ("groupId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sessions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "groupId" uuid,
+                "hostId" uuid,
+                "clubId" uuid NOT NULL,
+                "rulesId" uuid NOT NULL,
+                "start" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "durationMin" smallint NOT NULL,
+                "courts" smallint NOT NULL,
+                "courtNumbers" smallint array,
+                "cutoff" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "opensAt" TIMESTAMP(3) WITH TIME ZONE,
+                "courtCostFils" integer NOT NULL,
+                "state" text NOT NULL,
+                "isRollCallDue" boolean NOT NULL DEFAULT false,
+                "nextTransitionAt" TIMESTAMP(3) WITH TIME ZONE,
+                CONSTRAINT "CHK_caf06bf2a01e4d3b3cedac1cf2" CHECK (
+                    cutoff <= start
+                    AND courts BETWEEN 1 AND 16
+                    AND "durationMin" > 0
+                    AND "courtCostFils" >= 0
+                ),
+                CONSTRAINT "CHK_0ad3ff64f32c511627d5619aee" CHECK (("groupId" IS NULL) <> ("hostId" IS NULL)),
+                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_6dd2ebb5d6d9487172e5f208e0" ON "sessions" ("nextTransitionAt")
+            WHERE "nextTransitionAt" IS NOT NULL
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_8ed0c0c712f0074cbca81cf164" ON "sessions" ("clubId", "start")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_559d858bb552f49a5a56331135" ON "sessions" ("groupId", "start")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "notices" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "userId" uuid NOT NULL,
+                "kind" text NOT NULL,
+                "sessionId" uuid,
+                "groupId" uuid,
+                "actorId" uuid,
+                "params" jsonb NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "readAt" TIMESTAMP(3) WITH TIME ZONE,
+                CONSTRAINT "PK_3eb18c29da25d6935fcbe584237" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_990bcd5712179544ae074a7d6c" ON "notices" ("userId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "game_memberships" (
+                "sessionId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "role" text NOT NULL,
+                CONSTRAINT "PK_5b365db28810a0aaae2815a7861" PRIMARY KEY ("sessionId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_95a2fbe9d5e5344bbce7bb3362" ON "game_memberships" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "signups" (
+                "sessionId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "sponsorId" uuid,
+                "needsRollCall" boolean NOT NULL DEFAULT false,
+                "status" text NOT NULL,
+                "position" smallint NOT NULL,
+                "joinedAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "mayDropFree" boolean NOT NULL DEFAULT false,
+                "offerAudience" text,
+                "offeredAt" TIMESTAMP(3) WITH TIME ZONE,
+                "dropTappedAt" TIMESTAMP(3) WITH TIME ZONE,
+                "isReplaced" boolean NOT NULL DEFAULT false,
+                "checkInAt" TIMESTAMP(3) WITH TIME ZONE,
+                "checkInReceivedAt" TIMESTAMP(3) WITH TIME ZONE,
+                "checkInMethod" text,
+                "claimedCheckInAt" TIMESTAMP(3) WITH TIME ZONE,
+                "isRunningLate" boolean NOT NULL DEFAULT false,
+                CONSTRAINT "CHK_438c4332a59962155b812f3f7c" CHECK (
+                    ("offerAudience" IS NOT NULL) = (status = 'offered')
+                ),
+                CONSTRAINT "CHK_d98c3657a9a759c2c45ac3b417" CHECK (
+                    (position > 0) = (status IN ('confirmed', 'offered', 'standby'))
+                ),
+                CONSTRAINT "signups_position_is_unique" EXCLUDE USING btree (
+                    "sessionId" WITH =,
+                    (status = 'standby') WITH =,
+                    position WITH =
+                )
+                WHERE (position > 0) DEFERRABLE INITIALLY DEFERRED,
+                    CONSTRAINT "PK_0b04c00b63debfe94234c295641" PRIMARY KEY ("sessionId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_b529b22149280f81ad73eb02e5" ON "signups" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "socket_io_attachments" (
+                "id" BIGSERIAL NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL DEFAULT now(),
+                "payload" bytea NOT NULL,
+                CONSTRAINT "PK_dc5b76127041ee7cfa4d5f416d1" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "auth_tokens"
+            ADD CONSTRAINT "FK_c25fb956ebada4b256501585cca" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "clubs"
+            ADD CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_staff"
+            ADD CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_staff"
+            ADD CONSTRAINT "FK_599dabdfa8e5d4e70dc7fee5fc5" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "groups"
+            ADD CONSTRAINT "FK_403e07041741b687767d76e91d2" FOREIGN KEY ("rulesId") REFERENCES "rules"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "groups"
+            ADD CONSTRAINT "FK_4d8d8897aef1c049336d8dde13f" FOREIGN KEY ("ownerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_187d573e43b2c2aa3960df20b78" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_39935db8d0070ca313e387d95e2" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_ccfe13cce981f121134eea3c403" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_e4f2e676febd48b5e5cd4ae0acf" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_190043aa40786a0c4e011a0b0c5" FOREIGN KEY ("rulesId") REFERENCES "rules"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197" FOREIGN KEY ("hostId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices"
+            ADD CONSTRAINT "FK_79364067097eea7912bb08855b6" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices"
+            ADD CONSTRAINT "FK_01de08e0837ac48a0494f942943" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices"
+            ADD CONSTRAINT "FK_ac580f0f4223e503ba27565daf1" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices"
+            ADD CONSTRAINT "FK_58d1864db798e98e662797d415a" FOREIGN KEY ("actorId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "game_memberships"
+            ADD CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "game_memberships"
+            ADD CONSTRAINT "FK_b43feedd38b93f8de00c44e7c63" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "signups"
+            ADD CONSTRAINT "FK_9fd359062a85542e0c4d54ca8bc" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "signups"
+            ADD CONSTRAINT "FK_b529b22149280f81ad73eb02e54" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "signups"
+            ADD CONSTRAINT "FK_37d077f3b5bc570ca3cfbdba388" FOREIGN KEY ("sponsorId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+  }
+
+  public async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
+            ALTER TABLE "signups" DROP CONSTRAINT "FK_37d077f3b5bc570ca3cfbdba388"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "signups" DROP CONSTRAINT "FK_b529b22149280f81ad73eb02e54"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "signups" DROP CONSTRAINT "FK_9fd359062a85542e0c4d54ca8bc"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "game_memberships" DROP CONSTRAINT "FK_b43feedd38b93f8de00c44e7c63"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "game_memberships" DROP CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_58d1864db798e98e662797d415a"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_ac580f0f4223e503ba27565daf1"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_01de08e0837ac48a0494f942943"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_79364067097eea7912bb08855b6"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_190043aa40786a0c4e011a0b0c5"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_e4f2e676febd48b5e5cd4ae0acf"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_ccfe13cce981f121134eea3c403"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_39935db8d0070ca313e387d95e2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_187d573e43b2c2aa3960df20b78"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "groups" DROP CONSTRAINT "FK_4d8d8897aef1c049336d8dde13f"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "groups" DROP CONSTRAINT "FK_403e07041741b687767d76e91d2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_staff" DROP CONSTRAINT "FK_599dabdfa8e5d4e70dc7fee5fc5"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_staff" DROP CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "clubs" DROP CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "auth_tokens" DROP CONSTRAINT "FK_c25fb956ebada4b256501585cca"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "socket_io_attachments"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_b529b22149280f81ad73eb02e5"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "signups"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_95a2fbe9d5e5344bbce7bb3362"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "game_memberships"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_990bcd5712179544ae074a7d6c"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "notices"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_559d858bb552f49a5a56331135"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_8ed0c0c712f0074cbca81cf164"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_6dd2ebb5d6d9487172e5f208e0"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sessions"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_21ee1676d0221799eb71cfc2d3"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "invites"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_187d573e43b2c2aa3960df20b7"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "memberships"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "groups"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "rules"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_599dabdfa8e5d4e70dc7fee5fc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "club_staff"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_fb4bc497bfa8b8d75e67f6049a"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "clubs"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "users"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sign_in_codes"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_f254d5990c888a89732352dd7e"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_84d61c552b5f49480d2ec176fe"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "audit_entries"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "rate_limits"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_39829cdd18d40184d32a8a4abe"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "idempotency_keys"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_3f15c629d1a555fc924f74d301"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c25fb956ebada4b256501585cc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "auth_tokens"
+        `);
+  }
+}

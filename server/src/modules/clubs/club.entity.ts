@@ -1,0 +1,30 @@
+import type { Club } from '@arba/domain';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { UserEntity } from '#modules/users/user.entity';
+
+@Entity('clubs')
+@Check('courts BETWEEN 1 AND 64')
+export class ClubEntity {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Column('text')
+  name!: string;
+
+  @Column('text')
+  bookingMode!: Club['bookingMode'];
+
+  @Column('double precision', { nullable: true })
+  lat!: number | null;
+
+  @Column('double precision', { nullable: true })
+  lng!: number | null;
+
+  @Column('smallint')
+  courts!: number;
+
+  @Index()
+  @Column('uuid')
+  @ForeignKey(() => UserEntity)
+  createdBy!: string;
+}

@@ -1,0 +1,48 @@
+import { LIMITS, type GroupRole } from '@arba/domain';
+import { Injectable } from '@nestjs/common';
+import { recordAudit } from '#modules/audit/record-audit';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { ApiError } from '#platform/http/api-error';
+import { LiveUpdates } from '#platform/live/live-updates';
+import { GroupEntity } from './group.entity';
+import { MembershipEntity } from './membership.entity';
+
+@Injectable()
+export class MembershipsService {
+  constructor(private readonly live: LiveUpdates) {
+    live.addRoomResolver(async (db, userId) => {
+      const memberships = await db.findBy(MembershipEntity, { userId });
+      return memberships.map((membership) => membership.groupId);
+    });
+  }
+
+  /** Does nothing if `userId` is already a member. */
+  async addMember(
+    work: UnitOfWork,
+    groupId: string,
+    userId: string,
+    role: GroupRole,
+  ): Promise<void> {
+    const { db, now } = work;
+    const group = await db.findOneOrFail(GroupEntity, {
+      where: { id: groupId },
+      lock: { mode: 'for_no_key_update' },
+    });
+    if (await db.existsBy(MembershipEntity, { groupId, userId })) return;
+    if (group.memberCount >= LIMITS.groupMembers)
+      throw new ApiError('group_full', { limit: LIMITS.groupMembers });
+
+    await db.insert(MembershipEntity, { groupId, userId, role, joinedAt: now });
+    await db.increment(GroupEntity, { id: groupId }, 'memberCount', 1);
+    const action = work.actorId === userId ? 'member.joined' : 'member.added';
+    await recordAudit(work, {
+      groupId,
+      action,
+      targetId: userId,
+      subjectId: userId,
+      after: { role },
+    });
+    this.live.publish(work, [groupId], { topic: 'group', ids: [groupId] });
+    this.live.reconnectUser(work, userId);
+  }
+}

@@ -1,0 +1,43 @@
+import { describeNotice } from '@arba/domain';
+import { Injectable } from '@nestjs/common';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { JobQueue, type EnqueueJobs } from '#platform/jobs/job-queue';
+import { translateMail } from '#platform/mail/mail-strings';
+import { Mailer } from '#platform/mail/mailer';
+import { Settings } from '#platform/settings';
+import { selectNotices, toNotice } from './notice-views';
+
+interface NoticeMailJob {
+  noticeId: string;
+}
+
+@Injectable()
+export class NoticeMailer {
+  readonly enqueueMail: EnqueueJobs<NoticeMailJob>;
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly mailer: Mailer,
+    jobs: JobQueue,
+  ) {
+    this.enqueueMail = jobs.defineJob('mail_notice', (work, job) => this.mailNotice(work, job));
+  }
+
+  private async mailNotice({ db }: UnitOfWork, { noticeId }: NoticeMailJob): Promise<void> {
+    const notice = await selectNotices(db)
+      .innerJoinAndSelect('notice.user', 'user')
+      .where({ id: noticeId })
+      .getOne();
+    if (!notice?.user.email) return;
+
+    const { email, locale } = notice.user;
+    const { title, body, path } = describeNotice(toNotice(notice), locale);
+    await this.mailer.sendMail(email, {
+      locale,
+      subject: title,
+      heading: title,
+      paragraphs: [body],
+      link: { label: translateMail('openApp', locale), url: this.settings.publicUrl + path },
+    });
+  }
+}

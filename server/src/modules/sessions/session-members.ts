@@ -1,0 +1,28 @@
+import type { GroupRole } from '@arba/domain';
+import type { EntityManager } from 'typeorm';
+import { MembershipEntity } from '#modules/groups/membership.entity';
+import { GameMembershipEntity } from './game-membership.entity';
+import type { SessionEntity } from './session.entity';
+
+type SessionScope = Pick<SessionEntity, 'id' | 'groupId'>;
+
+/** The members of the session's group or friend game; with `role`, only those who have it. */
+export async function findSessionMemberIds(
+  db: EntityManager,
+  session: SessionScope,
+  role?: GroupRole,
+): Promise<string[]> {
+  const roleFilter = role ? { role } : {};
+  const memberships = session.groupId
+    ? await db.findBy(MembershipEntity, { groupId: session.groupId, ...roleFilter })
+    : await db.findBy(GameMembershipEntity, { sessionId: session.id, ...roleFilter });
+  return memberships.map((membership) => membership.userId);
+}
+
+/** The live-update rooms that reach every member of the session. */
+export async function findSessionRoomIds(
+  db: EntityManager,
+  session: SessionScope,
+): Promise<string[]> {
+  return session.groupId ? [session.groupId] : findSessionMemberIds(db, session);
+}

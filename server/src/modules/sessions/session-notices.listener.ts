@@ -1,0 +1,132 @@
+import {
+  countFreePlaces,
+  estimateShareFils,
+  getCapacity,
+  getPlaceHolders,
+  getStandbyQueue,
+  hasStarted,
+  isActive,
+  isListed,
+  type SessionEvent,
+  type SignupState,
+} from '@arba/domain';
+import { Injectable } from '@nestjs/common';
+import { NoticesService, type NewNotice } from '#modules/notices/notices.service';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { SessionCommandsService, type SessionChange } from './session-commands.service';
+import { findSessionMemberIds } from './session-members';
+import type { StoredSession } from './session-storage';
+
+type AddressedNotice = NewNotice & { userIds: string[] };
+
+/** A guest has no account, so their sponsor hears in their place. */
+function getContactIds(signups: SignupState[]): string[] {
+  return signups.map((signup) => signup.sponsorId ?? signup.userId);
+}
+
+async function findMemberIdsExcept(
+  { db }: UnitOfWork,
+  session: StoredSession,
+  excluded: SignupState[],
+): Promise<string[]> {
+  const excludedIds = new Set(excluded.map((signup) => signup.userId));
+  return (await findSessionMemberIds(db, session)).filter((userId) => !excludedIds.has(userId));
+}
+
+async function describeShortSession(
+  { db, now }: UnitOfWork,
+  session: StoredSession,
+): Promise<AddressedNotice | null> {
+  if (!isActive(session) || countFreePlaces(session) === 0 || hasStarted(session, now)) return null;
+  return {
+    kind: 'shortAtCutoff',
+    userIds: await findSessionMemberIds(db, session, 'admin'),
+    params: {
+      playerCount: getPlaceHolders(session).length,
+      capacity: getCapacity(session),
+      shareFils: estimateShareFils(session) ?? session.courtCostFils,
+    },
+  };
+}
+
+async function toNotice(
+  work: UnitOfWork,
+  session: StoredSession,
+  event: SessionEvent,
+): Promise<AddressedNotice | null> {
+  const listed = session.signups.filter(isListed);
+  const excludeActor = (userIds: string[]): string[] => userIds.filter((id) => id !== work.actorId);
+  switch (event.type) {
+    case 'promoted':
+    case 'demoted':
+    case 'offerExpired':
+    case 'dropReceivedLate':
+      return { kind: event.type, userIds: [event.userId] };
+    case 'added':
+    case 'removed':
+      return { kind: event.type, userIds: excludeActor([event.userId]) };
+    case 'offerTaken':
+      return { kind: event.type, userIds: [event.userId], actorId: event.takerId };
+    case 'moved':
+    case 'cancelled':
+      return { kind: event.type, userIds: excludeActor(getContactIds(listed)) };
+    case 'runningLate':
+      return {
+        kind: event.type,
+        userIds: excludeActor(getContactIds(getPlaceHolders(session))),
+        actorId: event.userId,
+      };
+    case 'placeFreed':
+      return { kind: event.type, userIds: getContactIds(getStandbyQueue(session)) };
+    case 'offered': {
+      const userIds =
+        event.audience === 'standby'
+          ? getContactIds(getStandbyQueue(session))
+          : await findMemberIdsExcept(work, session, getPlaceHolders(session));
+      return { kind: 'offered', userIds };
+    }
+    case 'offerWidened':
+      return {
+        kind: 'offered',
+        userIds: excludeActor(await findMemberIdsExcept(work, session, listed)),
+      };
+    case 'opened':
+      return { kind: 'signupOpened', userIds: await findSessionMemberIds(work.db, session) };
+    case 'locked':
+      return describeShortSession(work, session);
+    case 'rollCallDue':
+      return { kind: event.type, userIds: await findSessionMemberIds(work.db, session, 'admin') };
+    case 'checkInClaimed':
+      return {
+        kind: event.type,
+        userIds: await findSessionMemberIds(work.db, session, 'admin'),
+        actorId: event.userId,
+      };
+    default:
+      return null;
+  }
+}
+
+/** Decides who is told of each session event. */
+@Injectable()
+export class SessionNoticesListener {
+  constructor(
+    commands: SessionCommandsService,
+    private readonly notices: NoticesService,
+  ) {
+    commands.addListener((work, change) => this.sendNotices(work, change));
+  }
+
+  private async sendNotices(work: UnitOfWork, { after, events }: SessionChange): Promise<void> {
+    for (const event of events) {
+      const addressed = await toNotice(work, after, event);
+      if (!addressed) continue;
+      const { userIds, ...notice } = addressed;
+      await this.notices.sendNotice(work, userIds, {
+        ...notice,
+        sessionId: after.id,
+        groupId: after.groupId,
+      });
+    }
+  }
+}

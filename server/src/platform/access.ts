@@ -1,0 +1,34 @@
+import type { EntityManager } from 'typeorm';
+import { ApiError } from './http/api-error';
+
+/** Finds the caller's role on the resource that the route's `params` name; null if they have none. */
+export type RoleResolver<Role extends string = string> = (
+  db: EntityManager,
+  userId: string,
+  params: { id: string; code: string },
+) => Promise<Role | null>;
+
+export interface RoleRule {
+  resolveRole: RoleResolver;
+  allowedRoles: readonly string[];
+}
+
+/** Every route declares one. A handler without a rule is refused. */
+export type AccessRule = 'public' | 'signedIn' | RoleRule;
+
+/** Returns a function that builds the rule for a list of roles, such as `allowGroup('admin')`. */
+export function defineAccess<Role extends string>(
+  resolveRole: RoleResolver<Role>,
+): (...allowedRoles: Role[]) => RoleRule {
+  return (...allowedRoles) => ({ resolveRole, allowedRoles });
+}
+
+/** No role answers 404, which hides the resource; a role outside `allowedRoles` answers 403. */
+export function requireRole<Role extends string>(
+  role: Role | null,
+  allowedRoles: readonly Role[],
+): Role {
+  if (role === null) throw new ApiError('not_found');
+  if (!allowedRoles.includes(role)) throw new ApiError('forbidden');
+  return role;
+}

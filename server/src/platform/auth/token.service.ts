@@ -1,0 +1,60 @@
+import { randomBytes } from 'node:crypto';
+import { addMinutesTo } from '@arba/domain';
+import { Injectable } from '@nestjs/common';
+import { DataSource, LessThan, MoreThan } from 'typeorm';
+import { Clock } from '#platform/clock';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { ApiError } from '#platform/http/api-error';
+import { Sweeper } from '#platform/jobs/sweeper';
+import { Settings } from '#platform/settings';
+import { AuthTokenEntity } from './auth-token.entity';
+import { hashSecret } from './hash-secret';
+
+const TOKEN_LIFETIME_MIN = 180 * 24 * 60;
+
+export interface Caller {
+  userId: string;
+  tokenId: string;
+}
+
+@Injectable()
+export class TokenService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly settings: Settings,
+    private readonly clock: Clock,
+    sweeper: Sweeper,
+  ) {
+    sweeper.registerCleanup(({ db, now }) =>
+      db.delete(AuthTokenEntity, { expiresAt: LessThan(now) }),
+    );
+  }
+
+  hashSecret(secret: string): string {
+    return hashSecret(this.settings.authSecret, secret);
+  }
+
+  async issueToken({ db, now }: UnitOfWork, userId: string): Promise<string> {
+    const token = randomBytes(32).toString('base64url');
+    const expiresAt = addMinutesTo(now, TOKEN_LIFETIME_MIN);
+    await db.insert(AuthTokenEntity, { userId, tokenHash: this.hashSecret(token), expiresAt });
+    return token;
+  }
+
+  async authenticate(token: unknown): Promise<Caller> {
+    if (typeof token !== 'string') throw new ApiError('unauthenticated');
+    const row = await this.dataSource.manager.findOne(AuthTokenEntity, {
+      select: { id: true, userId: true },
+      where: { tokenHash: this.hashSecret(token), expiresAt: MoreThan(this.clock.getNow()) },
+    });
+    if (!row) throw new ApiError('unauthenticated');
+    return { userId: row.userId, tokenId: row.id };
+  }
+
+  async revokeTokens(
+    { db }: UnitOfWork,
+    where: { id: string } | { userId: string },
+  ): Promise<void> {
+    await db.delete(AuthTokenEntity, where);
+  }
+}

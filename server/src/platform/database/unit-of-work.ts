@@ -1,0 +1,14 @@
+import type { Instant } from '@arba/domain';
+import type { EntityManager } from 'typeorm';
+
+/**
+ * What a service needs to take part in a request or a job. Services query only through `db`: a
+ * second pooled connection inside a transaction can deadlock the pool.
+ */
+export interface UnitOfWork {
+  db: EntityManager;
+  now: Instant;
+  /** Null when the clock acts instead of a person. */
+  actorId: string | null;
+  afterCommit: (callback: () => void) => void;
+}

@@ -1,0 +1,75 @@
+import {
+  Injectable,
+  type CallHandler,
+  type ExecutionContext,
+  type NestInterceptor,
+} from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import type { FastifyReply } from 'fastify';
+import { from, lastValueFrom, type Observable } from 'rxjs';
+import { requireRole, type RoleResolver } from '#platform/access';
+import { TokenService } from '#platform/auth/token.service';
+import { CommandRunner } from '#platform/commands/command-runner';
+import { identifyCommand } from '#platform/commands/command-identity';
+import { Transactions } from '#platform/database/transactions';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { ApiError } from './api-error';
+import { parseInput } from './parse-input';
+import { RouteMetadata, type RoutedRequest } from './route';
+
+/** The one path of every API request: sign-in check, validation, command runner, access, handler. */
+@Injectable()
+export class RequestPipeline implements NestInterceptor {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly tokens: TokenService,
+    private readonly transactions: Transactions,
+    private readonly commandRunner: CommandRunner,
+  ) {}
+
+  intercept(execution: ExecutionContext, next: CallHandler): Observable<unknown> {
+    return from(this.handleRequest(execution, next));
+  }
+
+  private async handleRequest(execution: ExecutionContext, next: CallHandler): Promise<unknown> {
+    const route = this.reflector.get(RouteMetadata, execution.getHandler());
+    if (!route) throw new ApiError('forbidden');
+    const { endpoint, access } = route;
+    const request = execution.switchToHttp().getRequest<RoutedRequest>();
+
+    const callHandler = <Context extends UnitOfWork>(context: Context): Promise<unknown> => {
+      request.handlerContext = { ...context, networkAddress: request.ip };
+      return lastValueFrom(next.handle());
+    };
+
+    if (access === 'public') {
+      const work = this.transactions.createAutocommitWork(null);
+      return callHandler({ ...work, ...parseInput(endpoint, request) });
+    }
+
+    const caller = await this.tokens.authenticate(
+      request.headers.authorization?.replace(/^bearer /i, ''),
+    );
+    const input = parseInput(endpoint, request);
+
+    const authorizeAndHandle = async (work: UnitOfWork): Promise<unknown> => {
+      if (access === 'signedIn') return callHandler({ ...work, ...input, ...caller, role: null });
+      const params = input.params as Parameters<RoleResolver>[2];
+      const role = await access.resolveRole(work.db, caller.userId, params);
+      return callHandler({
+        ...work,
+        ...input,
+        ...caller,
+        role: requireRole(role, access.allowedRoles),
+      });
+    };
+
+    if (endpoint.method === 'GET') {
+      return authorizeAndHandle(this.transactions.createAutocommitWork(caller.userId));
+    }
+    const identity = identifyCommand(caller.userId, request, input);
+    const { status, body } = await this.commandRunner.run(identity, authorizeAndHandle);
+    execution.switchToHttp().getResponse<FastifyReply>().status(status);
+    return body;
+  }
+}

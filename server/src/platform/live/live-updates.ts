@@ -1,0 +1,93 @@
+import type { LiveChange } from '@arba/domain';
+import {
+  Inject,
+  Injectable,
+  type BeforeApplicationShutdown,
+  type OnModuleInit,
+} from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool } from 'pg';
+import { Server, type Socket } from 'socket.io';
+import { DataSource, type EntityManager } from 'typeorm';
+import { TokenService } from '#platform/auth/token.service';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { ApiError } from '#platform/http/api-error';
+import { LOGGER, type Logger } from '#platform/logger';
+import { Settings } from '#platform/settings';
+import { createAdapterPool } from './adapter-pool';
+
+/** Finds the ids of the groups or clubs whose changes `userId` may hear of. */
+type RoomResolver = (db: EntityManager, userId: string) => Promise<string[]>;
+
+/** Tells connected clients what changed. A room is named by the id of a user, a group or a club. */
+@Injectable()
+export class LiveUpdates implements OnModuleInit, BeforeApplicationShutdown {
+  private readonly io = new Server({
+    path: '/api/live',
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 4_096,
+    destroyUpgrade: false,
+  });
+  private readonly roomResolvers: RoomResolver[] = [];
+  private readonly pool: Pool;
+
+  constructor(
+    settings: Settings,
+    private readonly adapterHost: HttpAdapterHost,
+    private readonly dataSource: DataSource,
+    private readonly tokens: TokenService,
+    @Inject(LOGGER) private readonly logger: Logger,
+  ) {
+    // A client reconnects by itself and then reads everything again.
+    this.pool = createAdapterPool(settings.databaseUrl, logger, () =>
+      this.io.local.disconnectSockets(true),
+    );
+  }
+
+  addRoomResolver(resolver: RoomResolver): void {
+    this.roomResolvers.push(resolver);
+  }
+
+  /** Sends `change` to `roomIds` once the transaction commits. */
+  publish(work: UnitOfWork, roomIds: string[], change: LiveChange): void {
+    // socket.io sends to every client when the room list is empty.
+    if (roomIds.length === 0) return;
+    work.afterCommit(() => this.io.to(roomIds).emit('change', change));
+  }
+
+  /** Call after a user's access changes: their clients connect again and get new rooms, or none. */
+  reconnectUser(work: UnitOfWork, userId: string): void {
+    work.afterCommit(() => this.io.in(userId).disconnectSockets(true));
+  }
+
+  onModuleInit(): void {
+    const errorHandler = (error: Error): void =>
+      this.logger.warn({ err: error }, 'Live update failed');
+    this.io.adapter(createAdapter(this.pool, { errorHandler }));
+    this.io.on('connection', (socket) => {
+      this.joinRooms(socket).catch((error: unknown) => {
+        if (error instanceof ApiError) socket.emit('unauthenticated');
+        socket.disconnect(true);
+      });
+    });
+    this.io.attach(this.adapterHost.httpAdapter.getHttpServer());
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    this.io.engine.close();
+    await this.io.sockets.adapter.close();
+    await this.pool.end();
+  }
+
+  private async joinRooms(socket: Socket): Promise<void> {
+    const { userId } = await this.tokens.authenticate(socket.handshake.auth.token);
+    // The user's room comes first, so that reconnectUser reaches a socket that is still joining.
+    await socket.join(userId);
+    for (const resolveRooms of this.roomResolvers) {
+      await socket.join(await resolveRooms(this.dataSource.manager, userId));
+    }
+    socket.emit('ready');
+  }
+}
