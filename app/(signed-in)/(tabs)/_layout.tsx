@@ -1,0 +1,1 @@
+export { PlayerTabs as default } from '@/features/shell/screens/PlayerTabs';

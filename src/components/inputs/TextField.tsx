@@ -1,0 +1,53 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { usePalette } from '@/theme';
+import { Field, useInputStyles, type InputProps } from './Field';
+
+export interface TextFieldProps
+  extends InputProps<string>, Omit<TextInputProps, 'value' | 'onChange' | 'style'> {
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  onChange,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const inputStyles = useInputStyles();
+  const palette = usePalette();
+  const { isRtl } = useTranslation();
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        onChangeText={onChange}
+        placeholderTextColor={palette.quiet}
+        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        style={[
+          inputStyles.box,
+          inputStyles.text,
+          isRtl ? styles.rtl : styles.ltr,
+          inputProps.multiline && styles.multiline,
+          Boolean(error) && inputStyles.invalid,
+        ]}
+      />
+    </Field>
+  );
+}
+
+/** For dirhams; validate its text with `amountTextSchema`. */
+export function AmountField(props: TextFieldProps): ReactNode {
+  return <TextField inputMode="decimal" autoCorrect={false} selectTextOnFocus {...props} />;
+}
+
+const styles = StyleSheet.create({
+  // Unlike Text, a TextInput does not mirror its alignment.
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: 'right' },
+  multiline: { minHeight: 112, paddingVertical: 12, verticalAlign: 'top' },
+});

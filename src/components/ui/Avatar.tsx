@@ -1,0 +1,44 @@
+import type { Person } from '@arba/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette, type Tone } from '@/theme';
+import { Text } from './Text';
+
+const INITIALS_TONES: Tone[] = ['accent', 'info', 'warning', 'success'];
+
+export type AvatarPerson = Pick<Person, 'id' | 'displayName' | 'avatarId' | 'photoUrl'>;
+
+interface AvatarProps {
+  person: AvatarPerson;
+  size?: 28 | 36 | 44 | 72;
+}
+
+function getInitials(displayName: string): string {
+  return displayName
+    .split(' ', 2)
+    .map((word) => [...word][0] ?? '')
+    .join('\u200c')
+    .toUpperCase();
+}
+
+/** Decorative: show the person's name beside it. */
+export function Avatar({ person, size = 36 }: AvatarProps): ReactNode {
+  const tone = INITIALS_TONES[person.id.charCodeAt(0) % INITIALS_TONES.length] ?? 'accent';
+  const frame = {
+    width: size,
+    height: size,
+    borderRadius: size * 0.3,
+    backgroundColor: usePalette().tones[tone].fill,
+  };
+  return (
+    <View aria-hidden style={[styles.avatar, frame]}>
+      <Text variant={size > 36 ? 'strong' : 'micro'} color={tone} allowFontScaling={false}>
+        {getInitials(person.displayName)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

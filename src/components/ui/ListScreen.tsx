@@ -1,0 +1,86 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { PagedQuery } from '@/hooks/useApiQuery';
+import { useTranslation } from '@/i18n';
+import { SPACING } from '@/theme';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { QueryView, getUsableData } from './QueryView';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { getScrollContentStyle } from './scrollContent';
+import type { SkeletonShape } from './Skeleton';
+
+interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
+  query: PagedQuery<Item>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  emptyState: ReactNode;
+  /** Content above the items, which scrolls with them. */
+  listHeader?: ReactNode;
+  skeleton?: SkeletonShape;
+}
+
+/** A screen with one virtualised, paged list that refreshes when pulled. */
+export function ListScreen<Item>({
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+  listHeader,
+  skeleton,
+  ...frame
+}: ListScreenProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshItems(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        data={getUsableData(query)}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        initialNumToRender={skeleton === 'courts' ? 3 : 10}
+        windowSize={7}
+        ListHeaderComponent={
+          listHeader ? (
+            <Column gap="md" style={styles.header}>
+              {listHeader}
+            </Column>
+          ) : undefined
+        }
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryView>
+        }
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              variant="plain"
+              label={t('common.showMore')}
+              isBusy={query.isFetching}
+              onPress={query.loadNextPage}
+            />
+          ) : undefined
+        }
+        onEndReached={query.loadNextPage}
+        refreshing={isRefreshing}
+        onRefresh={refreshItems}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={[getScrollContentStyle(frame), styles.content]}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm },
+  header: { paddingBottom: SPACING.sm },
+});

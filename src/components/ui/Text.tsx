@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  Platform,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { useTranslation } from '@/i18n';
+import { TEXT_VARIANTS, createStyles, type Palette, type TextVariant, type Tone } from '@/theme';
+
+export type TextColor = Tone | 'text' | 'quiet' | 'onAccent' | 'court';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: 'start' | 'center' | 'end';
+  /** Takes the remaining width of a row, and wraps within it. */
+  grow?: boolean;
+}
+
+export function getTextColor(palette: Palette, color: TextColor): string {
+  if (color === 'text' || color === 'quiet' || color === 'onAccent') return palette[color];
+  return color === 'court' ? palette.court.text : palette.tones[color].text;
+}
+
+/** Aligns by the layout's direction, not the text's own. Phones mirror left and right; browsers do not. */
+export function useTextAlign(align: NonNullable<TextProps['align']>): 'left' | 'center' | 'right' {
+  const isMirrored = useTranslation().isRtl && Platform.OS === 'web';
+  if (align === 'center') return align;
+  return (align === 'start') === isMirrored ? 'right' : 'left';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  grow,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const styles = useStyles();
+  const textAlign = useTextAlign(align);
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        styles[color],
+        styles[textAlign],
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = createStyles((palette) => {
+  const toColorStyle = (color: TextColor): TextStyle => ({ color: getTextColor(palette, color) });
+  return {
+    ...TEXT_VARIANTS,
+    base: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+    grow: { flex: 1 },
+    left: { textAlign: 'left' },
+    center: { textAlign: 'center' },
+    right: { textAlign: 'right' },
+    text: toColorStyle('text'),
+    quiet: toColorStyle('quiet'),
+    onAccent: toColorStyle('onAccent'),
+    court: toColorStyle('court'),
+    neutral: toColorStyle('neutral'),
+    accent: toColorStyle('accent'),
+    success: toColorStyle('success'),
+    warning: toColorStyle('warning'),
+    danger: toColorStyle('danger'),
+    info: toColorStyle('info'),
+  };
+});

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from './useReducedMotion';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of everything that can be tapped: it dims and, unless motion is reduced, springs. */
+export function Touchable({
+  role = 'button',
+  style,
+  disabled,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  const [pressProgress] = useState(() => new Animated.Value(0));
+  const pressedScale = useReducedMotion() ? 1 : 0.97;
+
+  function animateTo(toValue: number): void {
+    Animated.spring(pressProgress, {
+      toValue,
+      speed: 40,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }
+
+  const pressStyle = {
+    opacity: pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, 0.75] }),
+    transform: [
+      { scale: pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedScale] }) },
+    ],
+  };
+  return (
+    <AnimatedPressable
+      {...props}
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      onPressIn={() => animateTo(1)}
+      onPressOut={() => animateTo(0)}
+      style={[style, disabled ? styles.disabled : pressStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.5 } });

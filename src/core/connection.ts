@@ -1,0 +1,19 @@
+import type { LiveChange } from '@arba/domain';
+
+export type Unsubscribe = () => void;
+
+export interface NetworkMonitor {
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface LiveHandlers {
+  /** Called after every connection, when changes may have been missed. */
+  onReady(): void;
+  onChange(change: LiveChange): void;
+  onUnauthenticated(): void;
+}
+
+export interface LiveConnection {
+  /** Connects, and keeps reconnecting until the returned function is called. */
+  connect(token: string, handlers: LiveHandlers): Unsubscribe;
+}

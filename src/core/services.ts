@@ -1,0 +1,27 @@
+import { createContext, use, type ComponentType } from 'react';
+import type { Api } from './api';
+import type { LiveConnection, NetworkMonitor } from './connection';
+import type { Clipboard, Haptics, KeyValueStorage, Sharing } from './device';
+
+/** Everything that the screens need from outside: the server and the device. */
+export interface Services {
+  api: Api;
+  live: LiveConnection;
+  network: NetworkMonitor;
+  storage: KeyValueStorage;
+  secureStorage: KeyValueStorage;
+  clipboard: Clipboard;
+  sharing: Sharing;
+  haptics: Haptics;
+  createUuid: () => string;
+  /** Further ways to sign in, shown under the sign-in form. */
+  SignInFooter?: ComponentType;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext.');
+  return services;
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { AccountContext } from '@/hooks/useAccount';
+import { useStores } from '@/store/useStores';
+import { SignInScreen } from '../screens/SignInScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+
+/** Shows sign-in and profile creation in place of `children`, so the opened link survives both. */
+export function AuthGate({ children }: { children: ReactNode }): ReactNode {
+  const account = useStore(useStores().auth, (state) => state.user);
+  if (!account) return <SignInScreen />;
+  return (
+    <AccountContext value={account}>
+      {account.displayName ? children : <WelcomeScreen />}
+    </AccountContext>
+  );
+}

@@ -1,0 +1,38 @@
+import { endpoints } from '@arba/domain';
+import type { ReactNode } from 'react';
+import { FormField, SubmitButton, TextField } from '@/components/inputs';
+import { Column } from '@/components/ui';
+import { useApiCommand } from '@/hooks/useApiCommand';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useTranslation } from '@/i18n';
+
+export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+  const { t, locale } = useTranslation();
+  const requestCode = useApiCommand('requestEmailCode');
+  const form = useApiForm({
+    schema: endpoints.requestEmailCode.body.pick({ email: true }),
+    defaultValues: { email: '' },
+    send: ({ email }) => requestCode.send({ body: { email, locale } }),
+    onSuccess: (_, { email }) => onCodeSent(email),
+  });
+  return (
+    <Column gap="md">
+      <FormField form={form} name="email">
+        {(field) => (
+          <TextField
+            {...field}
+            label={t('auth.email')}
+            hint={t('auth.emailHint')}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={form.submit}
+          />
+        )}
+      </FormField>
+      <SubmitButton form={form} label={t('auth.sendCode')} />
+    </Column>
+  );
+}

@@ -1,0 +1,46 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ICON_FONT, KeyboardProvider, OverlayHost } from '@/components/ui';
+import { useServices } from '@/core/services';
+import { createStores, hydrateStores } from '@/store/createStores';
+import { recordSnapshots } from '@/store/snapshots';
+import { StoresContext } from '@/store/useStores';
+import { FONT_ASSETS } from '@/theme';
+import { AppearanceProvider } from './AppearanceProvider';
+
+/** Keeps the splash screen up until the fonts and everything stored on the device have loaded. */
+export function AppProviders({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const [stores] = useState(() => createStores(services));
+  const [isHydrated, setIsHydrated] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT });
+  const isReady = isHydrated && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void hydrateStores(stores).then(() => setIsHydrated(true));
+  }, [stores]);
+  useEffect(() => recordSnapshots(stores), [stores]);
+  useEffect(
+    () => services.network.subscribe((isOnline) => stores.connection.setState({ isOnline })),
+    [services, stores],
+  );
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <StoresContext value={stores}>
+      <QueryClientProvider client={stores.queryClient}>
+        <KeyboardProvider>
+          <AppearanceProvider>
+            {children}
+            <OverlayHost />
+          </AppearanceProvider>
+        </KeyboardProvider>
+      </QueryClientProvider>
+    </StoresContext>
+  );
+}

@@ -1,0 +1,33 @@
+import type { apiErrors as source } from '@/i18n/en/errors/api';
+import type { Translation } from '@/i18n/types';
+
+export const apiErrors: Translation<typeof source> = {
+  unreachable: 'هذا يحتاج إلى اتصال. تحقق من اتصالك وحاول مجددًا.',
+  invalid_request: 'تعذّر تنفيذ ذلك. راجع التفاصيل وحاول مجددًا.',
+  required: 'املأ هذا الحقل.',
+  invalid_value: 'هذه القيمة غير صحيحة.',
+  too_long: 'الحد الأقصى لعدد الأحرف %{limit}.',
+  too_many: 'الحد الأقصى للعدد %{limit}.',
+  too_large: 'الحد الأقصى %{limit}.',
+  too_small: 'الحد الأدنى %{limit}.',
+  idempotency_key_required: 'حدث خطأ. حاول مجددًا.',
+  idempotency_key_reused: 'حدث خطأ. حاول مجددًا.',
+  unauthenticated: 'سجّل الدخول مجددًا للمتابعة.',
+  forbidden: 'هذا الإجراء للمشرفين فقط.',
+  not_found: 'هذا غير موجود، أو لم يعد متاحًا لك.',
+  body_too_large: 'الحجم أكبر من أن يُرسل.',
+  rate_limited: 'الحد %{limit} في الساعة. حاول مجددًا بعد %{retryAfterMin} د.',
+  server_error: 'حدث خطأ من جهتنا. حاول مجددًا.',
+  unavailable: 'الخدمة مشغولة الآن. حاول بعد قليل.',
+  amount_invalid: 'أدخل مبلغًا بالدرهم، مثل 300 أو 86.40.',
+  amount_negative: 'لا يمكن أن يكون المبلغ سالبًا.',
+  amount_ambiguous: 'قد تعني النقطة آلافًا أو فلوسًا. اكتب 1200 أو 1.20.',
+  amount_too_large: 'الحد الأقصى %{limitFils}.',
+  time_invalid: 'أدخل الوقت بنظام 24 ساعة، مثل 19:30.',
+  email_invalid: 'أدخل بريدًا إلكترونيًا، مثل name@example.com.',
+  sign_in_code_malformed: 'يتكون الرمز من 6 أرقام.',
+  sign_in_code_rejected: 'الرمز خاطئ أو منتهي الصلاحية. راجعه أو اطلب رمزًا جديدًا.',
+  mail_unavailable: 'تعذّر إرسال الرسالة. حاول بعد قليل.',
+  invite_code_malformed: 'لا توجد دعوة في هذا النص. الصق الرابط أو رمزه المكوّن من 10 خانات.',
+  invite_code_ambiguous: 'في النص أكثر من دعوة. الصق واحدة فقط.',
+};

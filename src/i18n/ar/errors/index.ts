@@ -1,0 +1,7 @@
+import { apiErrors } from './api';
+import { sessionErrors } from './sessions';
+
+export const errors = {
+  ...apiErrors,
+  ...sessionErrors,
+};

@@ -1,0 +1,20 @@
+export const profileForm = {
+  welcomeTitle: 'Welcome to Arba',
+  welcomeSubtitle: 'This is how your group will see you.',
+  name: 'Your name',
+  avatar: 'Avatar',
+  level: 'Your level',
+  levelTitle: 'Level %{level}',
+  levels: {
+    '1': 'New to padel',
+    '2': 'I can keep a slow rally going',
+    '3': 'Steady rallies, learning the walls',
+    '4': 'At ease with the walls, lobs and volleys',
+    '5': 'I build points and have a reliable bandeja',
+    '6': 'Strong in club tournaments',
+    '7': 'Coach or ranked player',
+  },
+  role: "I'm here to",
+  roles: { player: 'Play', club: 'Run a club' },
+  start: 'Get started',
+};

@@ -1,0 +1,33 @@
+import { addDaysTo, formatGstDay, toGstDate, type Instant, type Person } from '@arba/domain';
+import type { Translator } from './translator';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+/** "Today", "Tomorrow" or a date such as "Fri 8 Jan", by the GST calendar. */
+export function formatRelativeDay(
+  { t, locale }: Translator,
+  instant: Instant,
+  now: Instant,
+): string {
+  const date = toGstDate(instant);
+  const today = toGstDate(now);
+  if (date === today) return t('common.today');
+  return date === addDaysTo(today, 1) ? t('common.tomorrow') : formatGstDay(instant, locale);
+}
+
+/** The two largest units, such as "2 d 3 h" or "1 h 30 min". */
+export function formatDuration({ t }: Translator, totalMinutes: number): string {
+  const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
+  const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / 60);
+  const minutes = totalMinutes % 60;
+  const parts: string[] = [];
+  if (days > 0) parts.push(t('common.days', { count: days }));
+  if (hours > 0) parts.push(t('common.hours', { count: hours }));
+  if (days === 0 && (minutes > 0 || hours === 0))
+    parts.push(t('common.minutes', { count: minutes }));
+  return parts.join(t('common.durationSeparator'));
+}
+
+export function formatPersonName({ t }: Translator, person: Pick<Person, 'displayName'>): string {
+  return person.displayName || t('common.unnamedPerson');
+}

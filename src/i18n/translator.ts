@@ -1,0 +1,36 @@
+import { formatMessageParams, type Locale, type MessageParams } from '@arba/domain';
+import { I18n } from 'i18n-js';
+import { ar as getArabicPluralForm } from 'make-plural';
+import type { ApiFailure } from '@/core/api';
+import * as ar from './ar';
+import * as en from './en';
+import type { KeyPath } from './types';
+
+export type TranslationKey = KeyPath<typeof en>;
+
+export interface Translator {
+  locale: Locale;
+  isRtl: boolean;
+  /** `count` selects the plural form; see `formatMessageParams` for money and instants. */
+  t: (key: TranslationKey, params?: MessageParams) => string;
+  describeError: (error: Pick<ApiFailure, 'code' | 'params'>) => string;
+}
+
+const i18n = new I18n({ en: { ...en }, ar: { ...ar } });
+i18n.pluralization.register('ar', (_, count) => [getArabicPluralForm(count), 'other']);
+
+function createTranslator(locale: Locale): Translator {
+  const t = (key: string, params: MessageParams = {}): string =>
+    i18n.t(key, { ...formatMessageParams(params, locale), locale });
+  return {
+    locale,
+    isRtl: locale === 'ar',
+    t,
+    describeError: ({ code, params }) => t(`errors.${code}`, params),
+  };
+}
+
+export const TRANSLATORS: Record<Locale, Translator> = {
+  en: createTranslator('en'),
+  ar: createTranslator('ar'),
+};

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomBytes } from 'expo-crypto';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { v4 as createV4Uuid } from 'uuid';
+import type { Services } from '@/core/services';
+import { clipboard } from './clipboard';
+import { createHttpApi } from './httpApi';
+import { createLiveConnection } from './liveConnection';
+import { createNetworkMonitor } from './networkMonitor';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+
+export function createServices(apiBaseUrl: string): Services {
+  return {
+    api: createHttpApi(apiBaseUrl),
+    live: createLiveConnection(apiBaseUrl),
+    network: createNetworkMonitor(apiBaseUrl),
+    storage: AsyncStorage,
+    secureStorage,
+    clipboard,
+    sharing,
+    haptics: { signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
+    // Phones have no global `crypto`, which uuid would otherwise use.
+    createUuid: () => createV4Uuid({ random: getRandomBytes(16) }),
+  };
+}

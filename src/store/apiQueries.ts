@@ -1,0 +1,81 @@
+import type {
+  AnyInput,
+  EndpointName,
+  InputOf,
+  Page,
+  PagedEndpointName,
+  PageItemOf,
+  ResponseOf,
+} from '@arba/domain';
+import type { InfiniteData } from '@tanstack/react-query';
+import { callApi } from './callApi';
+import type { Stores } from './createStores';
+import { findSnapshot } from './snapshots';
+import type { ApiQueryKey } from './state';
+
+type Cursor = string | null;
+
+interface SeededOptions<Data> {
+  queryKey: ApiQueryKey;
+  initialData: () => Data | undefined;
+  initialDataUpdatedAt: () => number | undefined;
+}
+
+interface ApiQueryOptions<Data> extends SeededOptions<Data> {
+  queryFn: () => Promise<Data>;
+}
+
+interface PagedQueryOptions<Response> extends SeededOptions<InfiniteData<Response, Cursor>> {
+  queryFn: (context: { pageParam: Cursor }) => Promise<Response>;
+  initialPageParam: Cursor;
+  getNextPageParam: (page: Response) => Cursor;
+}
+
+export type PageOf<Name extends PagedEndpointName> = ResponseOf<Name> & Page<PageItemOf<Name>>;
+
+/** TanStack Query expects a failure to be thrown. */
+async function fetchResponse<Name extends EndpointName>(
+  stores: Stores,
+  name: Name,
+  input: InputOf<Name>,
+): Promise<ResponseOf<Name>> {
+  const result = await callApi(stores, name, input);
+  if (!result.ok) throw result.error;
+  return result.value;
+}
+
+/** Starts a query from the device's snapshot, if there is one. */
+function seedFromSnapshot<Data>(stores: Stores, queryKey: ApiQueryKey): SeededOptions<Data> {
+  return {
+    queryKey,
+    initialData: () => findSnapshot(stores, queryKey)?.data as Data | undefined,
+    initialDataUpdatedAt: () => findSnapshot(stores, queryKey)?.updatedAtMs,
+  };
+}
+
+export function getQueryOptions<Name extends EndpointName>(
+  stores: Stores,
+  name: Name,
+  input: InputOf<Name>,
+): ApiQueryOptions<ResponseOf<Name>> {
+  return {
+    ...seedFromSnapshot(stores, [name, input as AnyInput, 'single']),
+    queryFn: () => fetchResponse(stores, name, input),
+  };
+}
+
+export function getPagedQueryOptions<Name extends PagedEndpointName>(
+  stores: Stores,
+  name: Name,
+  input: InputOf<Name>,
+): PagedQueryOptions<PageOf<Name>> {
+  return {
+    ...seedFromSnapshot(stores, [name, input as AnyInput, 'paged']),
+    queryFn: ({ pageParam }) => {
+      const query = { ...(input as AnyInput).query, cursor: pageParam ?? undefined };
+      return fetchResponse(stores, name, { ...input, query }) as Promise<PageOf<Name>>;
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}

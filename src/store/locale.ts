@@ -1,0 +1,7 @@
+import type { Locale } from '@arba/domain';
+import { getLocales } from 'expo-localization';
+import type { PreferencesState } from './state';
+
+export function selectLocale(preferences: PreferencesState): Locale {
+  return preferences.locale ?? (getLocales()[0].languageCode === 'ar' ? 'ar' : 'en');
+}

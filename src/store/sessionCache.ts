@@ -1,0 +1,45 @@
+import type { Page, Session } from '@arba/domain';
+import type { InfiniteData } from '@tanstack/react-query';
+import { getQueryOptions } from './apiQueries';
+import type { Stores } from './createStores';
+
+type SessionPages = InfiniteData<Page<Session>>;
+
+/** Finds a session in the stored schedules, so that its screen opens at once and offline. */
+export function findScheduledSession(
+  { snapshots }: Stores,
+  sessionId: string,
+): { session: Session; updatedAtMs: number } | undefined {
+  for (const { key, data, updatedAtMs } of snapshots.getState().snapshots) {
+    if (key[0] !== 'listSessions' || key[2] !== 'paged') continue;
+    const sessions = (data as SessionPages).pages.flatMap((page) => page.items);
+    const session = sessions.find((item) => item.id === sessionId);
+    if (session) return { session, updatedAtMs };
+  }
+  return undefined;
+}
+
+/** Puts a command's answer into every query that shows the session. */
+export async function cacheSession(stores: Stores, session: Session): Promise<void> {
+  const { queryClient } = stores;
+  const { queryKey } = getQueryOptions(stores, 'getSession', { params: { id: session.id } });
+  const listFilter = { queryKey: ['listSessions'] };
+
+  // A read that started before the command would overwrite its answer with older data.
+  await Promise.all([
+    queryClient.cancelQueries({ queryKey }),
+    queryClient.cancelQueries(listFilter),
+  ]);
+  queryClient.setQueryData(queryKey, session);
+  queryClient.setQueriesData<SessionPages>(
+    listFilter,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.map((item) => (item.id === session.id ? session : item)),
+        })),
+      },
+  );
+}

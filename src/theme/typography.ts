@@ -1,0 +1,19 @@
+import { Rubik_400Regular } from '@expo-google-fonts/rubik/400Regular';
+import { Rubik_600SemiBold } from '@expo-google-fonts/rubik/600SemiBold';
+
+export const FONT_ASSETS = { Rubik_400Regular, Rubik_600SemiBold };
+
+export const FONT_FAMILIES = { regular: 'Rubik_400Regular', strong: 'Rubik_600SemiBold' } as const;
+
+export const TEXT_VARIANTS = {
+  display: { fontSize: 30, lineHeight: 36, fontFamily: FONT_FAMILIES.strong },
+  title: { fontSize: 24, lineHeight: 30, fontFamily: FONT_FAMILIES.strong },
+  heading: { fontSize: 20, lineHeight: 26, fontFamily: FONT_FAMILIES.strong },
+  strong: { fontSize: 15, lineHeight: 22, fontFamily: FONT_FAMILIES.strong },
+  body: { fontSize: 15, lineHeight: 22, fontFamily: FONT_FAMILIES.regular },
+  label: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.strong },
+  caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.regular },
+  micro: { fontSize: 11, lineHeight: 16, fontFamily: FONT_FAMILIES.strong },
+} as const;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
