@@ -2,6 +2,7 @@ import type { Person } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette, type Tone } from '@/theme';
+import { AvatarArt } from './Drawing';
 import { Text } from './Text';
 
 const INITIALS_TONES: Tone[] = ['accent', 'info', 'warning', 'success'];
@@ -30,6 +31,7 @@ export function Avatar({ person, size = 36 }: AvatarProps): ReactNode {
     borderRadius: size * 0.3,
     backgroundColor: usePalette().tones[tone].fill,
   };
+  if (person.avatarId) return <AvatarArt avatarId={person.avatarId} size={size} />;
   return (
     <View aria-hidden style={[styles.avatar, frame]}>
       <Text variant={size > 36 ? 'strong' : 'micro'} color={tone} allowFontScaling={false}>

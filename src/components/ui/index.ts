@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './Court';
 export * from './DirectionRoot';
+export * from './Drawing';
 export * from './EmptyState';
 export * from './FloatingButton';
 export * from './Icon';

@@ -1,0 +1,19 @@
+import { defineConfig } from 'rolldown';
+
+/** Matches an installed package. Arba's own source and the decorator helpers are bundled. */
+const INSTALLED_PACKAGE = /^(?!@\/|@arba\/|@oxc-project\/|[a-z]:[\\/])[@a-z]/i;
+
+export const NODE_BUNDLE_OPTIONS = { platform: 'node', external: INSTALLED_PACKAGE };
+
+export default defineConfig({
+  ...NODE_BUNDLE_OPTIONS,
+  input: ['./src/main.ts', './src/bootstrap.ts', './src/data-source.ts'],
+  output: {
+    dir: '../dist/server',
+    cleanDir: true,
+    sourcemap: true,
+    keepNames: true,
+    entryFileNames: '[name].mjs',
+    chunkFileNames: '[name]-[hash].mjs',
+  },
+});
