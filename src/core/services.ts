@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { Api } from './api';
 import type { LiveConnection, NetworkMonitor } from './connection';
 import type { Clipboard, Haptics, KeyValueStorage, Sharing } from './device';
+import type { Locator } from './location';
 
 /** Everything that the screens need from outside: the server and the device. */
 export interface Services {
@@ -13,6 +14,7 @@ export interface Services {
   clipboard: Clipboard;
   sharing: Sharing;
   haptics: Haptics;
+  locator: Locator;
   createUuid: () => string;
   /** Further ways to sign in, shown under the sign-in form. */
   SignInFooter?: ComponentType;

@@ -1,4 +1,4 @@
-import type { Session } from '@arba/domain';
+import type { Instant, Session } from '@arba/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -52,11 +52,13 @@ export function useSession(sessionId: string): ApiQuery<Session> {
   };
 }
 
-export function useEnqueueAction(sessionId: string): (action: OutboxAction) => void {
+export function useEnqueueAction(
+  sessionId: string,
+): (action: OutboxAction, tappedAt?: Instant) => void {
   const stores = useStores();
   const { id: userId } = useAccount();
-  return (action) => {
-    enqueueAction(stores, userId, sessionId, action);
+  return (action, tappedAt) => {
+    enqueueAction(stores, userId, sessionId, action, tappedAt);
     stores.services.haptics.signalSuccess();
   };
 }

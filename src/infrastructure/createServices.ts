@@ -6,6 +6,7 @@ import type { Services } from '@/core/services';
 import { clipboard } from './clipboard';
 import { createHttpApi } from './httpApi';
 import { createLiveConnection } from './liveConnection';
+import { locator } from './locator';
 import { createNetworkMonitor } from './networkMonitor';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -19,6 +20,7 @@ export function createServices(apiBaseUrl: string): Services {
     secureStorage,
     clipboard,
     sharing,
+    locator,
     haptics: { signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
     // Phones have no global `crypto`, which uuid would otherwise use.
     createUuid: () => createV4Uuid({ random: getRandomBytes(16) }),

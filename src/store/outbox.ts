@@ -1,4 +1,10 @@
-import { applySessionCommands, type Account, type Session, type Signup } from '@arba/domain';
+import {
+  applySessionCommands,
+  type Account,
+  type Instant,
+  type Session,
+  type Signup,
+} from '@arba/domain';
 import type { Stores } from './createStores';
 import { getServerNow } from './serverClock';
 import type { OutboxAction, OutboxEntry } from './state';
@@ -9,12 +15,13 @@ export function enqueueAction(
   userId: string,
   sessionId: string,
   action: OutboxAction,
+  tappedAt: Instant = getServerNow(stores),
 ): void {
   const entry: OutboxEntry = {
     id: stores.services.createUuid(),
     userId,
     sessionId,
-    tappedAt: getServerNow(stores),
+    tappedAt,
     action,
   };
   stores.outbox.setState(({ entries }) => ({ entries: [...entries, entry] }));

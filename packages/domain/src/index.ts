@@ -12,4 +12,5 @@ export * from './registry';
 export * from './rules';
 export * from './sessions';
 export * from './split';
+export * from './travel';
 export * from './users';

@@ -3,6 +3,7 @@ export * from './ChipGroup';
 export * from './DateTimeField';
 export * from './Field';
 export * from './FormField';
+export * from './MapPointField';
 export * from './RadioField';
 export * from './SegmentedTabs';
 export * from './StepperField';

@@ -3,3 +3,4 @@ export { common } from './common';
 export { errors } from './errors';
 export { groups } from './groups';
 export { profileForm } from './profileForm';
+export { travel } from './travel';

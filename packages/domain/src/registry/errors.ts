@@ -5,6 +5,7 @@ import { inputErrors } from '../input/errors';
 import { inviteErrors } from '../invites/errors';
 import { rulesErrors } from '../rules/errors';
 import { sessionErrors } from '../sessions/errors';
+import { travelErrors } from '../travel/errors';
 
 export const errors = {
   ...apiErrors,
@@ -14,4 +15,5 @@ export const errors = {
   ...inviteErrors,
   ...rulesErrors,
   ...sessionErrors,
+  ...travelErrors,
 };

@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './geofence';
+export * from './mapPoint';
+export * from './parseMapPoint';
