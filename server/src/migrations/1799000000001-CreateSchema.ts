@@ -102,6 +102,11 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "lat" double precision,
                 "lng" double precision,
                 "courts" smallint NOT NULL,
+                "phone" text NOT NULL DEFAULT '',
+                "contactEmail" text,
+                "openingHours" jsonb NOT NULL DEFAULT '[]',
+                "rateFils" integer,
+                "messageTemplate" text NOT NULL DEFAULT '',
                 "createdBy" uuid NOT NULL,
                 CONSTRAINT "CHK_36e92727b88ce25eee80054df8" CHECK (
                     courts BETWEEN 1 AND 64
@@ -111,6 +116,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_fb4bc497bfa8b8d75e67f6049a" ON "clubs" ("createdBy")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_94224c32237e62fdf08a6d7d7a" ON "clubs" ("bookingMode", "name", "id")
         `);
     await queryRunner.query(`
             CREATE TABLE "club_staff" (
@@ -509,6 +517,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "club_staff"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_94224c32237e62fdf08a6d7d7a"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_fb4bc497bfa8b8d75e67f6049a"

@@ -1,9 +1,40 @@
 import { z } from 'zod';
-import { idSchema } from '../api/schemas';
+import { reportAs } from '../api/issues';
+import { filsSchema, gstTimeSchema, idSchema, nameSchema, textSchema } from '../api/schemas';
 import { LIMITS } from '../common';
+import { normalizeDigits, normalizeLine } from '../input/normalize';
+import { emailSchema } from '../input/schemas';
+
+export const DEFAULT_COURT_COUNT = 4;
+export const MAX_OPENING_PERIODS = 14;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+const PHONE_SEPARATORS = /[\s().\p{Pd}]/gu;
+const PHONE_FORMAT = /^(\+?\d{5,15})?$/;
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
+
+export const courtNumberSchema = z.int().min(1).max(LIMITS.clubCourts);
+
+/** Monday is 1. */
+export const weekdaySchema = z.int().min(1).max(7);
+
+/** Outputs the digits, after a `+` if there was one. An empty text means no number. */
+export const phoneSchema = z
+  .string()
+  .overwrite((text) => normalizeDigits(normalizeLine(text)).replace(PHONE_SEPARATORS, ''))
+  .refine((text) => PHONE_FORMAT.test(text), reportAs('phone_invalid'));
+
+/** Starts at `from` on each of `weekdays`. A `to` at or before `from` falls on the next day. */
+export const weeklyHoursSchema = z.object({
+  weekdays: z
+    .array(weekdaySchema)
+    .max(WEEKDAYS.length)
+    .refine((weekdays) => weekdays.length > 0, reportAs('weekday_required')),
+  from: gstTimeSchema,
+  to: gstTimeSchema,
+});
 
 /** What a session shows of its club. */
 export const clubSummarySchema = z.object({
@@ -15,9 +46,30 @@ export const clubSummarySchema = z.object({
   lng: longitudeSchema.nullable(),
 });
 
-export const clubSchema = clubSummarySchema.extend({
-  courts: z.int().min(1).max(LIMITS.clubCourts),
+/** What a club's staff, or the organiser who added a venue, can change. */
+export const clubDetailsSchema = clubSummarySchema.pick({ lat: true, lng: true }).extend({
+  name: nameSchema,
+  courts: courtNumberSchema,
+  phone: phoneSchema,
+  contactEmail: emailSchema.nullable(),
+  /** Empty for a club that is open all day. */
+  openingHours: z.array(weeklyHoursSchema).max(MAX_OPENING_PERIODS),
+  /** The standard price of one court for one hour. */
+  rateFils: filsSchema.nullable(),
+  /** Empty for the app's own wording. */
+  messageTemplate: textSchema,
 });
 
+export const clubSchema = clubSummarySchema.extend(clubDetailsSchema.shape).extend({
+  contactEmail: z.string().nullable(),
+  /** Whether this is a venue that the caller added. */
+  isOwnVenue: z.boolean(),
+});
+
+/** A group, or a member of staff, as a club sees them. */
+export const namedItemSchema = z.object({ id: idSchema, name: z.string() });
+
+export type WeeklyHours = z.output<typeof weeklyHoursSchema>;
 export type ClubSummary = z.output<typeof clubSummarySchema>;
 export type Club = z.output<typeof clubSchema>;
+export type NamedItem = z.output<typeof namedItemSchema>;

@@ -1,5 +1,6 @@
 import { apiErrors } from '../api/errors';
 import { authErrors } from '../auth/errors';
+import { clubErrors } from '../clubs/errors';
 import { groupErrors } from '../groups/errors';
 import { inputErrors } from '../input/errors';
 import { inviteErrors } from '../invites/errors';
@@ -10,6 +11,7 @@ import { travelErrors } from '../travel/errors';
 export const errors = {
   ...apiErrors,
   ...authErrors,
+  ...clubErrors,
   ...groupErrors,
   ...inputErrors,
   ...inviteErrors,

@@ -1,8 +1,9 @@
-import type { Club } from '@arba/domain';
+import type { Club, WeeklyHours } from '@arba/domain';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { UserEntity } from '#modules/users/user.entity';
 
 @Entity('clubs')
+@Index(['bookingMode', 'name', 'id'])
 @Check('courts BETWEEN 1 AND 64')
 export class ClubEntity {
   @PrimaryGeneratedColumn('uuid')
@@ -22,6 +23,21 @@ export class ClubEntity {
 
   @Column('smallint')
   courts!: number;
+
+  @Column('text', { default: '' })
+  phone!: string;
+
+  @Column('text', { nullable: true })
+  contactEmail!: string | null;
+
+  @Column('jsonb', { default: [] })
+  openingHours!: WeeklyHours[];
+
+  @Column('integer', { nullable: true })
+  rateFils!: number | null;
+
+  @Column('text', { default: '' })
+  messageTemplate!: string;
 
   @Index()
   @Column('uuid')

@@ -1,6 +1,11 @@
 import { Module } from '@nestjs/common';
+import { ClubStaffService } from './club-staff.service';
 import { ClubsController } from './clubs.controller';
 import { ClubsService } from './clubs.service';
 
-@Module({ controllers: [ClubsController], providers: [ClubsService] })
+@Module({
+  controllers: [ClubsController],
+  providers: [ClubsService, ClubStaffService],
+  exports: [ClubStaffService],
+})
 export class ClubsModule {}

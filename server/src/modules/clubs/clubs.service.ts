@@ -1,14 +1,65 @@
-import type { Club } from '@arba/domain';
+import type { Club, Page, PageQuery } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
-import type { RequestContext } from '#platform/http/route';
+import type { SelectQueryBuilder } from 'typeorm';
+import { loadPage, mapPage } from '#platform/database/pagination';
+import type { CallerContext, RequestContext } from '#platform/http/route';
+import { LiveUpdates } from '#platform/live/live-updates';
 import { ClubStaffEntity } from './club-staff.entity';
+import { ClubStaffService } from './club-staff.service';
+import { selectConnectedClubs, selectVenues } from './club-visibility';
 import { ClubEntity } from './club.entity';
+import { lockClub } from './lock-club';
+
+function toClub({ createdBy, ...club }: ClubEntity, userId: string): Club {
+  return { ...club, isOwnVenue: club.bookingMode === 'message' && createdBy === userId };
+}
+
+async function loadClubPage(
+  builder: SelectQueryBuilder<ClubEntity>,
+  query: PageQuery,
+  userId: string,
+): Promise<Page<Club>> {
+  return mapPage(await loadPage(builder, query, ['name', 'id']), (club) => toClub(club, userId));
+}
 
 @Injectable()
 export class ClubsService {
-  async createClub({ db, userId, body }: RequestContext<'createClub'>): Promise<Club> {
-    const { createdBy, ...club } = await db.save(ClubEntity, { ...body, createdBy: userId });
-    if (club.bookingMode === 'app') await db.insert(ClubStaffEntity, { clubId: club.id, userId });
-    return club;
+  constructor(
+    private readonly staff: ClubStaffService,
+    private readonly live: LiveUpdates,
+  ) {}
+
+  async createClub(context: RequestContext<'createClub'>): Promise<Club> {
+    const { db, userId, body } = context;
+    const { id } = await db.save(ClubEntity, { ...body, createdBy: userId });
+    if (body.bookingMode === 'app') await this.staff.addStaff(context, id, userId);
+    return this.getClub(context, id);
+  }
+
+  async getClub({ db, userId }: CallerContext, id: string): Promise<Club> {
+    return toClub(await db.findOneByOrFail(ClubEntity, { id }), userId);
+  }
+
+  listClubs({ db, userId, query }: RequestContext<'listClubs'>): Promise<Page<Club>> {
+    const { bookingMode, search } = query;
+    const builder = bookingMode === 'app' ? selectConnectedClubs(db) : selectVenues(db, userId);
+    builder.andWhere('strpos(lower(club.name), lower(:search)) > 0', { search });
+    return loadClubPage(builder, query, userId);
+  }
+
+  listWorkplaces({ db, userId, query }: RequestContext<'listWorkplaces'>): Promise<Page<Club>> {
+    const builder = db
+      .createQueryBuilder(ClubEntity, 'club')
+      .innerJoin(ClubStaffEntity, 'staff', 'staff.clubId = club.id')
+      .where('staff.userId = :userId', { userId });
+    return loadClubPage(builder, query, userId);
+  }
+
+  async updateClub(context: RequestContext<'updateClub'>): Promise<Club> {
+    const { db, body } = context;
+    const { id } = await lockClub(db, context.params.id);
+    await db.save(ClubEntity, { ...body, id });
+    this.live.publish(context, [id], { topic: 'club', ids: [id] });
+    return this.getClub(context, id);
   }
 }
