@@ -5,6 +5,7 @@ export { ClubEntity } from '#modules/clubs/club.entity';
 export { GroupEntity } from '#modules/groups/group.entity';
 export { MembershipEntity } from '#modules/groups/membership.entity';
 export { InviteEntity } from '#modules/invites/invite.entity';
+export { EmailSettingEntity } from '#modules/notices/email-setting.entity';
 export { NoticeEntity } from '#modules/notices/notice.entity';
 export { RulesEntity } from '#modules/rules/rules.entity';
 export { GameMembershipEntity } from '#modules/sessions/game-membership.entity';

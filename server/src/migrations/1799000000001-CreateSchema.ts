@@ -187,6 +187,14 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_21ee1676d0221799eb71cfc2d3" ON "invites" ("groupId")
         `);
     await queryRunner.query(`
+            CREATE TABLE "email_settings" (
+                "userId" uuid NOT NULL,
+                "category" text NOT NULL,
+                "isEnabled" boolean NOT NULL,
+                CONSTRAINT "PK_07268ffdca28a39b543c2b95a2b" PRIMARY KEY ("userId", "category")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "sessions" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "groupId" uuid,
@@ -237,6 +245,13 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "readAt" TIMESTAMP(3) WITH TIME ZONE,
                 CONSTRAINT "PK_3eb18c29da25d6935fcbe584237" PRIMARY KEY ("id")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_02ca6c733f76a959915445fe31" ON "notices" ("sessionId", "kind")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_7749b9288ba21d5f15257fc9ab" ON "notices" ("userId", "sequence")
+            WHERE "readAt" IS NULL
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_990bcd5712179544ae074a7d6c" ON "notices" ("userId", "sequence")
@@ -338,6 +353,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_39935db8d0070ca313e387d95e2" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "email_settings"
+            ADD CONSTRAINT "FK_90ee1e322411ae9b2c661b1ab0d" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "sessions"
             ADD CONSTRAINT "FK_ccfe13cce981f121134eea3c403" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -432,6 +451,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_ccfe13cce981f121134eea3c403"
         `);
     await queryRunner.query(`
+            ALTER TABLE "email_settings" DROP CONSTRAINT "FK_90ee1e322411ae9b2c661b1ab0d"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "invites" DROP CONSTRAINT "FK_39935db8d0070ca313e387d95e2"
         `);
     await queryRunner.query(`
@@ -480,6 +502,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP INDEX "public"."IDX_990bcd5712179544ae074a7d6c"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_7749b9288ba21d5f15257fc9ab"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_02ca6c733f76a959915445fe31"
+        `);
+    await queryRunner.query(`
             DROP TABLE "notices"
         `);
     await queryRunner.query(`
@@ -493,6 +521,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "sessions"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "email_settings"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_21ee1676d0221799eb71cfc2d3"

@@ -8,6 +8,8 @@ import { InstantColumn, SequenceColumn } from '#platform/database/columns';
 /** Stores ids; the names of its session, group and actor are joined in when it is read. */
 @Entity('notices')
 @Index(['userId', 'sequence'])
+@Index(['userId', 'sequence'], { where: '"readAt" IS NULL' })
+@Index(['sessionId', 'kind'])
 export class NoticeEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

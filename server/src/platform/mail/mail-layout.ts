@@ -1,6 +1,11 @@
 import type { Locale } from '@arba/domain';
 import Handlebars from 'handlebars';
 
+interface MailLink {
+  label: string;
+  url: string;
+}
+
 export interface MailContent {
   locale: Locale;
   subject: string;
@@ -8,7 +13,8 @@ export interface MailContent {
   paragraphs: string[];
   /** Shown large, for a code to copy. */
   highlight?: string;
-  link?: { label: string; url: string };
+  link?: MailLink;
+  footerLink?: MailLink;
 }
 
 const renderTemplate = Handlebars.compile<MailContent & { direction: string }>(`<!doctype html>
@@ -21,6 +27,7 @@ const renderTemplate = Handlebars.compile<MailContent & { direction: string }>(`
 {{#if highlight}}<p style="font-size:30px;font-weight:700;letter-spacing:4px">{{highlight}}</p>{{/if}}
 {{#each paragraphs}}<p style="white-space:pre-line">{{this}}</p>{{/each}}
 {{#if link}}<a href="{{link.url}}" style="display:inline-block;padding:12px 24px;border-radius:24px;background:#0b7553;color:#fff;font-weight:700;text-decoration:none">{{link.label}}</a>{{/if}}
+{{#if footerLink}}<p style="margin:24px 0 0;font-size:13px"><a href="{{footerLink.url}}" style="color:#5b6270">{{footerLink.label}}</a></p>{{/if}}
 </div>
 </div>
 </body>
@@ -30,8 +37,13 @@ export function renderMailHtml(content: MailContent): string {
   return renderTemplate({ ...content, direction: content.locale === 'ar' ? 'rtl' : 'ltr' });
 }
 
-export function renderMailText({ heading, highlight, paragraphs, link }: MailContent): string {
-  return [heading, highlight, ...paragraphs, link && `${link.label}: ${link.url}`]
-    .filter(Boolean)
-    .join('\n\n');
+export function renderMailText({
+  heading,
+  highlight,
+  paragraphs,
+  link,
+  footerLink,
+}: MailContent): string {
+  const linkLines = [link, footerLink].map((item) => item && `${item.label}: ${item.url}`);
+  return [heading, highlight, ...paragraphs, ...linkLines].filter(Boolean).join('\n\n');
 }

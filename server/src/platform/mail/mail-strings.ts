@@ -7,6 +7,7 @@ const en = {
   signInBody:
     'It works once, for %{minutes} minutes. If you did not ask for it, ignore this e-mail.',
   openApp: 'Open in Arba',
+  chooseEmails: 'Choose which e-mails you get',
 };
 
 const ar: typeof en = {
@@ -14,6 +15,7 @@ const ar: typeof en = {
   signInHeading: 'رمز الدخول',
   signInBody: 'يصلح لمرة واحدة ولمدة %{minutes} دقائق. إن لم تطلبه فتجاهل هذه الرسالة.',
   openApp: 'افتح في أربعة',
+  chooseEmails: 'اختر الرسائل التي تصلك',
 };
 
 const i18n = new I18n({ en, ar });
