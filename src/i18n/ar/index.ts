@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { clubPicker } from './clubPicker';
 export { common } from './common';
 export { connection } from './connection';
 export { errors } from './errors';
