@@ -1,9 +1,11 @@
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { TokenService } from '#platform/auth/token.service';
 import { systemClock, type Clock } from '#platform/clock';
 import { createHttpAdapter } from '#platform/http/http-adapter';
 import { serveOpenApi } from '#platform/http/openapi';
+import { acceptUploads } from '#platform/http/uploads';
 import { serveWebApp } from '#platform/http/web-app';
 import { Sweeper } from '#platform/jobs/sweeper';
 import { createLogger, toNestLogger } from '#platform/logger';
@@ -37,6 +39,7 @@ export async function bootstrap(options: BootstrapOptions): Promise<RunningServe
     { logger: toNestLogger(logger), bodyParser: false, abortOnError: false },
   );
   app.setGlobalPrefix('api');
+  acceptUploads(app.getHttpAdapter().getInstance(), app.get(TokenService));
   serveOpenApi(app);
   if (webDirectory) await serveWebApp(app, webDirectory);
   await configure?.(app);

@@ -171,6 +171,19 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
         `);
     await queryRunner.query(`
+            CREATE TABLE "images" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "userId" uuid,
+                "groupId" uuid,
+                "content" bytea NOT NULL,
+                CONSTRAINT "CHK_99bec285fc96150efedfa5509f" CHECK (("userId" IS NULL) <> ("groupId" IS NULL)),
+                CONSTRAINT "PK_1fe148074c6a1a91b63cb9ee3c9" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_96514329909c945f10974aff5f" ON "images" ("userId")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "invites" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "code" text NOT NULL,
@@ -185,6 +198,20 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_21ee1676d0221799eb71cfc2d3" ON "invites" ("groupId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "blocked_people" (
+                "blockerId" uuid NOT NULL,
+                "blockedId" uuid NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_1b4ecb474017d6c468b1ddfe856" PRIMARY KEY ("blockerId", "blockedId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_71db4b150d54202601c8819a57" ON "blocked_people" ("blockedId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_11094b254b211ff68bcc221934" ON "blocked_people" ("blockerId", "createdAt", "blockedId")
         `);
     await queryRunner.query(`
             CREATE TABLE "email_settings" (
@@ -345,12 +372,28 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_187d573e43b2c2aa3960df20b78" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "images"
+            ADD CONSTRAINT "FK_96514329909c945f10974aff5f8" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "images"
+            ADD CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "invites"
             ADD CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "invites"
             ADD CONSTRAINT "FK_39935db8d0070ca313e387d95e2" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "blocked_people"
+            ADD CONSTRAINT "FK_71db4b150d54202601c8819a57d" FOREIGN KEY ("blockedId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "blocked_people"
+            ADD CONSTRAINT "FK_41fd55e7de461f3cf368ffd1dea" FOREIGN KEY ("blockerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "email_settings"
@@ -454,10 +497,22 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "email_settings" DROP CONSTRAINT "FK_90ee1e322411ae9b2c661b1ab0d"
         `);
     await queryRunner.query(`
+            ALTER TABLE "blocked_people" DROP CONSTRAINT "FK_41fd55e7de461f3cf368ffd1dea"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "blocked_people" DROP CONSTRAINT "FK_71db4b150d54202601c8819a57d"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "invites" DROP CONSTRAINT "FK_39935db8d0070ca313e387d95e2"
         `);
     await queryRunner.query(`
             ALTER TABLE "invites" DROP CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "images" DROP CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "images" DROP CONSTRAINT "FK_96514329909c945f10974aff5f8"
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_187d573e43b2c2aa3960df20b78"
@@ -526,10 +581,25 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "email_settings"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_11094b254b211ff68bcc221934"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_71db4b150d54202601c8819a57"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "blocked_people"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_21ee1676d0221799eb71cfc2d3"
         `);
     await queryRunner.query(`
             DROP TABLE "invites"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_96514329909c945f10974aff5f"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "images"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_187d573e43b2c2aa3960df20b7"

@@ -5,5 +5,6 @@ export { connection } from './connection';
 export { errors } from './errors';
 export { groups } from './groups';
 export { inbox } from './inbox';
+export { moderation } from './moderation';
 export { profileForm } from './profileForm';
 export { travel } from './travel';

@@ -2,7 +2,9 @@ import { authEndpoints } from '../auth/endpoints';
 import { clubEndpoints } from '../clubs/endpoints';
 import { groupEndpoints } from '../groups/endpoints';
 import { healthEndpoints } from '../health/endpoints';
+import { imageEndpoints } from '../images/endpoints';
 import { inviteEndpoints } from '../invites/endpoints';
+import { moderationEndpoints } from '../moderation/endpoints';
 import { noticeEndpoints } from '../notices/endpoints';
 import { sessionEndpoints } from '../sessions/endpoints';
 import { userEndpoints } from '../users/endpoints';
@@ -12,7 +14,9 @@ export const endpoints = {
   ...clubEndpoints,
   ...groupEndpoints,
   ...healthEndpoints,
+  ...imageEndpoints,
   ...inviteEndpoints,
+  ...moderationEndpoints,
   ...noticeEndpoints,
   ...sessionEndpoints,
   ...userEndpoints,

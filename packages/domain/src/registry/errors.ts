@@ -2,6 +2,7 @@ import { apiErrors } from '../api/errors';
 import { authErrors } from '../auth/errors';
 import { clubErrors } from '../clubs/errors';
 import { groupErrors } from '../groups/errors';
+import { imageErrors } from '../images/errors';
 import { inputErrors } from '../input/errors';
 import { inviteErrors } from '../invites/errors';
 import { rulesErrors } from '../rules/errors';
@@ -13,6 +14,7 @@ export const errors = {
   ...authErrors,
   ...clubErrors,
   ...groupErrors,
+  ...imageErrors,
   ...inputErrors,
   ...inviteErrors,
   ...rulesErrors,

@@ -16,4 +16,14 @@ export class UsersController {
   updateMe(@Context() context: RequestContext<'updateMe'>): Promise<Account> {
     return this.users.updateAccount(context);
   }
+
+  @Route('setMyPhoto', 'signedIn')
+  setMyPhoto(@Context() context: RequestContext<'setMyPhoto'>): Promise<Account> {
+    return this.users.replacePhoto(context, context.body);
+  }
+
+  @Route('deleteMyPhoto', 'signedIn')
+  deleteMyPhoto(@Context() context: RequestContext<'deleteMyPhoto'>): Promise<Account> {
+    return this.users.replacePhoto(context, null);
+  }
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { addMinutesTo } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
+import type { FastifyRequest } from 'fastify';
 import { DataSource, LessThan, MoreThan } from 'typeorm';
 import { Clock } from '#platform/clock';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
@@ -10,7 +11,10 @@ import { Settings } from '#platform/settings';
 import { AuthTokenEntity } from './auth-token.entity';
 import { hashSecret } from './hash-secret';
 
-const TOKEN_LIFETIME_MIN = 180 * 24 * 60;
+/** A token expires this long after its last use. */
+const TOKEN_LIFETIME_MIN = 90 * 24 * 60;
+/** Using a token writes its new expiry at most this often. */
+const RENEWAL_INTERVAL_MIN = 24 * 60;
 
 export interface Caller {
   userId: string;
@@ -43,12 +47,23 @@ export class TokenService {
 
   async authenticate(token: unknown): Promise<Caller> {
     if (typeof token !== 'string') throw new ApiError('unauthenticated');
-    const row = await this.dataSource.manager.findOne(AuthTokenEntity, {
-      select: { id: true, userId: true },
-      where: { tokenHash: this.hashSecret(token), expiresAt: MoreThan(this.clock.getNow()) },
+    const db = this.dataSource.manager;
+    const now = this.clock.getNow();
+    const row = await db.findOneBy(AuthTokenEntity, {
+      tokenHash: this.hashSecret(token),
+      expiresAt: MoreThan(now),
     });
     if (!row) throw new ApiError('unauthenticated');
+
+    const expiresAt = addMinutesTo(now, TOKEN_LIFETIME_MIN);
+    if (addMinutesTo(row.expiresAt, RENEWAL_INTERVAL_MIN) <= expiresAt) {
+      await db.update(AuthTokenEntity, { id: row.id }, { expiresAt });
+    }
     return { userId: row.userId, tokenId: row.id };
+  }
+
+  authenticateRequest({ headers }: FastifyRequest): Promise<Caller> {
+    return this.authenticate(headers.authorization?.replace(/^bearer /i, ''));
   }
 
   async revokeTokens(

@@ -1,6 +1,6 @@
-import { LIMITS } from '@arba/domain';
+import { IMAGE_LIMIT_PARAMS, LIMITS } from '@arba/domain';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { EntityNotFoundError, QueryFailedError } from 'typeorm';
 import { ApiError } from './api-error';
 
@@ -14,7 +14,7 @@ function getHttpStatus(exception: unknown): number {
     : 500;
 }
 
-function toApiError(exception: unknown): ApiError {
+function toApiError(exception: unknown, request: FastifyRequest): ApiError {
   if (exception instanceof ApiError) return exception;
   if (exception instanceof EntityNotFoundError) return new ApiError('not_found');
   if (
@@ -25,6 +25,9 @@ function toApiError(exception: unknown): ApiError {
   }
   const status = getHttpStatus(exception);
   if (status === 404) return new ApiError('not_found');
+  if (status === 413 && request.routeOptions.config.isUpload) {
+    return new ApiError('image_too_large', IMAGE_LIMIT_PARAMS);
+  }
   if (status === 413) return new ApiError('body_too_large', { limitBytes: LIMITS.jsonBodyBytes });
   return new ApiError(status < 500 ? 'invalid_request' : 'server_error');
 }
@@ -33,8 +36,12 @@ function toApiError(exception: unknown): ApiError {
 export class ApiErrorFilter implements ExceptionFilter {
   catch(exception: unknown, host: ArgumentsHost): void {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const error = toApiError(exception);
+    const error = toApiError(exception, reply.request);
     if (error.status >= 500) reply.log.error({ err: exception }, 'Request failed');
-    void reply.status(error.status).type('application/json').send(error.body);
+    void reply
+      .status(error.status)
+      .header('cache-control', 'no-store')
+      .type('application/json')
+      .send(error.body);
   }
 }

@@ -47,9 +47,7 @@ export class RequestPipeline implements NestInterceptor {
       return callHandler({ ...work, ...parseInput(endpoint, request) });
     }
 
-    const caller = await this.tokens.authenticate(
-      request.headers.authorization?.replace(/^bearer /i, ''),
-    );
+    const caller = await this.tokens.authenticateRequest(request);
     const input = parseInput(endpoint, request);
 
     const authorizeAndHandle = async (work: UnitOfWork): Promise<unknown> => {

@@ -8,6 +8,7 @@ import {
   createParamDecorator,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import type { FastifyRequest } from 'fastify';
 import type { AccessRule } from '#platform/access';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
@@ -45,6 +46,7 @@ export function Route(name: EndpointName, access: AccessRule): MethodDecorator {
   return applyDecorators(
     RequestMapping({ path: endpoint.path, method: RequestMethod[endpoint.method] }),
     HttpCode(200),
+    RouteConfig({ isUpload: endpoint.consumes !== undefined }),
     RouteMetadata({ endpoint, access }),
     ...describeOperation(name, endpoint, access !== 'public'),
   );

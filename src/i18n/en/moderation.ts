@@ -1,0 +1,22 @@
+export const moderation = {
+  reportOrBlock: 'Report or block',
+  reportPerson: 'Report this person',
+  reportMessage: 'Report this message',
+  reportHint: 'The people who run Arba will look into it.',
+  reportPrivacy: "This goes to the people who run Arba. %{name} won't see it.",
+  reason: "What's wrong?",
+  reasons: {
+    abuse: 'Abuse or harassment',
+    spam: 'Spam or a scam',
+    profile: 'An offensive name or photo',
+    unlisted: 'Something else',
+  },
+  note: 'Anything to add? (optional)',
+  sendReport: 'Send report',
+  reportSent: 'Report sent. Thank you.',
+  block: 'Block this person',
+  blockHint: "You won't see their messages or get their game invites. They aren't told.",
+  blocked: '%{name} is blocked.',
+  unblock: 'Unblock',
+  unblocked: '%{name} is unblocked.',
+};
