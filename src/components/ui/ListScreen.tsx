@@ -1,13 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { PagedQuery } from '@/hooks/useApiQuery';
-import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
-import { Button } from './Button';
 import { Column } from './Layout';
 import { QueryView, getUsableData } from './QueryView';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { getScrollContentStyle } from './scrollContent';
+import { ShowMoreButton } from './ShowMoreButton';
 import type { SkeletonShape } from './Skeleton';
 
 interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
@@ -30,7 +29,6 @@ export function ListScreen<Item>({
   skeleton,
   ...frame
 }: ListScreenProps<Item>): ReactNode {
-  const { t } = useTranslation();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshItems(): Promise<void> {
@@ -59,16 +57,7 @@ export function ListScreen<Item>({
             {() => emptyState}
           </QueryView>
         }
-        ListFooterComponent={
-          query.hasNextPage ? (
-            <Button
-              variant="plain"
-              label={t('common.showMore')}
-              isBusy={query.isFetching}
-              onPress={query.loadNextPage}
-            />
-          ) : undefined
-        }
+        ListFooterComponent={<ShowMoreButton query={query} />}
         onEndReached={query.loadNextPage}
         refreshing={isRefreshing}
         onRefresh={refreshItems}

@@ -21,6 +21,7 @@ export * from './Screen';
 export * from './ScreenFrame';
 export * from './Section';
 export * from './Sheet';
+export * from './ShowMoreButton';
 export * from './Skeleton';
 export * from './Text';
 export * from './Touchable';

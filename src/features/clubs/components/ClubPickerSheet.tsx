@@ -1,11 +1,10 @@
 import { LIMITS, type Club } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '@/components/inputs';
-import { Button, ListItem, QueryView, Section, Sheet, Text } from '@/components/ui';
+import { Button, ListItem, QueryView, Section, Sheet, ShowMoreButton, Text } from '@/components/ui';
 import { usePagedQuery, type PagedQuery } from '@/hooks/useApiQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useTranslation } from '@/i18n';
-import { ShowMoreButton } from './ShowMoreButton';
 import { VenueForm } from './VenueForm';
 
 interface ClubPickerSheetProps {

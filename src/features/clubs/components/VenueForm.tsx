@@ -19,7 +19,9 @@ export function VenueForm({ venue, initialName = '', onSaved }: VenueFormProps):
   const updateClub = useApiCommand('updateClub');
   const form = useApiForm({
     schema: venueFormSchema,
-    defaultValues: venue ? toVenueFormValues(venue) : { name: initialName, phone: '', mapPoint: '' },
+    defaultValues: venue
+      ? toVenueFormValues(venue)
+      : { name: initialName, phone: '', mapPoint: '' },
     send: ({ mapPoint, ...details }) => {
       const body = { ...details, ...toCoordinates(mapPoint) };
       return venue

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui';
 import type { PagedQuery } from '@/hooks/useApiQuery';
 import { useTranslation } from '@/i18n';
+import { Button } from './Button';
 
 /** Loads the query's next page; renders nothing after the last one. */
 export function ShowMoreButton({ query }: { query: PagedQuery<unknown> }): ReactNode {
