@@ -1,15 +1,52 @@
 import type { ExpoConfig } from 'expo/config';
 
+/** The Night look's page colour. */
+const BRAND_BACKGROUND = '#1a1a2e';
+
+const appId = process.env.APP_ID ?? 'app.arba.padel';
+const publicUrl = process.env.PUBLIC_URL;
+/** Links to this host open in the app, once the server's association files name the app. */
+const linkHosts = publicUrl ? [new URL(publicUrl).hostname] : [];
+const LINK_PATH_PREFIXES = ['/join', '/sessions', '/groups', '/requests'];
+
 const config: ExpoConfig = {
   name: 'Arba',
   slug: 'arba',
   scheme: 'arba',
   version: '1.0.0',
-  ios: { bundleIdentifier: 'app.arba.padel', supportsTablet: true },
-  android: { package: 'app.arba.padel' },
-  web: { output: 'single' },
-  plugins: ['expo-router'],
-  extra: { publicUrl: process.env.PUBLIC_URL },
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BRAND_BACKGROUND,
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_BACKGROUND,
+    },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    ['expo-localization', { supportedLocales: ['en', 'ar'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND_BACKGROUND },
+    ],
+  ],
+  extra: { publicUrl },
 };
 
 export default config;

@@ -4,11 +4,11 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ICON_FONT, KeyboardProvider, OverlayHost } from '@/components/ui';
 import { useServices } from '@/core/services';
+import { AppearanceProvider } from '@/features/appearance/components/AppearanceProvider';
 import { createStores, hydrateStores } from '@/store/createStores';
 import { recordSnapshots } from '@/store/snapshots';
 import { StoresContext } from '@/store/useStores';
 import { FONT_ASSETS } from '@/theme';
-import { AppearanceProvider } from './AppearanceProvider';
 
 /** Keeps the splash screen up until the fonts and everything stored on the device have loaded. */
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {

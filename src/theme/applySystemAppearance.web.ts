@@ -1,0 +1,19 @@
+import type { Locale } from '@arba/domain';
+import type { Palette } from './palettes';
+
+export function applySystemAppearance({
+  palette,
+  locale,
+}: {
+  palette: Palette;
+  locale: Locale;
+}): void {
+  const root = document.documentElement;
+  root.lang = locale;
+  root.dir = locale === 'ar' ? 'rtl' : 'ltr';
+  root.style.colorScheme = palette.isDark ? 'dark' : 'light';
+  root.style.backgroundColor = palette.page;
+  document.querySelector('meta[name="theme-color"]')?.setAttribute('content', palette.glow);
+  // Read by public/restore-look.js at the next launch.
+  localStorage.setItem('arba.pageColor', palette.page);
+}
