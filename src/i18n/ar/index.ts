@@ -1,3 +1,4 @@
+export { appearance } from './appearance';
 export { auth } from './auth';
 export { clubPicker } from './clubPicker';
 export { common } from './common';
