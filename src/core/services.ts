@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { Api } from './api';
 import type { LiveConnection, NetworkMonitor } from './connection';
 import type { Clipboard, Haptics, KeyValueStorage, Sharing } from './device';
+import type { ImagePicker } from './imagePicker';
 import type { Locator } from './location';
 
 /** Everything that the screens need from outside: the server and the device. */
@@ -14,6 +15,7 @@ export interface Services {
   clipboard: Clipboard;
   sharing: Sharing;
   haptics: Haptics;
+  imagePicker: ImagePicker;
   locator: Locator;
   createUuid: () => string;
   /** Further ways to sign in, shown under the sign-in form. */

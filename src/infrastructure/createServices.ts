@@ -5,6 +5,7 @@ import { v4 as createV4Uuid } from 'uuid';
 import type { Services } from '@/core/services';
 import { clipboard } from './clipboard';
 import { createHttpApi } from './httpApi';
+import { imagePicker } from './imagePicker';
 import { createLiveConnection } from './liveConnection';
 import { locator } from './locator';
 import { createNetworkMonitor } from './networkMonitor';
@@ -20,6 +21,7 @@ export function createServices(apiBaseUrl: string): Services {
     secureStorage,
     clipboard,
     sharing,
+    imagePicker,
     locator,
     haptics: { signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
     // Phones have no global `crypto`, which uuid would otherwise use.

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette, type Tone } from '@/theme';
 import { AvatarArt } from './Drawing';
+import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
 const INITIALS_TONES: Tone[] = ['accent', 'info', 'warning', 'success'];
@@ -22,7 +23,7 @@ function getInitials(displayName: string): string {
     .toUpperCase();
 }
 
-/** Decorative: show the person's name beside it. */
+/** Decorative: show the person's name beside it. A photo covers the art or initials once it loads. */
 export function Avatar({ person, size = 36 }: AvatarProps): ReactNode {
   const tone = INITIALS_TONES[person.id.charCodeAt(0) % INITIALS_TONES.length] ?? 'accent';
   const frame = {
@@ -31,12 +32,18 @@ export function Avatar({ person, size = 36 }: AvatarProps): ReactNode {
     borderRadius: size * 0.3,
     backgroundColor: usePalette().tones[tone].fill,
   };
-  if (person.avatarId) return <AvatarArt avatarId={person.avatarId} size={size} />;
   return (
     <View aria-hidden style={[styles.avatar, frame]}>
-      <Text variant={size > 36 ? 'strong' : 'micro'} color={tone} allowFontScaling={false}>
-        {getInitials(person.displayName)}
-      </Text>
+      {person.avatarId ? (
+        <AvatarArt avatarId={person.avatarId} size={size} />
+      ) : (
+        <Text variant={size > 36 ? 'strong' : 'micro'} color={tone} allowFontScaling={false}>
+          {getInitials(person.displayName)}
+        </Text>
+      )}
+      {person.photoUrl ? (
+        <RemoteImage path={person.photoUrl} style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

@@ -17,6 +17,7 @@ export * from './ListScreen';
 export * from './OverlayHost';
 export * from './Pill';
 export * from './QueryView';
+export * from './RemoteImage';
 export * from './Screen';
 export * from './ScreenFrame';
 export * from './Section';
