@@ -184,44 +184,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_96514329909c945f10974aff5f" ON "images" ("userId")
         `);
     await queryRunner.query(`
-            CREATE TABLE "invites" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "code" text NOT NULL,
-                "groupId" uuid NOT NULL,
-                "createdBy" uuid NOT NULL,
-                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                "revoked" boolean NOT NULL DEFAULT false,
-                "expiresAt" TIMESTAMP(3) WITH TIME ZONE,
-                CONSTRAINT "UQ_33fd8a248db1cd832baa8aa25bf" UNIQUE ("code"),
-                CONSTRAINT "PK_aa52e96b44a714372f4dd31a0af" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_21ee1676d0221799eb71cfc2d3" ON "invites" ("groupId")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "blocked_people" (
-                "blockerId" uuid NOT NULL,
-                "blockedId" uuid NOT NULL,
-                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_1b4ecb474017d6c468b1ddfe856" PRIMARY KEY ("blockerId", "blockedId")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_71db4b150d54202601c8819a57" ON "blocked_people" ("blockedId")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_11094b254b211ff68bcc221934" ON "blocked_people" ("blockerId", "createdAt", "blockedId")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "email_settings" (
-                "userId" uuid NOT NULL,
-                "category" text NOT NULL,
-                "isEnabled" boolean NOT NULL,
-                CONSTRAINT "PK_07268ffdca28a39b543c2b95a2b" PRIMARY KEY ("userId", "category")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "sessions" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "groupId" uuid,
@@ -257,6 +219,66 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_559d858bb552f49a5a56331135" ON "sessions" ("groupId", "start")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "invites" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "code" text NOT NULL,
+                "groupId" uuid,
+                "sessionId" uuid,
+                "clubId" uuid,
+                "playerId" uuid,
+                "createdBy" uuid NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "revoked" boolean NOT NULL DEFAULT false,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE,
+                CONSTRAINT "UQ_33fd8a248db1cd832baa8aa25bf" UNIQUE ("code"),
+                CONSTRAINT "CHK_2761003735d8f49f84ddbac2c0" CHECK (
+                    num_nonnulls("groupId", "sessionId", "clubId") = 1
+                ),
+                CONSTRAINT "PK_aa52e96b44a714372f4dd31a0af" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_1576d7f69f9332a4bfc230f1e1" ON "invites" ("playerId", "sequence")
+            WHERE NOT revoked
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_d061f5da9dc1025244c89e5451" ON "invites" ("clubId", "sequence")
+            WHERE NOT revoked
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_ab2e684fe1780a84f54b3b1d52" ON "invites" ("sessionId", "sequence")
+            WHERE NOT revoked
+                AND "playerId" IS NULL
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_acd9399f60cbcffed6aa5becda" ON "invites" ("groupId", "sequence")
+            WHERE NOT revoked
+                AND "playerId" IS NULL
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "blocked_people" (
+                "blockerId" uuid NOT NULL,
+                "blockedId" uuid NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_1b4ecb474017d6c468b1ddfe856" PRIMARY KEY ("blockerId", "blockedId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_71db4b150d54202601c8819a57" ON "blocked_people" ("blockedId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_11094b254b211ff68bcc221934" ON "blocked_people" ("blockerId", "createdAt", "blockedId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "email_settings" (
+                "userId" uuid NOT NULL,
+                "category" text NOT NULL,
+                "isEnabled" boolean NOT NULL,
+                CONSTRAINT "PK_07268ffdca28a39b543c2b95a2b" PRIMARY KEY ("userId", "category")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "notices" (
@@ -380,8 +402,36 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_ccfe13cce981f121134eea3c403" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_e4f2e676febd48b5e5cd4ae0acf" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_190043aa40786a0c4e011a0b0c5" FOREIGN KEY ("rulesId") REFERENCES "rules"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197" FOREIGN KEY ("hostId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "invites"
             ADD CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_d9cb4151ef228dcbed13cf4eaa8" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_39dd7863d0989c27b8d9399084b" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_52681b93a79937e6be3eab44065" FOREIGN KEY ("playerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "invites"
@@ -398,22 +448,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "email_settings"
             ADD CONSTRAINT "FK_90ee1e322411ae9b2c661b1ab0d" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_ccfe13cce981f121134eea3c403" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_e4f2e676febd48b5e5cd4ae0acf" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_190043aa40786a0c4e011a0b0c5" FOREIGN KEY ("rulesId") REFERENCES "rules"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197" FOREIGN KEY ("hostId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "notices"
@@ -482,18 +516,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "notices" DROP CONSTRAINT "FK_79364067097eea7912bb08855b6"
         `);
     await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_190043aa40786a0c4e011a0b0c5"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_e4f2e676febd48b5e5cd4ae0acf"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_ccfe13cce981f121134eea3c403"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "email_settings" DROP CONSTRAINT "FK_90ee1e322411ae9b2c661b1ab0d"
         `);
     await queryRunner.query(`
@@ -506,7 +528,28 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "invites" DROP CONSTRAINT "FK_39935db8d0070ca313e387d95e2"
         `);
     await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_52681b93a79937e6be3eab44065"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_39dd7863d0989c27b8d9399084b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_d9cb4151ef228dcbed13cf4eaa8"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "invites" DROP CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_190043aa40786a0c4e011a0b0c5"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_e4f2e676febd48b5e5cd4ae0acf"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_ccfe13cce981f121134eea3c403"
         `);
     await queryRunner.query(`
             ALTER TABLE "images" DROP CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124"
@@ -566,18 +609,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "notices"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_559d858bb552f49a5a56331135"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_8ed0c0c712f0074cbca81cf164"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_6dd2ebb5d6d9487172e5f208e0"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "sessions"
-        `);
-    await queryRunner.query(`
             DROP TABLE "email_settings"
         `);
     await queryRunner.query(`
@@ -590,10 +621,31 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "blocked_people"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_21ee1676d0221799eb71cfc2d3"
+            DROP INDEX "public"."IDX_acd9399f60cbcffed6aa5becda"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_ab2e684fe1780a84f54b3b1d52"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_d061f5da9dc1025244c89e5451"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_1576d7f69f9332a4bfc230f1e1"
         `);
     await queryRunner.query(`
             DROP TABLE "invites"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_559d858bb552f49a5a56331135"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_8ed0c0c712f0074cbca81cf164"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_6dd2ebb5d6d9487172e5f208e0"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sessions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_96514329909c945f10974aff5f"

@@ -7,6 +7,7 @@ export const LIVE_TOPICS = [
   'club',
   'draw',
   'group',
+  'invite',
   'ledger',
   'notice',
   'session',

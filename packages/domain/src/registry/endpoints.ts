@@ -4,7 +4,9 @@ import { groupEndpoints } from '../groups/endpoints';
 import { healthEndpoints } from '../health/endpoints';
 import { imageEndpoints } from '../images/endpoints';
 import { inviteEndpoints } from '../invites/endpoints';
+import { memberEndpoints } from '../members/endpoints';
 import { moderationEndpoints } from '../moderation/endpoints';
+import { nameOnlyPlayerEndpoints } from '../nameOnlyPlayers/endpoints';
 import { noticeEndpoints } from '../notices/endpoints';
 import { sessionEndpoints } from '../sessions/endpoints';
 import { userEndpoints } from '../users/endpoints';
@@ -16,7 +18,9 @@ export const endpoints = {
   ...healthEndpoints,
   ...imageEndpoints,
   ...inviteEndpoints,
+  ...memberEndpoints,
   ...moderationEndpoints,
+  ...nameOnlyPlayerEndpoints,
   ...noticeEndpoints,
   ...sessionEndpoints,
   ...userEndpoints,

@@ -1,3 +1,4 @@
+export * from './compareRules';
 export * from './errors';
 export * from './schemas';
 export * from './templates';

@@ -5,6 +5,7 @@ import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import { LiveUpdates } from '#platform/live/live-updates';
 import { GroupEntity } from './group.entity';
+import { lockGroup } from './lock-group';
 import { MembershipEntity } from './membership.entity';
 
 @Injectable()
@@ -24,10 +25,7 @@ export class MembershipsService {
     role: GroupRole,
   ): Promise<void> {
     const { db, now } = work;
-    const group = await db.findOneOrFail(GroupEntity, {
-      where: { id: groupId },
-      lock: { mode: 'for_no_key_update' },
-    });
+    const group = await lockGroup(db, groupId);
     if (await db.existsBy(MembershipEntity, { groupId, userId })) return;
     if (group.memberCount >= LIMITS.groupMembers)
       throw new ApiError('group_full', { limit: LIMITS.groupMembers });
@@ -42,7 +40,20 @@ export class MembershipsService {
       subjectId: userId,
       after: { role },
     });
-    this.live.publish(work, [groupId], { topic: 'group', ids: [groupId] });
+    this.publishGroup(work, groupId);
     this.live.reconnectUser(work, userId);
+  }
+
+  /** Deletes the membership only. The caller holds the group's lock and writes the audit entry. */
+  async deleteMembership(work: UnitOfWork, groupId: string, userId: string): Promise<void> {
+    await work.db.delete(MembershipEntity, { groupId, userId });
+    await work.db.decrement(GroupEntity, { id: groupId }, 'memberCount', 1);
+    this.publishGroup(work, groupId);
+    this.live.reconnectUser(work, userId);
+  }
+
+  /** Tells the group's members to read it again. */
+  publishGroup(work: UnitOfWork, groupId: string): void {
+    this.live.publish(work, [groupId], { topic: 'group', ids: [groupId] });
   }
 }

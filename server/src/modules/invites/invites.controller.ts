@@ -1,28 +1,31 @@
-import type { Invite, ResponseOf } from '@arba/domain';
+import type { InviteDestination, InvitePreview, ResponseOf } from '@arba/domain';
 import { Controller } from '@nestjs/common';
-import { allowGroup } from '#modules/groups/group-access';
-import { Context, Route, type RequestContext } from '#platform/http/route';
-import { allowInvite } from './invite-access';
-import { InvitesService } from './invites.service';
+import { Context, Route, type PublicContext, type RequestContext } from '#platform/http/route';
+import { InviteAcceptanceService } from './invite-acceptance.service';
+import { InvitePreviewsService } from './invite-previews.service';
 
+/** The calls of those who are invited. */
 @Controller()
 export class InvitesController {
-  constructor(private readonly invites: InvitesService) {}
+  constructor(
+    private readonly previews: InvitePreviewsService,
+    private readonly acceptance: InviteAcceptanceService,
+  ) {}
 
-  @Route('createGroupInvite', allowGroup('admin'))
-  createGroupInvite(@Context() context: RequestContext<'createGroupInvite'>): Promise<Invite> {
-    return this.invites.createGroupInvite(context);
+  @Route('previewInvite', 'public')
+  previewInvite(@Context() context: PublicContext<'previewInvite'>): Promise<InvitePreview> {
+    return this.previews.previewInvite(context);
+  }
+
+  @Route('getInviteDestination', 'signedIn')
+  getInviteDestination(
+    @Context() context: RequestContext<'getInviteDestination'>,
+  ): Promise<ResponseOf<'getInviteDestination'>> {
+    return this.acceptance.getDestination(context);
   }
 
   @Route('acceptInvite', 'signedIn')
-  acceptInvite(
-    @Context() context: RequestContext<'acceptInvite'>,
-  ): Promise<ResponseOf<'acceptInvite'>> {
-    return this.invites.acceptInvite(context);
-  }
-
-  @Route('revokeInvite', allowInvite('admin'))
-  revokeInvite(@Context() context: RequestContext<'revokeInvite'>): Promise<Invite> {
-    return this.invites.revokeInvite(context);
+  acceptInvite(@Context() context: RequestContext<'acceptInvite'>): Promise<InviteDestination> {
+    return this.acceptance.acceptInvite(context);
   }
 }

@@ -1,5 +1,6 @@
 import { apiErrors } from './api';
 import { clubErrors } from './clubs';
+import { groupErrors } from './groups';
 import { imageErrors } from './images';
 import { sessionErrors } from './sessions';
 import { travelErrors } from './travel';
@@ -7,6 +8,7 @@ import { travelErrors } from './travel';
 export const errors = {
   ...apiErrors,
   ...clubErrors,
+  ...groupErrors,
   ...imageErrors,
   ...sessionErrors,
   ...travelErrors,

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../api/schemas';
+import { groupRoleSchema } from '../groups/schemas';
+import { personSchema } from '../users/schemas';
+
+export const memberSchema = z.object({
+  groupId: idSchema,
+  userId: idSchema,
+  role: groupRoleSchema,
+  joinedAt: instantSchema,
+  user: personSchema,
+});
+
+export type Member = z.output<typeof memberSchema>;

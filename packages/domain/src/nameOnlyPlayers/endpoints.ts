@@ -1,0 +1,31 @@
+import type { EndpointMap } from '../api/definitions';
+import { idParamsSchema } from '../api/schemas';
+import { personSchema } from '../users/schemas';
+import { nameOnlyPlayerSchema } from './schemas';
+
+const savePlayerEndpoint = {
+  params: idParamsSchema,
+  body: nameOnlyPlayerSchema,
+  response: personSchema,
+};
+
+export const nameOnlyPlayerEndpoints = {
+  createGroupNameOnlyPlayer: {
+    ...savePlayerEndpoint,
+    method: 'POST',
+    path: '/groups/:id/name-only-players',
+    summary: 'Add a member who has no account',
+  },
+  createSessionNameOnlyPlayer: {
+    ...savePlayerEndpoint,
+    method: 'POST',
+    path: '/sessions/:id/name-only-players',
+    summary: "Add a player who has no account to a session's group or friend game, without a place",
+  },
+  updateNameOnlyPlayer: {
+    ...savePlayerEndpoint,
+    method: 'PUT',
+    path: '/name-only-players/:id',
+    summary: "Change a name-only player's name and level",
+  },
+} satisfies EndpointMap;

@@ -1,0 +1,54 @@
+import type { Member, Page } from '@arba/domain';
+import { MembershipEntity } from '#modules/groups/membership.entity';
+import { toPerson } from '#modules/users/user-views';
+import { createPage, decodeCursor, mapPage } from '#platform/database/pagination';
+import type { RequestContext } from '#platform/http/route';
+
+/** Lowers the case of `expression` and removes Latin accents, Arabic vowel marks and hamzas. */
+function foldNameSql(expression: string): string {
+  return `lower(regexp_replace(normalize(${expression}, NFD), '[\u0300-\u036f\u064b-\u065f]', '', 'g'))`;
+}
+
+const FOLDED_NAME_SQL = foldNameSql('"person"."displayName"');
+
+async function loadMemberships({
+  db,
+  params,
+  query,
+}: RequestContext<'listMembers'>): Promise<Page<MembershipEntity>> {
+  const { search, kind, cursor, limit } = query;
+  const builder = db
+    .createQueryBuilder(MembershipEntity, 'membership')
+    .innerJoinAndSelect('membership.user', 'person')
+    .where({ groupId: params.id })
+    .orderBy('membership.role')
+    .addOrderBy(FOLDED_NAME_SQL)
+    .addOrderBy('membership.userId')
+    .limit(limit + 1);
+  if (kind) builder.andWhere('person.kind = :kind', { kind });
+  if (search) {
+    builder.andWhere(`strpos(${FOLDED_NAME_SQL}, ${foldNameSql(':search')}) > 0`, { search });
+  }
+  if (cursor) {
+    const [role, name, userId] = decodeCursor(cursor, 3);
+    builder.andWhere(
+      `(membership.role, ${FOLDED_NAME_SQL}, membership.userId) > (:role, ${foldNameSql(':name')}, :userId)`,
+      { role, name, userId },
+    );
+  }
+  const rows = await builder.getMany();
+  return createPage(rows, limit, ({ role, user }) => [role, user.displayName, user.id]);
+}
+
+export async function listMemberViews(
+  context: RequestContext<'listMembers'>,
+): Promise<Page<Member>> {
+  const page = await loadMemberships(context);
+  return mapPage(page, ({ groupId, userId, role, joinedAt, user }) => ({
+    groupId,
+    userId,
+    role,
+    joinedAt,
+    user: toPerson(user),
+  }));
+}
