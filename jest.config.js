@@ -1,3 +1,14 @@
+/** Name prefixes of the packages that ship ES modules or React Native source, which Babel must compile. */
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'make-plural',
+  'uuid',
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -5,6 +16,12 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/__tests__/*.test.ts?(x)'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/fakes/setUpJest.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
   };
 }
 

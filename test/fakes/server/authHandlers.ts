@@ -1,0 +1,29 @@
+import { randomInt } from 'node:crypto';
+import { RefusalError, insertUser, issueToken, type FakeState, type Handlers } from './state';
+
+function signIn(state: FakeState, email: string) {
+  const user =
+    [...state.users.values()].find((candidate) => candidate.email === email) ??
+    insertUser(state, { email });
+  return { token: issueToken(state, user.id), user };
+}
+
+/** The calls that need no token. */
+export const signInHandlers: Handlers = {
+  requestEmailCode(state, { body }) {
+    state.signInCodesByEmail.set(body.email, String(randomInt(100_000, 1_000_000)));
+    return {};
+  },
+  verifyEmailCode(state, { body }) {
+    if (state.signInCodesByEmail.get(body.email) !== body.code) {
+      throw new RefusalError('sign_in_code_rejected');
+    }
+    state.signInCodesByEmail.delete(body.email);
+    return signIn(state, body.email);
+  },
+};
+
+export const accountHandlers: Handlers = {
+  getMe: (state, { userId }) => state.users.get(userId),
+  updateMe: (state, { userId, body }) => Object.assign(state.users.get(userId), body),
+};
