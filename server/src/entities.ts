@@ -2,6 +2,7 @@ export { AuditEntryEntity } from '#modules/audit/audit-entry.entity';
 export { SignInCodeEntity } from '#modules/auth/sign-in-code.entity';
 export { ClubStaffEntity } from '#modules/clubs/club-staff.entity';
 export { ClubEntity } from '#modules/clubs/club.entity';
+export { DrawEntity } from '#modules/draws/draw.entity';
 export { GroupEntity } from '#modules/groups/group.entity';
 export { MembershipEntity } from '#modules/groups/membership.entity';
 export { ImageEntity } from '#modules/images/image.entity';

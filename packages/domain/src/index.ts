@@ -3,6 +3,7 @@ export * from './audit';
 export * from './auth';
 export * from './clubs';
 export * from './common';
+export * from './draws';
 export * from './groups';
 export * from './health';
 export * from './images';

@@ -159,31 +159,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "memberships" (
-                "groupId" uuid NOT NULL,
-                "userId" uuid NOT NULL,
-                "role" text NOT NULL,
-                "joinedAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_1b73e5ee75de28dea0b6172841d" PRIMARY KEY ("groupId", "userId")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "images" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "userId" uuid,
-                "groupId" uuid,
-                "content" bytea NOT NULL,
-                CONSTRAINT "CHK_99bec285fc96150efedfa5509f" CHECK (("userId" IS NULL) <> ("groupId" IS NULL)),
-                CONSTRAINT "PK_1fe148074c6a1a91b63cb9ee3c9" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_96514329909c945f10974aff5f" ON "images" ("userId")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "sessions" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "groupId" uuid,
@@ -219,6 +194,43 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_559d858bb552f49a5a56331135" ON "sessions" ("groupId", "start")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "draws" (
+                "sessionId" uuid NOT NULL,
+                "round" smallint NOT NULL,
+                "version" uuid NOT NULL,
+                "courts" jsonb NOT NULL,
+                "resting" uuid array NOT NULL,
+                "swaps" jsonb NOT NULL,
+                CONSTRAINT "CHK_605c6c42fb6686f06cf988f933" CHECK (round IN (1, 2)),
+                CONSTRAINT "PK_607c9c6ac1bbe24c5d7cbd7737d" PRIMARY KEY ("sessionId", "round")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "memberships" (
+                "groupId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "role" text NOT NULL,
+                "joinedAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_1b73e5ee75de28dea0b6172841d" PRIMARY KEY ("groupId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "images" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "userId" uuid,
+                "groupId" uuid,
+                "content" bytea NOT NULL,
+                CONSTRAINT "CHK_99bec285fc96150efedfa5509f" CHECK (("userId" IS NULL) <> ("groupId" IS NULL)),
+                CONSTRAINT "PK_1fe148074c6a1a91b63cb9ee3c9" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_96514329909c945f10974aff5f" ON "images" ("userId")
         `);
     await queryRunner.query(`
             CREATE TABLE "invites" (
@@ -386,22 +398,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_4d8d8897aef1c049336d8dde13f" FOREIGN KEY ("ownerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_187d573e43b2c2aa3960df20b78" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "images"
-            ADD CONSTRAINT "FK_96514329909c945f10974aff5f8" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "images"
-            ADD CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "sessions"
             ADD CONSTRAINT "FK_ccfe13cce981f121134eea3c403" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -416,6 +412,26 @@ export class CreateSchema1799000000001 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "sessions"
             ADD CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197" FOREIGN KEY ("hostId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "draws"
+            ADD CONSTRAINT "FK_567003ac08f715d98ee6f387c55" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_187d573e43b2c2aa3960df20b78" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "images"
+            ADD CONSTRAINT "FK_96514329909c945f10974aff5f8" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "images"
+            ADD CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "invites"
@@ -540,18 +556,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "invites" DROP CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f"
         `);
     await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_190043aa40786a0c4e011a0b0c5"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_e4f2e676febd48b5e5cd4ae0acf"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_ccfe13cce981f121134eea3c403"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "images" DROP CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124"
         `);
     await queryRunner.query(`
@@ -562,6 +566,21 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "draws" DROP CONSTRAINT "FK_567003ac08f715d98ee6f387c55"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_190043aa40786a0c4e011a0b0c5"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_e4f2e676febd48b5e5cd4ae0acf"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_ccfe13cce981f121134eea3c403"
         `);
     await queryRunner.query(`
             ALTER TABLE "groups" DROP CONSTRAINT "FK_4d8d8897aef1c049336d8dde13f"
@@ -636,18 +655,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "invites"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_559d858bb552f49a5a56331135"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_8ed0c0c712f0074cbca81cf164"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_6dd2ebb5d6d9487172e5f208e0"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "sessions"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_96514329909c945f10974aff5f"
         `);
     await queryRunner.query(`
@@ -658,6 +665,21 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "memberships"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "draws"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_559d858bb552f49a5a56331135"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_8ed0c0c712f0074cbca81cf164"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_6dd2ebb5d6d9487172e5f208e0"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sessions"
         `);
     await queryRunner.query(`
             DROP TABLE "groups"

@@ -3,6 +3,7 @@ export { auth } from './auth';
 export { clubPicker } from './clubPicker';
 export { common } from './common';
 export { connection } from './connection';
+export { draws } from './draws';
 export { errors } from './errors';
 export { groups } from './groups';
 export { inbox } from './inbox';

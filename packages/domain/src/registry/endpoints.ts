@@ -1,5 +1,6 @@
 import { authEndpoints } from '../auth/endpoints';
 import { clubEndpoints } from '../clubs/endpoints';
+import { drawEndpoints } from '../draws/endpoints';
 import { groupEndpoints } from '../groups/endpoints';
 import { healthEndpoints } from '../health/endpoints';
 import { imageEndpoints } from '../images/endpoints';
@@ -14,6 +15,7 @@ import { userEndpoints } from '../users/endpoints';
 export const endpoints = {
   ...authEndpoints,
   ...clubEndpoints,
+  ...drawEndpoints,
   ...groupEndpoints,
   ...healthEndpoints,
   ...imageEndpoints,

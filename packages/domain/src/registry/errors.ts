@@ -1,6 +1,7 @@
 import { apiErrors } from '../api/errors';
 import { authErrors } from '../auth/errors';
 import { clubErrors } from '../clubs/errors';
+import { drawErrors } from '../draws/errors';
 import { groupErrors } from '../groups/errors';
 import { imageErrors } from '../images/errors';
 import { inputErrors } from '../input/errors';
@@ -13,6 +14,7 @@ export const errors = {
   ...apiErrors,
   ...authErrors,
   ...clubErrors,
+  ...drawErrors,
   ...groupErrors,
   ...imageErrors,
   ...inputErrors,

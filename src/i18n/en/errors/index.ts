@@ -1,5 +1,6 @@
 import { apiErrors } from './api';
 import { clubErrors } from './clubs';
+import { drawErrors } from './draws';
 import { groupErrors } from './groups';
 import { imageErrors } from './images';
 import { sessionErrors } from './sessions';
@@ -8,6 +9,7 @@ import { travelErrors } from './travel';
 export const errors = {
   ...apiErrors,
   ...clubErrors,
+  ...drawErrors,
   ...groupErrors,
   ...imageErrors,
   ...sessionErrors,
