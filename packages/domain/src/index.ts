@@ -14,6 +14,7 @@ export * from './moderation';
 export * from './nameOnlyPlayers';
 export * from './notices';
 export * from './registry';
+export * from './reminders';
 export * from './rules';
 export * from './sessions';
 export * from './split';

@@ -318,6 +318,32 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_990bcd5712179544ae074a7d6c" ON "notices" ("userId", "sequence")
         `);
     await queryRunner.query(`
+            CREATE TABLE "device_reminders" (
+                "tokenId" uuid NOT NULL,
+                "reminderIds" text array NOT NULL,
+                CONSTRAINT "PK_fb4df9b37b80a5bcfd5a75b7182" PRIMARY KEY ("tokenId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "reminder_settings" (
+                "userId" uuid NOT NULL,
+                "offsetHours" smallint array NOT NULL,
+                "alarmTime" text,
+                CONSTRAINT "PK_5e0cea72e1e7075c753580b90cb" PRIMARY KEY ("userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sent_reminders" (
+                "reminderId" text NOT NULL,
+                "userId" uuid NOT NULL,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_6a1aeb646cd078c5adf5e6f03e7" PRIMARY KEY ("reminderId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_f776cc3b8b8246e24b16468856" ON "sent_reminders" ("expiresAt")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "game_memberships" (
                 "sessionId" uuid NOT NULL,
                 "userId" uuid NOT NULL,
@@ -482,6 +508,18 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_58d1864db798e98e662797d415a" FOREIGN KEY ("actorId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "device_reminders"
+            ADD CONSTRAINT "FK_fb4df9b37b80a5bcfd5a75b7182" FOREIGN KEY ("tokenId") REFERENCES "auth_tokens"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reminder_settings"
+            ADD CONSTRAINT "FK_5e0cea72e1e7075c753580b90cb" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sent_reminders"
+            ADD CONSTRAINT "FK_987585a22f46cf85d3ae3348717" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "game_memberships"
             ADD CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -518,6 +556,15 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "game_memberships" DROP CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sent_reminders" DROP CONSTRAINT "FK_987585a22f46cf85d3ae3348717"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reminder_settings" DROP CONSTRAINT "FK_5e0cea72e1e7075c753580b90cb"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "device_reminders" DROP CONSTRAINT "FK_fb4df9b37b80a5bcfd5a75b7182"
         `);
     await queryRunner.query(`
             ALTER TABLE "notices" DROP CONSTRAINT "FK_58d1864db798e98e662797d415a"
@@ -614,6 +661,18 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "game_memberships"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_f776cc3b8b8246e24b16468856"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sent_reminders"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "reminder_settings"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "device_reminders"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_990bcd5712179544ae074a7d6c"

@@ -9,5 +9,6 @@ export { MembersModule } from './members/members.module';
 export { ModerationModule } from './moderation/moderation.module';
 export { NameOnlyPlayersModule } from './name-only-players/name-only-players.module';
 export { NoticesModule } from './notices/notices.module';
+export { RemindersModule } from './reminders/reminders.module';
 export { SessionsModule } from './sessions/sessions.module';
 export { UsersModule } from './users/users.module';

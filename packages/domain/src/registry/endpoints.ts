@@ -9,6 +9,7 @@ import { memberEndpoints } from '../members/endpoints';
 import { moderationEndpoints } from '../moderation/endpoints';
 import { nameOnlyPlayerEndpoints } from '../nameOnlyPlayers/endpoints';
 import { noticeEndpoints } from '../notices/endpoints';
+import { reminderEndpoints } from '../reminders/endpoints';
 import { sessionEndpoints } from '../sessions/endpoints';
 import { userEndpoints } from '../users/endpoints';
 
@@ -24,6 +25,7 @@ export const endpoints = {
   ...moderationEndpoints,
   ...nameOnlyPlayerEndpoints,
   ...noticeEndpoints,
+  ...reminderEndpoints,
   ...sessionEndpoints,
   ...userEndpoints,
 };

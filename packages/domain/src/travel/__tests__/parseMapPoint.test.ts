@@ -1,17 +1,17 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import typedValues from '../../../../../test/fixtures/cases/typed-values.json';
 import { formatMapPoint, mapPointTextSchema, parseMapPoint } from '../..';
 
 const POINT = { lat: 25.1412, lng: 55.2263 };
 
 describe('parseMapPoint', () => {
-  test.each(typedValues.mapPoints)('reads the case %s', (text, expected) => {
+  it.each(typedValues.mapPoints)('reads the case %s', (text, expected) => {
     const result = parseMapPoint(text as string);
     expect(result.ok ? result.value : null).toEqual(expected);
   });
 
-  test.each([
+  it.each([
     '25.1412,55.2263',
     '25.1412 55.2263',
     '(25.1412000, 55.2263000)',
@@ -29,7 +29,7 @@ describe('parseMapPoint', () => {
     expect(parseMapPoint(text)).toEqual({ ok: true, value: POINT });
   });
 
-  test.each([
+  it.each([
     'https://www.google.com/maps/place/Padel/@25.2,55.3,14z/data=!4m6!3m5!8m2!3d25.1412!4d55.2263!16s%2Fg',
     'https://www.google.com/maps/place/P/@25.2,55.3,14z/data=!8m2!3d25.9!4d55.9!3m5!8m2!3d25.1412!4d55.2263',
     'https://www.google.com/maps/search/?api=1&query=25.1412%2C55.2263',
@@ -50,14 +50,14 @@ describe('parseMapPoint', () => {
     expect(parseMapPoint(text)).toEqual({ ok: true, value: POINT });
   });
 
-  test('reads the southern and western hemispheres as negative', () => {
+  it('reads the southern and western hemispheres as negative', () => {
     expect(parseMapPoint(`34°36'S 58°22'30"W`)).toEqual({
       ok: true,
       value: { lat: -34.6, lng: -58.375 },
     });
   });
 
-  test.each([
+  it.each([
     ['https://maps.app.goo.gl/AbCdEf', 'map_link_short'],
     ['https://maps.apple/p/AbCdEf', 'map_link_short'],
     ['https://waze.com/ul/hthrr3squy', 'map_link_short'],
@@ -73,7 +73,7 @@ describe('parseMapPoint', () => {
     expect(parseMapPoint(text)).toEqual({ ok: false, error });
   });
 
-  test('reads back every formatted point', () => {
+  it('reads back every formatted point', () => {
     const createDegrees = (limit: number) =>
       fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((micro) => micro / 1e6);
     fc.assert(
@@ -86,6 +86,6 @@ describe('parseMapPoint', () => {
   });
 });
 
-test('mapPointTextSchema reads blank text as no point', () => {
+it('mapPointTextSchema reads blank text as no point', () => {
   expect(mapPointTextSchema.parse('  ')).toBeNull();
 });

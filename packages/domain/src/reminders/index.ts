@@ -1,0 +1,4 @@
+export * from './endpoints';
+export * from './notices';
+export * from './planReminders';
+export * from './schemas';
