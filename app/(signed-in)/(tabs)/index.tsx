@@ -1,1 +1,1 @@
-export { GroupsScreen as default } from '@/features/groups/screens/GroupsScreen';
+export { HomeScreen as default } from '@/features/home/screens/HomeScreen';

@@ -389,7 +389,7 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_b529b22149280f81ad73eb02e5" ON "signups" ("userId")
+            CREATE INDEX "IDX_ce2d5d9af4f54f20629fb7a478" ON "signups" ("userId", "checkInAt")
         `);
     await queryRunner.query(`
             CREATE TABLE "socket_io_attachments" (
@@ -651,7 +651,7 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "socket_io_attachments"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_b529b22149280f81ad73eb02e5"
+            DROP INDEX "public"."IDX_ce2d5d9af4f54f20629fb7a478"
         `);
     await queryRunner.query(`
             DROP TABLE "signups"

@@ -1,6 +1,7 @@
 export { AuthModule } from './auth/auth.module';
 export { ClubsModule } from './clubs/clubs.module';
 export { DrawsModule } from './draws/draws.module';
+export { GamesModule } from './games/games.module';
 export { GroupsModule } from './groups/groups.module';
 export { HealthModule } from './health/health.module';
 export { ImagesModule } from './images/images.module';

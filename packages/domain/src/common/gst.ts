@@ -57,3 +57,8 @@ export function addDaysTo(date: GstDate, days: number): GstDate {
 export function getWeekday(date: GstDate): number {
   return getISODay(new UTCDate(date));
 }
+
+/** For example "2nd"; in Arabic, the number alone. */
+export function formatOrdinal(value: number, locale: Locale): string {
+  return DATE_LOCALES[locale].localize.ordinalNumber(value);
+}

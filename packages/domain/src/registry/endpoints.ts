@@ -11,6 +11,7 @@ import { nameOnlyPlayerEndpoints } from '../nameOnlyPlayers/endpoints';
 import { noticeEndpoints } from '../notices/endpoints';
 import { reminderEndpoints } from '../reminders/endpoints';
 import { sessionEndpoints } from '../sessions/endpoints';
+import { sessionPlayerEndpoints } from '../sessions/playerEndpoints';
 import { userEndpoints } from '../users/endpoints';
 
 export const endpoints = {
@@ -27,5 +28,6 @@ export const endpoints = {
   ...noticeEndpoints,
   ...reminderEndpoints,
   ...sessionEndpoints,
+  ...sessionPlayerEndpoints,
   ...userEndpoints,
 };

@@ -16,6 +16,20 @@ export const sessionNotices = {
       },
     },
   },
+  invitedToGame: {
+    path,
+    emailCategory: 'change',
+    text: {
+      en: {
+        title: '%{actorName} invited you to play',
+        body: '%{startAt} at %{clubName}. Join to take a place.',
+      },
+      ar: {
+        title: 'دعاك %{actorName} إلى اللعب',
+        body: '%{startAt} في %{clubName}. انضم لتحجز مكانك.',
+      },
+    },
+  },
   promoted: {
     path,
     emailCategory: 'promotion',

@@ -1,6 +1,6 @@
 import { getMinutesBetween, type Instant } from '../common';
 import { splitCost, type CostSplit, type SplitPlayer } from '../split/splitCost';
-import { getPlaceHolders } from './places';
+import { getCapacity, getPlaceHolders } from './places';
 import type { SessionState, SignupState } from './schemas';
 
 function toSplitPlayers(session: SessionState, signup: SignupState): SplitPlayer[] {
@@ -26,6 +26,13 @@ export function splitSessionCost(session: SessionState): CostSplit {
     rules: session.rules,
     players: session.signups.flatMap((signup) => toSplitPlayers(session, signup)),
   });
+}
+
+/** The cost per head once every place is filled. */
+export function estimateFullShareFils(
+  session: Pick<SessionState, 'courts' | 'rules' | 'courtCostFils'>,
+): number {
+  return Math.ceil(session.courtCostFils / getCapacity(session));
 }
 
 /** The cost per head if everyone who holds a place plays on time; null while nobody does. */

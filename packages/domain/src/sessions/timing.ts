@@ -26,6 +26,10 @@ export function isInCheckInWindow(session: Schedule, instant: Instant): boolean 
   );
 }
 
+export function isSignupOpen(session: Pick<SessionState, 'opensAt'>, now: Instant): boolean {
+  return session.opensAt === null || isAtOrAfter(now, session.opensAt);
+}
+
 export function isPastCutoff(session: Pick<SessionState, 'cutoff'>, now: Instant): boolean {
   return isAtOrAfter(now, session.cutoff);
 }

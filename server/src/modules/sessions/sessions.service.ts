@@ -46,7 +46,11 @@ export class SessionsService {
     const { db, userId, body } = context;
     if (body.groupId) requireRole(await findGroupRole(db, userId, body.groupId), ['admin']);
     await requireVisibleClub(db, userId, body.clubId);
-    return getSessionView(context, await this.insertSession(context, body));
+    const sessionId = await this.insertSession(context, body);
+    // The host of a friend game plays in it; a group session starts empty.
+    if (!body.groupId)
+      await this.commands.applyCommands(context, sessionId, { type: 'join', userId });
+    return getSessionView(context, sessionId);
   }
 
   /** Returns the new session's id. Without a `groupId`, the actor hosts it as a friend game. */

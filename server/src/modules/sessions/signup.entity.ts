@@ -14,6 +14,7 @@ import { InstantColumn } from '#platform/database/columns';
 import { SessionEntity } from './session.entity';
 
 @Entity('signups')
+@Index(['userId', 'checkInAt'])
 @Check(`(position > 0) = (status IN ('confirmed', 'offered', 'standby'))`)
 @Check(`("offerAudience" IS NOT NULL) = (status = 'offered')`)
 @Exclusion(
@@ -24,7 +25,6 @@ export class SignupEntity implements SignupState {
   @PrimaryColumn('uuid')
   sessionId!: string;
 
-  @Index()
   @PrimaryColumn('uuid')
   userId!: string;
 

@@ -1,0 +1,141 @@
+import { LIMITS, hasStarted, isActive, isFinished, type Session } from '@arba/domain';
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button, Card, IconButton, ListItem, Row, Sheet } from '@/components/ui';
+import { useApiCommand } from '@/hooks/useApiCommand';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/i18n';
+import { useChangeCourts } from '../hooks/useChangeCourts';
+
+interface AdminSheetProps {
+  session: Session;
+  onClose: () => void;
+}
+
+function CourtButtons({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  const { changeCourts, isPending } = useChangeCourts(session);
+  return (
+    <Row wrap>
+      <Button
+        grow
+        isCompact
+        variant="outlined"
+        icon="minus"
+        label={t('sessions.admin.releaseCourt')}
+        disabled={isPending || session.courts === 1}
+        onPress={() => changeCourts(session.courts - 1)}
+      />
+      <Button
+        grow
+        isCompact
+        variant="outlined"
+        icon="plus"
+        label={t('sessions.admin.addCourt')}
+        disabled={isPending || session.courts === LIMITS.sessionCourts}
+        onPress={() => changeCourts(session.courts + 1)}
+      />
+    </Row>
+  );
+}
+
+function CancelButton({ session, onClose }: AdminSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const cancelSession = useApiCommand('cancelSession');
+
+  async function confirmAndCancel(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('sessions.admin.cancelTitle'),
+      message: t('sessions.admin.cancelMessage'),
+      confirmLabel: t('sessions.admin.cancelConfirm'),
+      cancelLabel: t('sessions.admin.cancelKeep'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const result = await cancelSession.sendWithToast({ params: { id: session.id } });
+    if (result.ok) onClose();
+  }
+
+  return (
+    <Button
+      variant="danger"
+      label={t('sessions.admin.cancel')}
+      isBusy={cancelSession.isPending}
+      onPress={confirmAndCancel}
+    />
+  );
+}
+
+function AdminSheet({ session, onClose }: AdminSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const now = useNow();
+
+  function openScreen(segment: string): void {
+    onClose();
+    router.push(`/sessions/${session.id}/${segment}`);
+  }
+
+  return (
+    <Sheet title={t('sessions.admin.title')} onClose={onClose}>
+      <Card gap="none">
+        {isActive(session) && (
+          <>
+            <ListItem
+              icon="users"
+              title={t('sessions.admin.players')}
+              subtitle={t('sessions.admin.playersHint')}
+              onPress={() => openScreen('players')}
+            />
+            <ListItem
+              icon="edit-2"
+              title={t('sessions.admin.edit')}
+              subtitle={t('sessions.admin.editHint')}
+              onPress={() => openScreen('edit')}
+            />
+          </>
+        )}
+        {isActive(session) && hasStarted(session, now) && (
+          <ListItem
+            icon="check-square"
+            title={t('sessions.admin.rollCall')}
+            subtitle={t('sessions.admin.rollCallHint')}
+            onPress={() => openScreen('roll-call')}
+          />
+        )}
+        {isFinished(session) && (
+          <ListItem
+            icon="check-square"
+            title={t('sessions.admin.correct')}
+            onPress={() => openScreen('roll-call')}
+          />
+        )}
+        <ListItem
+          icon="list"
+          title={t('sessions.admin.audit')}
+          onPress={() => openScreen('audit')}
+        />
+      </Card>
+      {isActive(session) && <CourtButtons session={session} />}
+      {isActive(session) && <CancelButton session={session} onClose={onClose} />}
+    </Sheet>
+  );
+}
+
+/** The header button that opens every admin tool in one sheet. */
+export function AdminMenu({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="sliders"
+        label={t('sessions.admin.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <AdminSheet session={session} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

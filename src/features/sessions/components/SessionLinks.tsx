@@ -1,0 +1,44 @@
+import { isActive, type Session } from '@arba/domain';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Card, ListItem } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+
+/** The session's other screens. */
+export function SessionLinks({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const openScreen = (segment: string): void => router.push(`/sessions/${session.id}/${segment}`);
+  return (
+    <Card gap="none">
+      {isActive(session) && (
+        <ListItem
+          icon="navigation"
+          title={t('sessions.links.gameDay')}
+          onPress={() => openScreen('game-day')}
+        />
+      )}
+      {session.state !== 'cancelled' && (
+        <ListItem
+          icon="shuffle"
+          title={t('sessions.links.draw')}
+          onPress={() => openScreen('draw')}
+        />
+      )}
+      {isActive(session) && (
+        <ListItem
+          icon="pie-chart"
+          title={t('sessions.links.split')}
+          onPress={() => openScreen('split')}
+        />
+      )}
+      {session.role === 'admin' && (
+        <ListItem
+          icon="repeat"
+          title={t('sessions.links.repeat')}
+          onPress={() => router.push(`/sessions/new?repeat=${session.id}`)}
+        />
+      )}
+    </Card>
+  );
+}

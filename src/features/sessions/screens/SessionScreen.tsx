@@ -1,0 +1,57 @@
+import { isFinished, type Session } from '@arba/domain';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/i18n';
+import { AdminBanners } from '../components/AdminBanners';
+import { AdminMenu } from '../components/AdminMenu';
+import { GuestSection } from '../components/GuestSection';
+import { OwnPlaceButtons } from '../components/OwnPlaceButtons';
+import { PlayerBanner } from '../components/PlayerBanner';
+import { SessionCourts } from '../components/SessionCourts';
+import { SessionLinks } from '../components/SessionLinks';
+import { SessionLoader } from '../components/SessionLoader';
+import { SessionSummary } from '../components/SessionSummary';
+import { NoShowList, StandbyList } from '../components/SignupLists';
+import { SplitButton } from '../components/SplitButton';
+import { useOwnActions } from '../hooks/useOwnActions';
+import { formatOrganiser, formatSessionTitle } from '../sessionText';
+
+function SessionDetail({ session }: { session: Session }): ReactNode {
+  const translator = useTranslation();
+  const now = useNow();
+  const hasActions = useOwnActions(session).length > 0;
+  return (
+    <Screen
+      title={formatSessionTitle(translator, session, now)}
+      subtitle={formatOrganiser(translator, session)}
+      parentHref="/"
+      actions={session.role === 'admin' && <AdminMenu session={session} />}
+      footer={
+        isFinished(session) ? (
+          <SplitButton session={session} />
+        ) : (
+          hasActions && <OwnPlaceButtons session={session} />
+        )
+      }
+    >
+      <PlayerBanner session={session} />
+      {session.role === 'admin' && <AdminBanners session={session} />}
+      <SessionSummary session={session} />
+      <SessionCourts session={session} />
+      <StandbyList session={session} />
+      <NoShowList session={session} />
+      <GuestSection session={session} />
+      <SessionLinks session={session} />
+    </Screen>
+  );
+}
+
+export function SessionScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SessionLoader title={t('sessions.loadingTitle')}>
+      {(session) => <SessionDetail session={session} />}
+    </SessionLoader>
+  );
+}

@@ -1,0 +1,62 @@
+import {
+  findSignup,
+  getCourtPlaces,
+  getMinutesBetween,
+  isPastCutoff,
+  toGstTime,
+  type Instant,
+  type Session,
+  type Signup,
+} from '@arba/domain';
+import { formatDuration, formatPersonName, formatRelativeDay, type Translator } from '@/i18n';
+
+/** A card names this many courts that need players before it counts the rest. */
+const MAX_NAMED_COURTS = 2;
+
+/** For example "Tomorrow, 19:30". */
+export function formatSessionTitle(
+  translator: Translator,
+  { start }: Pick<Session, 'start'>,
+  now: Instant,
+): string {
+  const day = formatRelativeDay(translator, start, now);
+  return translator.t('sessions.title', { day, time: toGstTime(start) });
+}
+
+/** The group's name, or whose friend game it is. */
+export function formatOrganiser(translator: Translator, session: Session): string {
+  const name = formatPersonName(translator, { displayName: session.hostName ?? '' });
+  return session.groupName ?? translator.t('sessions.hostedBy', { name });
+}
+
+export function formatCutoffCountdown(
+  translator: Translator,
+  session: Session,
+  now: Instant,
+): string {
+  if (isPastCutoff(session, now)) return translator.t('sessions.cutoffPassed');
+  const remainingMin = Math.max(1, getMinutesBetween(now, session.cutoff));
+  return translator.t('sessions.cutoffIn', { duration: formatDuration(translator, remainingMin) });
+}
+
+/** At most two lines, however many courts need players. */
+export function formatCourtNeeds({ t }: Translator, session: Session): string[] {
+  const needs = getCourtPlaces(session)
+    .filter((court) => court.freeCount > 0)
+    .map((court) => t('sessions.courtNeeds', { court: court.courtNumber, count: court.freeCount }));
+  if (needs.length <= MAX_NAMED_COURTS) return needs;
+  return [...needs.slice(0, 1), t('sessions.moreEmptyCourts', { count: needs.length - 1 })];
+}
+
+/** Who brought a guest; undefined for a member. */
+export function formatSponsor(
+  translator: Translator,
+  session: Session,
+  { sponsorId }: Signup,
+): string | undefined {
+  if (!sponsorId) return undefined;
+  const sponsor = findSignup(session, sponsorId)?.user;
+  return sponsor
+    ? translator.t('sessions.guests.guestOf', { name: formatPersonName(translator, sponsor) })
+    : translator.t('sessions.guests.guest');
+}
