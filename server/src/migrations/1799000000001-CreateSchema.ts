@@ -190,6 +190,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             WHERE "nextTransitionAt" IS NOT NULL
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_c6ce35322832d5165efef999fe" ON "sessions" ("start")
+            WHERE state IN ('open', 'locked')
+        `);
+    await queryRunner.query(`
             CREATE INDEX "IDX_8ed0c0c712f0074cbca81cf164" ON "sessions" ("clubId", "start")
         `);
     await queryRunner.query(`
@@ -733,6 +737,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_8ed0c0c712f0074cbca81cf164"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c6ce35322832d5165efef999fe"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_6dd2ebb5d6d9487172e5f208e0"

@@ -17,6 +17,7 @@ import { InstantColumn } from '#platform/database/columns';
 @Entity('sessions')
 @Index(['groupId', 'start'])
 @Index(['clubId', 'start'])
+@Index(['start'], { where: `state IN ('open', 'locked')` })
 @Index(['nextTransitionAt'], { where: '"nextTransitionAt" IS NOT NULL' })
 @Check('("groupId" IS NULL) <> ("hostId" IS NULL)')
 @Check('cutoff <= start AND courts BETWEEN 1 AND 16 AND "durationMin" > 0 AND "courtCostFils" >= 0')
