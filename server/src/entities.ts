@@ -1,3 +1,4 @@
+export { AnnouncementEntity } from '#modules/announcements/announcement.entity';
 export { AuditEntryEntity } from '#modules/audit/audit-entry.entity';
 export { SignInCodeEntity } from '#modules/auth/sign-in-code.entity';
 export { ClubStaffEntity } from '#modules/clubs/club-staff.entity';

@@ -43,34 +43,20 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "audit_entries" (
+            CREATE TABLE "rules" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "sequence" BIGSERIAL NOT NULL,
-                "groupId" uuid,
-                "sessionId" uuid,
-                "actorId" uuid,
-                "action" text NOT NULL,
-                "targetId" uuid NOT NULL,
-                "subjectId" uuid,
-                "before" jsonb,
-                "after" jsonb,
-                "at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_6b1623bcad4d04530b76548d619" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_84d61c552b5f49480d2ec176fe" ON "audit_entries" ("sessionId", "sequence")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_f254d5990c888a89732352dd7e" ON "audit_entries" ("groupId", "sequence")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "sign_in_codes" (
-                "emailHash" text NOT NULL,
-                "codeHash" text NOT NULL,
-                "attemptCount" smallint NOT NULL,
-                "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_8d7964d4d8750c3d1a518d1f05f" PRIMARY KEY ("emailHash")
+                "maxPerCourt" smallint NOT NULL,
+                "cutoffHours" smallint NOT NULL,
+                "lateTiers" jsonb NOT NULL,
+                "noShowFeeFils" integer NOT NULL,
+                "offerWaivesFee" boolean NOT NULL,
+                "allowGuests" boolean NOT NULL,
+                CONSTRAINT "CHK_84fa09f542f9f934a6d4bd252b" CHECK (
+                    "maxPerCourt" BETWEEN 2 AND 6
+                    AND "cutoffHours" >= 0
+                    AND "noShowFeeFils" >= 0
+                ),
+                CONSTRAINT "PK_10fef696a7d61140361b1b23608" PRIMARY KEY ("id")
             )
         `);
     await queryRunner.query(`
@@ -92,6 +78,17 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                     level BETWEEN 1 AND 7
                 ),
                 CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "groups" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text NOT NULL,
+                "ownerId" uuid NOT NULL,
+                "rulesId" uuid NOT NULL,
+                "memberCount" integer NOT NULL DEFAULT '0',
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_659d1483316afb28afd3a90646e" PRIMARY KEY ("id")
             )
         `);
     await queryRunner.query(`
@@ -119,44 +116,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_94224c32237e62fdf08a6d7d7a" ON "clubs" ("bookingMode", "name", "id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "club_staff" (
-                "clubId" uuid NOT NULL,
-                "userId" uuid NOT NULL,
-                CONSTRAINT "PK_4fe656429573b7d05b6c60ed7f3" PRIMARY KEY ("clubId", "userId")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_599dabdfa8e5d4e70dc7fee5fc" ON "club_staff" ("userId")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "rules" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "maxPerCourt" smallint NOT NULL,
-                "cutoffHours" smallint NOT NULL,
-                "lateTiers" jsonb NOT NULL,
-                "noShowFeeFils" integer NOT NULL,
-                "offerWaivesFee" boolean NOT NULL,
-                "allowGuests" boolean NOT NULL,
-                CONSTRAINT "CHK_84fa09f542f9f934a6d4bd252b" CHECK (
-                    "maxPerCourt" BETWEEN 2 AND 6
-                    AND "cutoffHours" >= 0
-                    AND "noShowFeeFils" >= 0
-                ),
-                CONSTRAINT "PK_10fef696a7d61140361b1b23608" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "groups" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "name" text NOT NULL,
-                "ownerId" uuid NOT NULL,
-                "rulesId" uuid NOT NULL,
-                "memberCount" integer NOT NULL DEFAULT '0',
-                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_659d1483316afb28afd3a90646e" PRIMARY KEY ("id")
-            )
         `);
     await queryRunner.query(`
             CREATE TABLE "sessions" (
@@ -198,6 +157,69 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_559d858bb552f49a5a56331135" ON "sessions" ("groupId", "start")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "announcements" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "groupId" uuid,
+                "sessionId" uuid,
+                "authorId" uuid NOT NULL,
+                "text" text NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "CHK_1eddbb766cc406dbc6cead8b84" CHECK (("groupId" IS NULL) <> ("sessionId" IS NULL)),
+                CONSTRAINT "PK_b3ad760876ff2e19d58e05dc8b0" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_92d72877cc8c092c83f37c6275" ON "announcements" ("authorId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_a3ddacb046153fa8811ffd72d4" ON "announcements" ("sessionId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_831a6f4f9966a2c18dcc3e29e4" ON "announcements" ("groupId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "audit_entries" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "groupId" uuid,
+                "sessionId" uuid,
+                "actorId" uuid,
+                "action" text NOT NULL,
+                "targetId" uuid NOT NULL,
+                "subjectId" uuid,
+                "before" jsonb,
+                "after" jsonb,
+                "at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_6b1623bcad4d04530b76548d619" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_84d61c552b5f49480d2ec176fe" ON "audit_entries" ("sessionId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_f254d5990c888a89732352dd7e" ON "audit_entries" ("groupId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sign_in_codes" (
+                "emailHash" text NOT NULL,
+                "codeHash" text NOT NULL,
+                "attemptCount" smallint NOT NULL,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_8d7964d4d8750c3d1a518d1f05f" PRIMARY KEY ("emailHash")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "club_staff" (
+                "clubId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                CONSTRAINT "PK_4fe656429573b7d05b6c60ed7f3" PRIMARY KEY ("clubId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_599dabdfa8e5d4e70dc7fee5fc" ON "club_staff" ("userId")
         `);
     await queryRunner.query(`
             CREATE TABLE "draws" (
@@ -408,24 +430,16 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_c25fb956ebada4b256501585cca" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "clubs"
-            ADD CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "club_staff"
-            ADD CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "club_staff"
-            ADD CONSTRAINT "FK_599dabdfa8e5d4e70dc7fee5fc5" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "groups"
             ADD CONSTRAINT "FK_403e07041741b687767d76e91d2" FOREIGN KEY ("rulesId") REFERENCES "rules"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "groups"
             ADD CONSTRAINT "FK_4d8d8897aef1c049336d8dde13f" FOREIGN KEY ("ownerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "clubs"
+            ADD CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "sessions"
@@ -442,6 +456,26 @@ export class CreateSchema1799000000001 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "sessions"
             ADD CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197" FOREIGN KEY ("hostId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "announcements"
+            ADD CONSTRAINT "FK_92d72877cc8c092c83f37c62752" FOREIGN KEY ("authorId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "announcements"
+            ADD CONSTRAINT "FK_ec5bfaa1866b04a3b8162bc800b" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "announcements"
+            ADD CONSTRAINT "FK_f0d3ed75222b2bbbd1f13115e48" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_staff"
+            ADD CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_staff"
+            ADD CONSTRAINT "FK_599dabdfa8e5d4e70dc7fee5fc5" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "draws"
@@ -622,6 +656,21 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "draws" DROP CONSTRAINT "FK_567003ac08f715d98ee6f387c55"
         `);
     await queryRunner.query(`
+            ALTER TABLE "club_staff" DROP CONSTRAINT "FK_599dabdfa8e5d4e70dc7fee5fc5"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_staff" DROP CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "announcements" DROP CONSTRAINT "FK_f0d3ed75222b2bbbd1f13115e48"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "announcements" DROP CONSTRAINT "FK_ec5bfaa1866b04a3b8162bc800b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "announcements" DROP CONSTRAINT "FK_92d72877cc8c092c83f37c62752"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197"
         `);
     await queryRunner.query(`
@@ -634,19 +683,13 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_ccfe13cce981f121134eea3c403"
         `);
     await queryRunner.query(`
+            ALTER TABLE "clubs" DROP CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "groups" DROP CONSTRAINT "FK_4d8d8897aef1c049336d8dde13f"
         `);
     await queryRunner.query(`
             ALTER TABLE "groups" DROP CONSTRAINT "FK_403e07041741b687767d76e91d2"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "club_staff" DROP CONSTRAINT "FK_599dabdfa8e5d4e70dc7fee5fc5"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "club_staff" DROP CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "clubs" DROP CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3"
         `);
     await queryRunner.query(`
             ALTER TABLE "auth_tokens" DROP CONSTRAINT "FK_c25fb956ebada4b256501585cca"
@@ -733,6 +776,36 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "draws"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_599dabdfa8e5d4e70dc7fee5fc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "club_staff"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sign_in_codes"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_f254d5990c888a89732352dd7e"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_84d61c552b5f49480d2ec176fe"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "audit_entries"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_831a6f4f9966a2c18dcc3e29e4"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_a3ddacb046153fa8811ffd72d4"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_92d72877cc8c092c83f37c6275"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "announcements"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_559d858bb552f49a5a56331135"
         `);
     await queryRunner.query(`
@@ -748,18 +821,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "sessions"
         `);
     await queryRunner.query(`
-            DROP TABLE "groups"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "rules"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_599dabdfa8e5d4e70dc7fee5fc"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "club_staff"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_94224c32237e62fdf08a6d7d7a"
         `);
     await queryRunner.query(`
@@ -769,19 +830,13 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "clubs"
         `);
     await queryRunner.query(`
+            DROP TABLE "groups"
+        `);
+    await queryRunner.query(`
             DROP TABLE "users"
         `);
     await queryRunner.query(`
-            DROP TABLE "sign_in_codes"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_f254d5990c888a89732352dd7e"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_84d61c552b5f49480d2ec176fe"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "audit_entries"
+            DROP TABLE "rules"
         `);
     await queryRunner.query(`
             DROP TABLE "rate_limits"

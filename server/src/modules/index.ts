@@ -1,3 +1,4 @@
+export { AnnouncementsModule } from './announcements/announcements.module';
 export { AuthModule } from './auth/auth.module';
 export { ClubsModule } from './clubs/clubs.module';
 export { DrawsModule } from './draws/draws.module';
@@ -11,5 +12,6 @@ export { ModerationModule } from './moderation/moderation.module';
 export { NameOnlyPlayersModule } from './name-only-players/name-only-players.module';
 export { NoticesModule } from './notices/notices.module';
 export { RemindersModule } from './reminders/reminders.module';
+export { RulesModule } from './rules/rules.module';
 export { SessionsModule } from './sessions/sessions.module';
 export { UsersModule } from './users/users.module';

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 /** The kinds of data whose changes the server announces to connected clients. */
 export const LIVE_TOPICS = [
   'account',
+  'announcement',
   'booking',
   'club',
   'draw',

@@ -30,4 +30,12 @@ export const groupEndpoints = {
     topics: ['group'],
     isCachedOffline: true,
   },
+  renameGroup: {
+    method: 'PATCH',
+    path: '/groups/:id',
+    summary: 'Rename a group',
+    params: idParamsSchema,
+    body: z.object({ name: nameSchema }),
+    response: groupSchema,
+  },
 } satisfies EndpointMap;

@@ -1,10 +1,18 @@
 import { z } from 'zod';
 import type { EndpointMap } from '../api/definitions';
-import { createPageSchema, idParamsSchema, pageQuerySchema } from '../api/schemas';
+import {
+  createPageSchema,
+  emptySchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../api/schemas';
 import { LIMITS } from '../common';
 import { normalizeLine } from '../input/normalize';
 import { personSchema } from '../users/schemas';
 import { memberSchema } from './schemas';
+
+const memberParamsSchema = idParamsSchema.extend({ userId: idSchema });
 
 export const memberEndpoints = {
   listMembers: {
@@ -18,5 +26,48 @@ export const memberEndpoints = {
     }),
     response: createPageSchema(memberSchema),
     topics: ['group'],
+  },
+  changeMemberRole: {
+    method: 'PATCH',
+    path: '/groups/:id/members/:userId',
+    summary: "Change a member's role",
+    params: memberParamsSchema,
+    body: memberSchema.pick({ role: true }),
+    response: emptySchema,
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/groups/:id/members/:userId',
+    summary: 'Remove a member from the group and, free of charge, from its coming sessions',
+    params: memberParamsSchema,
+    response: emptySchema,
+  },
+  handOverGroup: {
+    method: 'POST',
+    path: '/groups/:id/hand-over',
+    summary: 'Make another member the owner; the previous owner stays an admin',
+    params: idParamsSchema,
+    body: memberSchema.pick({ userId: true }),
+    response: emptySchema,
+  },
+  previewLeavingGroup: {
+    method: 'GET',
+    path: '/groups/:id/leave',
+    summary: 'Read what leaving the group now would mean for the caller',
+    params: idParamsSchema,
+    response: z.object({
+      mustHandOver: z.boolean(),
+      /** The coming sessions that list the caller or one of their guests. */
+      sessionCount: z.int(),
+      feeAtStakeFils: z.int(),
+    }),
+    topics: ['group', 'session'],
+  },
+  leaveGroup: {
+    method: 'POST',
+    path: '/groups/:id/leave',
+    summary: 'Leave the group and drop out of its coming sessions; debts and history stay',
+    params: idParamsSchema,
+    response: emptySchema,
   },
 } satisfies EndpointMap;

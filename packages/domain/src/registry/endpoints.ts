@@ -1,3 +1,4 @@
+import { announcementEndpoints } from '../announcements/endpoints';
 import { authEndpoints } from '../auth/endpoints';
 import { clubEndpoints } from '../clubs/endpoints';
 import { drawEndpoints } from '../draws/endpoints';
@@ -10,11 +11,13 @@ import { moderationEndpoints } from '../moderation/endpoints';
 import { nameOnlyPlayerEndpoints } from '../nameOnlyPlayers/endpoints';
 import { noticeEndpoints } from '../notices/endpoints';
 import { reminderEndpoints } from '../reminders/endpoints';
+import { rulesEndpoints } from '../rules/endpoints';
 import { sessionEndpoints } from '../sessions/endpoints';
 import { sessionPlayerEndpoints } from '../sessions/playerEndpoints';
 import { userEndpoints } from '../users/endpoints';
 
 export const endpoints = {
+  ...announcementEndpoints,
   ...authEndpoints,
   ...clubEndpoints,
   ...drawEndpoints,
@@ -27,6 +30,7 @@ export const endpoints = {
   ...nameOnlyPlayerEndpoints,
   ...noticeEndpoints,
   ...reminderEndpoints,
+  ...rulesEndpoints,
   ...sessionEndpoints,
   ...sessionPlayerEndpoints,
   ...userEndpoints,

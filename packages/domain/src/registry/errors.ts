@@ -6,6 +6,7 @@ import { groupErrors } from '../groups/errors';
 import { imageErrors } from '../images/errors';
 import { inputErrors } from '../input/errors';
 import { inviteErrors } from '../invites/errors';
+import { memberErrors } from '../members/errors';
 import { rulesErrors } from '../rules/errors';
 import { sessionErrors } from '../sessions/errors';
 import { travelErrors } from '../travel/errors';
@@ -19,6 +20,7 @@ export const errors = {
   ...imageErrors,
   ...inputErrors,
   ...inviteErrors,
+  ...memberErrors,
   ...rulesErrors,
   ...sessionErrors,
   ...travelErrors,

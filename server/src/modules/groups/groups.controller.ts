@@ -22,4 +22,9 @@ export class GroupsController {
   getGroup(@Context() context: RequestContext<'getGroup'>): Promise<Group> {
     return this.groups.getGroup(context, context.params.id);
   }
+
+  @Route('renameGroup', allowGroup('admin'))
+  renameGroup(@Context() context: RequestContext<'renameGroup'>): Promise<Group> {
+    return this.groups.renameGroup(context);
+  }
 }

@@ -44,6 +44,13 @@ export class MembershipsService {
     this.live.reconnectUser(work, userId);
   }
 
+  /** The caller holds the group's lock and writes the audit entry. */
+  async setRole(work: UnitOfWork, groupId: string, userId: string, role: GroupRole): Promise<void> {
+    await work.db.update(MembershipEntity, { groupId, userId }, { role });
+    this.publishGroup(work, groupId);
+    this.live.reconnectUser(work, userId);
+  }
+
   /** Deletes the membership only. The caller holds the group's lock and writes the audit entry. */
   async deleteMembership(work: UnitOfWork, groupId: string, userId: string): Promise<void> {
     await work.db.delete(MembershipEntity, { groupId, userId });

@@ -1,5 +1,15 @@
 import { Module } from '@nestjs/common';
+import { GroupsModule } from '#modules/groups/groups.module';
+import { NoticesModule } from '#modules/notices/notices.module';
+import { SessionsModule } from '#modules/sessions/sessions.module';
+import { DeparturesService } from './departures.service';
+import { MemberRolesService } from './member-roles.service';
 import { MembersController } from './members.controller';
 
-@Module({ controllers: [MembersController] })
+@Module({
+  imports: [GroupsModule, NoticesModule, SessionsModule],
+  controllers: [MembersController],
+  providers: [MemberRolesService, DeparturesService],
+  exports: [DeparturesService],
+})
 export class MembersModule {}

@@ -6,4 +6,9 @@ export const groupErrors: Translation<typeof source> = {
   invite_invalid: 'لم تعد الدعوة صالحة',
   expiry_in_past: 'اختر تاريخ انتهاء في المستقبل.',
   late_tier_duplicate: 'يبدأ رسما تأخير من الدقيقة نفسها. غيّر أحدهما.',
+  whole_number_invalid: 'أدخل عددًا صحيحًا، مثل 12.',
+  owner_must_hand_over: 'أنت مالك %{groupName}. انقل ملكيتها إلى عضو آخر أولًا.',
+  owner_protected: 'يبقى المالك مشرفًا حتى ينقل ملكية المجموعة.',
+  cannot_remove_self: 'لإزالة نفسك، غادر المجموعة.',
+  account_required: 'ليس لهذا اللاعب حساب بعد. أرسل إليه رابطه الشخصي أولًا.',
 };
