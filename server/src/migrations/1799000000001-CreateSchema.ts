@@ -246,6 +246,18 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
         `);
     await queryRunner.query(`
+            CREATE TABLE "session_outcomes" (
+                "sessionId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "sessionStart" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "outcome" text NOT NULL,
+                CONSTRAINT "PK_4c353d635b852d547c061cf59fc" PRIMARY KEY ("sessionId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_79ff8ec6fda447519fea854af3" ON "session_outcomes" ("userId", "sessionStart", "sessionId")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "images" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "userId" uuid,
@@ -295,6 +307,83 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_acd9399f60cbcffed6aa5becda" ON "invites" ("groupId", "sequence")
             WHERE NOT revoked
                 AND "playerId" IS NULL
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "charges" (
+                "id" uuid NOT NULL,
+                "sessionId" uuid NOT NULL,
+                "ledgerId" uuid NOT NULL,
+                "sessionStart" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "userId" uuid NOT NULL,
+                "playerId" uuid NOT NULL,
+                "kind" text NOT NULL,
+                "amountFils" integer NOT NULL,
+                "entries" jsonb NOT NULL,
+                "isBilledToPayee" boolean NOT NULL,
+                "claimedAt" TIMESTAMP(3) WITH TIME ZONE,
+                "status" text NOT NULL,
+                "paidFils" integer NOT NULL,
+                "waivedFils" integer NOT NULL,
+                "outstandingFils" integer NOT NULL,
+                CONSTRAINT "UQ_4d6fe9ccd6a570a638cc5da1405" UNIQUE ("sessionId", "playerId", "kind"),
+                CONSTRAINT "CHK_b690c1392bb8bc28a2b2d6e14e" CHECK ((status = 'open') = ("outstandingFils" <> 0)),
+                CONSTRAINT "CHK_dfea3e40b627708f6080b7ad83" CHECK (
+                    "amountFils" > 0
+                    OR (
+                        "amountFils" = 0
+                        AND entries <> '[]'
+                    )
+                ),
+                CONSTRAINT "CHK_108e207ed5dcf9eef704a48065" CHECK (
+                    "amountFils" = "paidFils" + "waivedFils" + "outstandingFils"
+                ),
+                CONSTRAINT "PK_0c6feb10df0fa460714f8464dce" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_333efda330b5d68da1e2bd6b09" ON "charges" ("userId", "sessionStart", "sessionId")
+            WHERE status = 'open'
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_57c89a3d3d59e8e0f5dbc9a10f" ON "charges" ("userId", "sessionStart", "sessionId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_6b03ec94155a5cd17179da8b5f" ON "charges" ("ledgerId", "sessionStart", "sessionId")
+            WHERE status = 'open'
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_347f18e2e23bc3993874208cc6" ON "charges" ("ledgerId", "sessionStart", "sessionId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "desk_receipts" (
+                "sessionId" uuid NOT NULL,
+                "playerId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "amountFils" integer NOT NULL,
+                "pendingFils" integer NOT NULL,
+                CONSTRAINT "CHK_59a249b364b472dc63a733e388" CHECK (
+                    "amountFils" > 0
+                    AND "pendingFils" BETWEEN 0 AND "amountFils"
+                ),
+                CONSTRAINT "PK_5213ba17e698bd0a6f6d730c21a" PRIMARY KEY ("sessionId", "playerId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "payment_reminders" (
+                "ledgerId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "sentAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_38cea9b58e80be42859fb6545b0" PRIMARY KEY ("ledgerId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "splits" (
+                "sessionId" uuid NOT NULL,
+                "payeeId" uuid,
+                "working" jsonb NOT NULL DEFAULT '[]',
+                "uncoveredFils" integer NOT NULL DEFAULT '0',
+                CONSTRAINT "PK_0e703db71d30b6032eb9a8e53db" PRIMARY KEY ("sessionId")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "blocked_people" (
@@ -490,6 +579,14 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_187d573e43b2c2aa3960df20b78" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "session_outcomes"
+            ADD CONSTRAINT "FK_891e254186e06049eaaaa6dbf01" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "session_outcomes"
+            ADD CONSTRAINT "FK_470a3a4e7d777e96e0dae58dd38" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "images"
             ADD CONSTRAINT "FK_96514329909c945f10974aff5f8" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -516,6 +613,42 @@ export class CreateSchema1799000000001 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "invites"
             ADD CONSTRAINT "FK_39935db8d0070ca313e387d95e2" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "charges"
+            ADD CONSTRAINT "FK_9f114e14abd63a06db1c09d59cf" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "charges"
+            ADD CONSTRAINT "FK_0539ee450cf7ee6bd31c5cf8a1e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "charges"
+            ADD CONSTRAINT "FK_5e78b30b3c70727e447b40b5631" FOREIGN KEY ("playerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "desk_receipts"
+            ADD CONSTRAINT "FK_cc3cab81f5dc5f92a99cb18edae" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "desk_receipts"
+            ADD CONSTRAINT "FK_d8f466e16f0f389e764a6936525" FOREIGN KEY ("playerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "desk_receipts"
+            ADD CONSTRAINT "FK_0d9e610930b517f64a752929c54" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "payment_reminders"
+            ADD CONSTRAINT "FK_5974115c505b210ca593b1186bc" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "splits"
+            ADD CONSTRAINT "FK_0e703db71d30b6032eb9a8e53db" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "splits"
+            ADD CONSTRAINT "FK_cd88bd9409fc329472582a67b52" FOREIGN KEY ("payeeId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "blocked_people"
@@ -626,6 +759,33 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "blocked_people" DROP CONSTRAINT "FK_71db4b150d54202601c8819a57d"
         `);
     await queryRunner.query(`
+            ALTER TABLE "splits" DROP CONSTRAINT "FK_cd88bd9409fc329472582a67b52"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "splits" DROP CONSTRAINT "FK_0e703db71d30b6032eb9a8e53db"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "payment_reminders" DROP CONSTRAINT "FK_5974115c505b210ca593b1186bc"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "desk_receipts" DROP CONSTRAINT "FK_0d9e610930b517f64a752929c54"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "desk_receipts" DROP CONSTRAINT "FK_d8f466e16f0f389e764a6936525"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "desk_receipts" DROP CONSTRAINT "FK_cc3cab81f5dc5f92a99cb18edae"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "charges" DROP CONSTRAINT "FK_5e78b30b3c70727e447b40b5631"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "charges" DROP CONSTRAINT "FK_0539ee450cf7ee6bd31c5cf8a1e"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "charges" DROP CONSTRAINT "FK_9f114e14abd63a06db1c09d59cf"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "invites" DROP CONSTRAINT "FK_39935db8d0070ca313e387d95e2"
         `);
     await queryRunner.query(`
@@ -645,6 +805,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "images" DROP CONSTRAINT "FK_96514329909c945f10974aff5f8"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "session_outcomes" DROP CONSTRAINT "FK_470a3a4e7d777e96e0dae58dd38"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "session_outcomes" DROP CONSTRAINT "FK_891e254186e06049eaaaa6dbf01"
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_187d573e43b2c2aa3960df20b78"
@@ -746,6 +912,30 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "blocked_people"
         `);
     await queryRunner.query(`
+            DROP TABLE "splits"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "payment_reminders"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "desk_receipts"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_347f18e2e23bc3993874208cc6"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_6b03ec94155a5cd17179da8b5f"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_57c89a3d3d59e8e0f5dbc9a10f"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_333efda330b5d68da1e2bd6b09"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "charges"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_acd9399f60cbcffed6aa5becda"
         `);
     await queryRunner.query(`
@@ -765,6 +955,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "images"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_79ff8ec6fda447519fea854af3"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "session_outcomes"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_187d573e43b2c2aa3960df20b7"

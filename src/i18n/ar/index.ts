@@ -15,3 +15,4 @@ export { profileForm } from './profileForm';
 export { rules } from './rules';
 export { sessions } from './sessions';
 export { travel } from './travel';
+export { working } from './working';

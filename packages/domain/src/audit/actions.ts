@@ -1,5 +1,7 @@
 export const AUDIT_ACTIONS = [
   'charge.adjusted',
+  'charge.claimDeclined',
+  'charge.claimed',
   'charge.created',
   'charge.reassigned',
   'charge.removed',

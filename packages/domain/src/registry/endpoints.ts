@@ -4,8 +4,10 @@ import { clubEndpoints } from '../clubs/endpoints';
 import { drawEndpoints } from '../draws/endpoints';
 import { groupEndpoints } from '../groups/endpoints';
 import { healthEndpoints } from '../health/endpoints';
+import { historyEndpoints } from '../history/endpoints';
 import { imageEndpoints } from '../images/endpoints';
 import { inviteEndpoints } from '../invites/endpoints';
+import { ledgerEndpoints } from '../ledger/endpoints';
 import { memberEndpoints } from '../members/endpoints';
 import { moderationEndpoints } from '../moderation/endpoints';
 import { nameOnlyPlayerEndpoints } from '../nameOnlyPlayers/endpoints';
@@ -23,8 +25,10 @@ export const endpoints = {
   ...drawEndpoints,
   ...groupEndpoints,
   ...healthEndpoints,
+  ...historyEndpoints,
   ...imageEndpoints,
   ...inviteEndpoints,
+  ...ledgerEndpoints,
   ...memberEndpoints,
   ...moderationEndpoints,
   ...nameOnlyPlayerEndpoints,

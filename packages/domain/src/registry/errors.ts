@@ -6,6 +6,7 @@ import { groupErrors } from '../groups/errors';
 import { imageErrors } from '../images/errors';
 import { inputErrors } from '../input/errors';
 import { inviteErrors } from '../invites/errors';
+import { ledgerErrors } from '../ledger/errors';
 import { memberErrors } from '../members/errors';
 import { rulesErrors } from '../rules/errors';
 import { sessionErrors } from '../sessions/errors';
@@ -20,6 +21,7 @@ export const errors = {
   ...imageErrors,
   ...inputErrors,
   ...inviteErrors,
+  ...ledgerErrors,
   ...memberErrors,
   ...rulesErrors,
   ...sessionErrors,

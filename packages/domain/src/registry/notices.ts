@@ -1,10 +1,12 @@
 import { announcementNotices } from '../announcements/notices';
+import { ledgerNotices } from '../ledger/notices';
 import { memberNotices } from '../members/notices';
 import { reminderNotices } from '../reminders/notices';
 import { sessionNotices } from '../sessions/notices';
 
 export const notices = {
   ...announcementNotices,
+  ...ledgerNotices,
   ...memberNotices,
   ...reminderNotices,
   ...sessionNotices,

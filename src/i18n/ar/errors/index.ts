@@ -3,6 +3,7 @@ import { clubErrors } from './clubs';
 import { drawErrors } from './draws';
 import { groupErrors } from './groups';
 import { imageErrors } from './images';
+import { ledgerErrors } from './ledger';
 import { sessionErrors } from './sessions';
 import { travelErrors } from './travel';
 
@@ -12,6 +13,7 @@ export const errors = {
   ...drawErrors,
   ...groupErrors,
   ...imageErrors,
+  ...ledgerErrors,
   ...sessionErrors,
   ...travelErrors,
 };

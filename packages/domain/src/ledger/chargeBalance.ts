@@ -1,0 +1,81 @@
+import { sumBy } from '../common';
+import type {
+  ChargeBalance,
+  ChargeEntry,
+  ChargeState,
+  ChargeStatus,
+  ChargeSums,
+  DeskReceipt,
+} from './schemas';
+
+type PlayerKey = Pick<ChargeState, 'sessionId' | 'playerId'>;
+
+/** A ledger belongs to a group or to a friend game, and has its id. */
+export function getLedgerId(session: { id: string; groupId: string | null }): string {
+  return session.groupId ?? session.id;
+}
+
+export function isSameSessionPlayer(left: PlayerKey, right: PlayerKey): boolean {
+  return left.sessionId === right.sessionId && left.playerId === right.playerId;
+}
+
+function sumEntries({ entries }: ChargeState, type: ChargeEntry['type']): number {
+  return sumBy(entries, (entry) => (entry.type === type ? entry.amountFils : 0));
+}
+
+function getClosedStatus(charge: ChargeState, offsetFils: number): ChargeStatus {
+  return offsetFils === 0 && charge.entries.at(-1)?.type === 'waiver' ? 'waived' : 'settled';
+}
+
+/** A waiver covers at most the unpaid part, so only a payment is ever to be returned. */
+export function getChargeBalance(charge: ChargeState): ChargeBalance {
+  const paymentFils = sumEntries(charge, 'payment');
+  const unpaidFils = charge.amountFils - paymentFils;
+  const waivedFils = Math.min(sumEntries(charge, 'waiver'), Math.max(unpaidFils, 0));
+  const offsetFils = charge.isBilledToPayee ? unpaidFils - waivedFils : 0;
+  const outstandingFils = unpaidFils - waivedFils - offsetFils;
+  return {
+    paidFils: paymentFils + offsetFils,
+    waivedFils,
+    outstandingFils,
+    status: outstandingFils === 0 ? getClosedStatus(charge, offsetFils) : 'open',
+  };
+}
+
+export function sumCharges(charges: ChargeState[]): ChargeSums {
+  const balances = charges.map(getChargeBalance);
+  return {
+    amountFils: sumBy(charges, (charge) => charge.amountFils),
+    paidFils: sumBy(balances, (balance) => balance.paidFils),
+    waivedFils: sumBy(balances, (balance) => balance.waivedFils),
+    outstandingFils: sumBy(balances, (balance) => balance.outstandingFils),
+    openCount: balances.filter((balance) => balance.status === 'open').length,
+    isClaimed: charges.some((charge) => charge.claimedAt !== null),
+  };
+}
+
+/** The part of `receipt` that no payment among `charges` accounts for. */
+export function getPendingFils(receipt: DeskReceipt, charges: ChargeState[]): number {
+  const entries = charges
+    .filter((charge) => isSameSessionPlayer(charge, receipt))
+    .flatMap((charge) => charge.entries);
+  return receipt.amountFils - sumBy(entries, (entry) => entry.deskFils);
+}
+
+/** Sums what `userId` is billed for, their guests included. */
+export function sumBilledTo(
+  userId: string,
+  charges: ChargeState[],
+  receipts: DeskReceipt[],
+): ChargeSums & { pendingDeskFils: number } {
+  const ownReceipts = receipts.filter((receipt) => receipt.userId === userId);
+  return {
+    ...sumCharges(charges.filter((charge) => charge.userId === userId)),
+    pendingDeskFils: sumBy(ownReceipts, (receipt) => getPendingFils(receipt, charges)),
+  };
+}
+
+/** What is left to pay once desk receipts are counted; negative when it is to be returned. */
+export function getDueFils(sums: { outstandingFils: number; pendingDeskFils?: number }): number {
+  return sums.outstandingFils - (sums.pendingDeskFils ?? 0);
+}

@@ -1,0 +1,86 @@
+import type {
+  Debt,
+  LedgerCharge,
+  LedgerTotals,
+  Page,
+  PlayerSums,
+  ResponseOf,
+  SessionSums,
+} from '@arba/domain';
+import { Controller, type StreamableFile } from '@nestjs/common';
+import { allowGroup } from '#modules/groups/group-access';
+import { Context, Route, type RequestContext } from '#platform/http/route';
+import { allowLedger } from './ledger-access';
+import { exportLedger } from './ledger-csv';
+import * as views from './ledger-views';
+import { SettlementService } from './settlement.service';
+
+@Controller()
+export class LedgerController {
+  constructor(private readonly settlement: SettlementService) {}
+
+  @Route('getLedgerTotals', allowLedger('admin'))
+  getLedgerTotals(@Context() context: RequestContext<'getLedgerTotals'>): Promise<LedgerTotals> {
+    return views.getLedgerTotals(context);
+  }
+
+  @Route('listLedgerPlayers', allowLedger('admin'))
+  listLedgerPlayers(
+    @Context() context: RequestContext<'listLedgerPlayers'>,
+  ): Promise<Page<PlayerSums>> {
+    return views.listLedgerPlayers(context);
+  }
+
+  @Route('listLedgerSessions', allowLedger('admin'))
+  listLedgerSessions(
+    @Context() context: RequestContext<'listLedgerSessions'>,
+  ): Promise<Page<SessionSums>> {
+    return views.listLedgerSessions(context);
+  }
+
+  @Route('listLedgerCharges', allowLedger('admin'))
+  listLedgerCharges(
+    @Context() context: RequestContext<'listLedgerCharges'>,
+  ): Promise<Page<LedgerCharge>> {
+    return views.listLedgerCharges(context);
+  }
+
+  @Route('exportLedger', allowGroup('admin'))
+  exportLedger(@Context() context: RequestContext<'exportLedger'>): Promise<StreamableFile> {
+    return exportLedger(context);
+  }
+
+  @Route('settleBalance', allowLedger('admin'))
+  settleBalance(
+    @Context() context: RequestContext<'settleBalance'>,
+  ): Promise<ResponseOf<'settleBalance'>> {
+    return this.settlement.settleBalance(context);
+  }
+
+  @Route('undoChargeEntries', allowLedger('admin'))
+  undoChargeEntries(@Context() context: RequestContext<'undoChargeEntries'>): Promise<object> {
+    return this.settlement.undoChargeEntries(context);
+  }
+
+  @Route('declinePaymentClaim', allowLedger('admin'))
+  declinePaymentClaim(@Context() context: RequestContext<'declinePaymentClaim'>): Promise<object> {
+    return this.settlement.declinePaymentClaim(context);
+  }
+
+  @Route('sendPaymentReminder', allowLedger('admin'))
+  sendPaymentReminder(@Context() context: RequestContext<'sendPaymentReminder'>): Promise<object> {
+    return this.settlement.sendPaymentReminder(context);
+  }
+
+  @Route('listMyDebts', 'signedIn')
+  listMyDebts(@Context() context: RequestContext<'listMyDebts'>): Promise<Page<Debt>> {
+    return views.listMyDebts(context);
+  }
+
+  @Route('listMyOpenSessions', 'signedIn')
+  listMyOpenSessions(
+    @Context() context: RequestContext<'listMyOpenSessions'>,
+  ): Promise<Page<SessionSums>> {
+    return views.listMyOpenSessions(context);
+  }
+}

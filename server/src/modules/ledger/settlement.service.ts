@@ -1,0 +1,157 @@
+import {
+  addMinutesTo,
+  declineClaims,
+  getDueFils,
+  settleCharge,
+  settleCharges,
+  sumBilledTo,
+  sumCharges,
+  undoEntries,
+  waiveCharge,
+  type AuditAction,
+  type Charge,
+  type ChargeState,
+  type ResponseOf,
+} from '@arba/domain';
+import { Injectable } from '@nestjs/common';
+import { In, MoreThan, type EntityManager } from 'typeorm';
+import { NoticesService } from '#modules/notices/notices.service';
+import { ApiError, unwrapDecision } from '#platform/http/api-error';
+import type { RequestContext } from '#platform/http/route';
+import { toMonthWhere, type ChargeWhere } from './charge-filter';
+import { ChargeStore, type LockedLedger } from './charge-store';
+import { toCharge } from './charge-views';
+import { ChargeEntity } from './charge.entity';
+import { PaymentReminderEntity } from './payment-reminder.entity';
+
+const REMINDER_INTERVAL_MIN = 24 * 60;
+
+type ChargeContext = RequestContext<'settleCharge' | 'waiveCharge'>;
+type BalanceContext = RequestContext<
+  'settleBalance' | 'declinePaymentClaim' | 'sendPaymentReminder'
+>;
+
+function getIds(charges: ChargeState[]): string[] {
+  return charges.map((charge) => charge.id);
+}
+
+function requireCharge(charges: ChargeState[], chargeId: string): ChargeState {
+  const charge = charges.find(({ id }) => id === chargeId);
+  if (!charge) throw new ApiError('not_found');
+  return charge;
+}
+
+/** What admins do to one charge, or to everything that one player has open. */
+@Injectable()
+export class SettlementService {
+  constructor(
+    private readonly store: ChargeStore,
+    private readonly notices: NoticesService,
+  ) {}
+
+  settleCharge(context: ChargeContext): Promise<Charge> {
+    return this.closeCharge(context, settleCharge, 'charge.settled');
+  }
+
+  waiveCharge(context: ChargeContext): Promise<Charge> {
+    return this.closeCharge(context, waiveCharge, 'charge.waived');
+  }
+
+  async undoChargeEntries(context: RequestContext<'undoChargeEntries'>): Promise<object> {
+    const { db, params, body } = context;
+    const ledger = await this.lockMatching(db, { ledgerId: params.id, id: In(body.chargeIds) });
+    const charges = undoEntries(ledger.charges, body.chargeIds, body.recordedAt);
+    await this.store.saveCharges(context, ledger, charges, 'charge.reopened');
+    return {};
+  }
+
+  async settleBalance(
+    context: RequestContext<'settleBalance'>,
+  ): Promise<ResponseOf<'settleBalance'>> {
+    const { now: recordedAt, body } = context;
+    const { ledger, openCharges } = await this.lockBalance(context);
+    const { outstandingFils } = sumCharges(openCharges);
+    const isAsExpected = body.expectedFils === undefined || body.expectedFils === outstandingFils;
+    if (openCharges.length > 0 && !isAsExpected) throw new ApiError('balance_changed');
+
+    const charges = settleCharges(ledger, getIds(openCharges), { reason: null, recordedAt });
+    const chargeIds = await this.store.saveCharges(context, ledger, charges, 'charge.settled');
+    return { chargeIds, recordedAt };
+  }
+
+  async declinePaymentClaim(context: BalanceContext): Promise<object> {
+    const { ledger, openCharges } = await this.lockBalance(context);
+    const claimedCharges = openCharges.filter((charge) => charge.claimedAt);
+    if (claimedCharges.length === 0) return {};
+
+    const charges = declineClaims(ledger.charges, getIds(claimedCharges));
+    await this.store.saveCharges(context, ledger, charges, 'charge.claimDeclined');
+    const amountFils = sumCharges(claimedCharges).outstandingFils;
+    await this.notifyPlayer(context, 'paymentDeclined', amountFils);
+    return {};
+  }
+
+  async sendPaymentReminder(context: BalanceContext): Promise<object> {
+    const { db, now, params } = context;
+    const { ledger } = await this.lockBalance(context);
+    const amountFils = getDueFils(sumBilledTo(params.userId, ledger.charges, ledger.receipts));
+    if (amountFils <= 0) throw new ApiError('nothing_owed');
+
+    const key = { ledgerId: params.id, userId: params.userId };
+    const sentAt = MoreThan(addMinutesTo(now, -REMINDER_INTERVAL_MIN));
+    if (await db.existsBy(PaymentReminderEntity, { ...key, sentAt })) {
+      throw new ApiError('reminder_too_soon');
+    }
+    await db.upsert(PaymentReminderEntity, { ...key, sentAt: now }, ['ledgerId', 'userId']);
+    await this.notifyPlayer(context, 'paymentReminder', amountFils);
+    return {};
+  }
+
+  private async closeCharge(
+    context: ChargeContext,
+    decideChange: typeof settleCharge,
+    action: AuditAction,
+  ): Promise<Charge> {
+    const { db, now, params, body } = context;
+    const ledger = await this.lockMatching(db, { id: params.id });
+    const details = { reason: body.reason || null, recordedAt: now };
+    const charges = unwrapDecision(
+      decideChange(ledger, requireCharge(ledger.charges, params.id), details),
+    );
+    await this.store.saveCharges(context, ledger, charges, action);
+    return toCharge(requireCharge(charges, params.id));
+  }
+
+  /** Locks the sessions that have a charge matching `where`. */
+  private async lockMatching(db: EntityManager, where: ChargeWhere): Promise<LockedLedger> {
+    const charges = await db.find(ChargeEntity, { select: { sessionId: true }, where });
+    return this.store.lockLedger(db, [...new Set(charges.map((charge) => charge.sessionId))]);
+  }
+
+  private async lockBalance({
+    db,
+    params,
+    body,
+  }: BalanceContext): Promise<{ ledger: LockedLedger; openCharges: Charge[] }> {
+    const ledger = await this.lockMatching(db, {
+      ledgerId: params.id,
+      userId: params.userId,
+      status: 'open',
+      ...(body.sessionId && { sessionId: body.sessionId }),
+      ...toMonthWhere(body.month),
+    });
+    const openCharges = ledger.charges
+      .map(toCharge)
+      .filter((charge) => charge.userId === params.userId && charge.status === 'open');
+    return { ledger, openCharges };
+  }
+
+  private notifyPlayer(
+    context: BalanceContext,
+    kind: 'paymentDeclined' | 'paymentReminder',
+    amountFils: number,
+  ): Promise<void> {
+    const notice = { kind, actorId: context.userId, params: { amountFils } };
+    return this.notices.sendNotice(context, [context.params.userId], notice);
+  }
+}
