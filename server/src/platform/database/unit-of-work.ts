@@ -10,5 +10,6 @@ export interface UnitOfWork {
   now: Instant;
   /** Null when the clock acts instead of a person. */
   actorId: string | null;
-  afterCommit: (callback: () => void) => void;
+  /** Defers a statement to the end of the transaction or, without one, starts it at once. */
+  beforeCommit: (runStatement: () => Promise<void>) => void;
 }

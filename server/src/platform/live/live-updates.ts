@@ -6,8 +6,6 @@ import {
   type OnModuleInit,
 } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 import { DataSource, type EntityManager } from 'typeorm';
 import { TokenService } from '#platform/auth/token.service';
@@ -15,7 +13,7 @@ import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import { LOGGER, type Logger } from '#platform/logger';
 import { Settings } from '#platform/settings';
-import { createAdapterPool } from './adapter-pool';
+import { LiveListener, sendLiveMessages, toChangeMessages, type LiveMessage } from './live-channel';
 
 /** Finds the ids of the groups or clubs whose changes `userId` may hear of. */
 type RoomResolver = (db: EntityManager, userId: string) => Promise<string[]>;
@@ -31,19 +29,20 @@ export class LiveUpdates implements OnModuleInit, BeforeApplicationShutdown {
     destroyUpgrade: false,
   });
   private readonly roomResolvers: RoomResolver[] = [];
-  private readonly pool: Pool;
+  private readonly listener: LiveListener;
 
   constructor(
     settings: Settings,
     private readonly adapterHost: HttpAdapterHost,
     private readonly dataSource: DataSource,
     private readonly tokens: TokenService,
-    @Inject(LOGGER) private readonly logger: Logger,
+    @Inject(LOGGER) logger: Logger,
   ) {
-    // A client reconnects by itself and then reads everything again.
-    this.pool = createAdapterPool(settings.databaseUrl, logger, () =>
-      this.io.local.disconnectSockets(true),
-    );
+    this.listener = new LiveListener(settings.databaseUrl, logger, {
+      onMessage: (message) => this.deliverMessage(message),
+      // Messages may have been missed. Each client reconnects by itself and reads everything again.
+      onListening: () => this.io.disconnectSockets(true),
+    });
   }
 
   addRoomResolver(resolver: RoomResolver): void {
@@ -54,18 +53,16 @@ export class LiveUpdates implements OnModuleInit, BeforeApplicationShutdown {
   publish(work: UnitOfWork, roomIds: string[], change: LiveChange): void {
     // socket.io sends to every client when the room list is empty.
     if (roomIds.length === 0) return;
-    work.afterCommit(() => this.io.to(roomIds).emit('change', change));
+    work.beforeCommit(() => sendLiveMessages(work.db, toChangeMessages(roomIds, change)));
   }
 
   /** Call after a user's access changes: their clients connect again and get new rooms, or none. */
   reconnectUser(work: UnitOfWork, userId: string): void {
-    work.afterCommit(() => this.io.in(userId).disconnectSockets(true));
+    work.beforeCommit(() => sendLiveMessages(work.db, [{ type: 'reconnect', userId }]));
   }
 
-  onModuleInit(): void {
-    const errorHandler = (error: Error): void =>
-      this.logger.warn({ err: error }, 'Live update failed');
-    this.io.adapter(createAdapter(this.pool, { errorHandler }));
+  async onModuleInit(): Promise<void> {
+    await this.listener.start();
     this.io.on('connection', (socket) => {
       this.joinRooms(socket).catch((error: unknown) => {
         if (error instanceof ApiError) socket.emit('unauthenticated');
@@ -77,8 +74,12 @@ export class LiveUpdates implements OnModuleInit, BeforeApplicationShutdown {
 
   async beforeApplicationShutdown(): Promise<void> {
     this.io.engine.close();
-    await this.io.sockets.adapter.close();
-    await this.pool.end();
+    await this.listener.stop();
+  }
+
+  private deliverMessage(message: LiveMessage): void {
+    if (message.type === 'change') this.io.to(message.roomIds).emit('change', message.change);
+    else this.io.in(message.userId).disconnectSockets(true);
   }
 
   private async joinRooms(socket: Socket): Promise<void> {

@@ -1,0 +1,19 @@
+import type { TestEnvironment } from './testEnvironment';
+
+/** Terminates the servers' connections to the test's own database, and returns how many there were. */
+export async function cutDatabaseConnections({ database }: Pick<TestEnvironment, 'database'>) {
+  const { rowCount } = await database.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND application_name = 'arba'`,
+  );
+  return rowCount;
+}
+
+/** How many server processes are listening for live messages on the test's own database. */
+export async function countLiveListeners({ database }: Pick<TestEnvironment, 'database'>) {
+  const { rowCount } = await database.query(
+    `SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND state = 'idle' AND query = 'LISTEN arba_live'`,
+  );
+  return rowCount;
+}
