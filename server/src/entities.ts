@@ -26,5 +26,4 @@ export { SignupEntity } from '#modules/sessions/signup.entity';
 export { UserEntity } from '#modules/users/user.entity';
 export { AuthTokenEntity } from '#platform/auth/auth-token.entity';
 export { IdempotencyKeyEntity } from '#platform/commands/idempotency-key.entity';
-export { LiveAttachmentEntity } from '#platform/live/live-attachment.entity';
 export { RateLimitEntity } from '#platform/rate-limits/rate-limit.entity';

@@ -4,13 +4,14 @@ import type { LiveConnection, NetworkMonitor } from './connection';
 import type { Clipboard, Haptics, KeyValueStorage, Sharing } from './device';
 import type { ImagePicker } from './imagePicker';
 import type { Locator } from './location';
+import type { DeviceStorage } from './storage';
 
 /** Everything that the screens need from outside: the server and the device. */
 export interface Services {
   api: Api;
   live: LiveConnection;
   network: NetworkMonitor;
-  storage: KeyValueStorage;
+  storage: DeviceStorage;
   secureStorage: KeyValueStorage;
   clipboard: Clipboard;
   sharing: Sharing;

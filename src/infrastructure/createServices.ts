@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { v4 as createV4Uuid } from 'uuid';
@@ -11,13 +10,14 @@ import { locator } from './locator';
 import { createNetworkMonitor } from './networkMonitor';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { storage } from './storage';
 
 export function createServices(apiBaseUrl: string): Services {
   return {
     api: createHttpApi(apiBaseUrl),
     live: createLiveConnection(apiBaseUrl),
     network: createNetworkMonitor(apiBaseUrl),
-    storage: AsyncStorage,
+    storage,
     secureStorage,
     clipboard,
     sharing,

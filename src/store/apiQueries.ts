@@ -45,10 +45,17 @@ async function fetchResponse<Name extends EndpointName>(
 }
 
 /** Starts a query from the device's snapshot, if there is one. */
-function seedFromSnapshot<Data>(stores: Stores, queryKey: ApiQueryKey): SeededOptions<Data> {
+function seedFromSnapshot<Response, Data>(
+  stores: Stores,
+  queryKey: ApiQueryKey,
+  toData: (response: Response) => Data,
+): SeededOptions<Data> {
   return {
     queryKey,
-    initialData: () => findSnapshot(stores, queryKey)?.data as Data | undefined,
+    initialData() {
+      const snapshot = findSnapshot(stores, queryKey);
+      return snapshot && toData(snapshot.response as Response);
+    },
     initialDataUpdatedAt: () => findSnapshot(stores, queryKey)?.updatedAtMs,
   };
 }
@@ -59,7 +66,11 @@ export function getQueryOptions<Name extends EndpointName>(
   input: InputOf<Name>,
 ): ApiQueryOptions<ResponseOf<Name>> {
   return {
-    ...seedFromSnapshot(stores, [name, input as AnyInput, 'single']),
+    ...seedFromSnapshot(
+      stores,
+      [name, input as AnyInput, 'single'],
+      (response: ResponseOf<Name>) => response,
+    ),
     queryFn: () => fetchResponse(stores, name, input),
   };
 }
@@ -70,7 +81,10 @@ export function getPagedQueryOptions<Name extends PagedEndpointName>(
   input: InputOf<Name>,
 ): PagedQueryOptions<PageOf<Name>> {
   return {
-    ...seedFromSnapshot(stores, [name, input as AnyInput, 'paged']),
+    ...seedFromSnapshot(stores, [name, input as AnyInput, 'paged'], (page: PageOf<Name>) => ({
+      pages: [page],
+      pageParams: [null],
+    })),
     queryFn: ({ pageParam }) => {
       const query = { ...(input as AnyInput).query, cursor: pageParam ?? undefined };
       return fetchResponse(stores, name, { ...input, query }) as Promise<PageOf<Name>>;

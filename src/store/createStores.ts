@@ -1,17 +1,22 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ApiFailure } from '@/core/api';
+import { isTransientFailure, type ApiFailure } from '@/core/api';
 import type { Services } from '@/core/services';
 import { DEFAULT_LOOK } from '@/theme';
+import { createOutboxStore, type OutboxStore } from './outboxStore';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
-import type {
-  AuthState,
-  ConnectionState,
-  OutboxState,
-  OverlaysState,
-  PreferencesState,
-  SnapshotsState,
+import {
+  authStateSchema,
+  preferencesStateSchema,
+  snapshotsStateSchema,
+  type AuthState,
+  type ConnectionState,
+  type OverlaysState,
+  type PreferencesState,
+  type SnapshotsState,
 } from './state';
+
+const FAILED_READ_RETRY_INTERVAL_MS = 10_000;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -25,52 +30,57 @@ export interface Stores {
   preferences: PersistedStore<PreferencesState>;
   /** The server data that is kept on the device. */
   snapshots: PersistedStore<SnapshotsState>;
-  outbox: PersistedStore<OutboxState>;
+  outbox: OutboxStore;
   overlays: StoreApi<OverlaysState>;
   connection: StoreApi<ConnectionState>;
   /** Fetches, pages and shares the server data that is on screen. */
   queryClient: QueryClient;
 }
 
+/** Live updates and reconnection invalidate queries, so only a failed read is repeated on a timer. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 10_000,
+        gcTime: 60 * 60_000,
+        refetchOnWindowFocus: false,
+        refetchInterval: ({ state: { error } }) =>
+          error !== null && isTransientFailure(error) && FAILED_READ_RETRY_INTERVAL_MS,
+      },
+    },
+  });
+}
+
 export function createStores(services: Services): Stores {
   const { storage, secureStorage } = services;
+  const queryClient = createQueryClient();
+  const auth = createPersistedStore('auth', secureStorage, authStateSchema, {
+    token: null,
+    user: null,
+  });
+  // No query outlives its account, however the account changes.
+  auth.subscribe((current, previous) => {
+    if (current.user?.id !== previous.user?.id) queryClient.clear();
+  });
+
   return {
     services,
-    auth: createPersistedStore<AuthState>('auth', secureStorage, { token: null, user: null }),
-    preferences: createPersistedStore<PreferencesState>('preferences', storage, {
+    auth,
+    preferences: createPersistedStore('preferences', storage, preferencesStateSchema, {
       look: DEFAULT_LOOK,
       locale: null,
       clockOffsetMs: 0,
     }),
-    snapshots: createPersistedStore<SnapshotsState>('snapshots', storage, {
+    snapshots: createPersistedStore('snapshots', storage, snapshotsStateSchema, {
       userId: null,
       snapshots: [],
     }),
-    outbox: createPersistedStore<OutboxState>('outbox', storage, { entries: [] }),
+    outbox: createOutboxStore(storage),
     overlays: createStore<OverlaysState>(() => ({ toast: null, confirmation: null, hostIds: [] })),
-    connection: createStore<ConnectionState>(() => ({ isOnline: true })),
-    queryClient: new QueryClient({
-      defaultOptions: {
-        // Live updates and reconnection invalidate queries, so nothing refetches on a guess.
-        queries: {
-          networkMode: 'always',
-          retry: false,
-          staleTime: 10_000,
-          gcTime: 60 * 60_000,
-          refetchOnWindowFocus: false,
-        },
-      },
-    }),
+    connection: createStore<ConnectionState>(() => ({ isOnline: true, isDelayed: false })),
+    queryClient,
   };
-}
-
-export async function hydrateStores({
-  auth,
-  preferences,
-  snapshots,
-  outbox,
-}: Stores): Promise<void> {
-  await Promise.all(
-    [auth, preferences, snapshots, outbox].map((store) => store.persist.rehydrate()),
-  );
 }

@@ -2,7 +2,9 @@ import { endpoints, type Endpoint, type LiveChange } from '@arba/domain';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '@/core/connection';
 import { expireToken } from './account';
+import { subscribeToReconnection } from './connectionStatus';
 import type { Stores } from './createStores';
+import { refreshQueries } from './refreshQueries';
 import type { ApiQueryKey } from './state';
 
 /** Changes are collected for a random part of this time, so that clients do not all read at once. */
@@ -17,21 +19,17 @@ function isAffected([name, input]: ApiQueryKey, { topic, ids }: LiveChange): boo
 
 /** Keeps queries fresh: on a live change, after a reconnection and on returning to the foreground. */
 export function startLiveSync(stores: Stores, token: string): Unsubscribe {
-  const { queryClient, services, connection } = stores;
-  const refetchAll = (): void => void queryClient.invalidateQueries();
+  const refetchAll = (): void => refreshQueries(stores);
   let changes: LiveChange[] = [];
   let refetchTimer: ReturnType<typeof setTimeout> | undefined;
 
   function refetchChanged(): void {
     const batch = changes;
     changes = [];
-    void queryClient.invalidateQueries({
-      predicate: ({ queryKey }) =>
-        batch.some((change) => isAffected(queryKey as ApiQueryKey, change)),
-    });
+    refreshQueries(stores, (key) => batch.some((change) => isAffected(key, change)));
   }
 
-  const disconnect = services.live.connect(token, {
+  const disconnect = stores.services.live.connect(token, {
     onReady: refetchAll,
     onUnauthenticated: () => expireToken(stores, token),
     onChange(change) {
@@ -40,9 +38,7 @@ export function startLiveSync(stores: Stores, token: string): Unsubscribe {
       changes.push(change);
     },
   });
-  const unsubscribeFromConnection = connection.subscribe((current, previous) => {
-    if (current.isOnline && !previous.isOnline) refetchAll();
-  });
+  const unsubscribeFromReconnection = subscribeToReconnection(stores, refetchAll);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') refetchAll();
   });
@@ -50,7 +46,7 @@ export function startLiveSync(stores: Stores, token: string): Unsubscribe {
   return () => {
     clearTimeout(refetchTimer);
     disconnect();
-    unsubscribeFromConnection();
+    unsubscribeFromReconnection();
     appStateSubscription.remove();
   };
 }

@@ -17,14 +17,12 @@ export function enqueueAction(
   action: OutboxAction,
   tappedAt: Instant = getServerNow(stores),
 ): void {
-  const entry: OutboxEntry = {
-    id: stores.services.createUuid(),
-    userId,
-    sessionId,
-    tappedAt,
-    action,
-  };
-  stores.outbox.setState(({ entries }) => ({ entries: [...entries, entry] }));
+  stores.outbox.addEntry({ id: stores.services.createUuid(), userId, sessionId, tappedAt, action });
+}
+
+/** The entries of the account `userId`, oldest first. */
+export function getUnsentEntries({ outbox }: Stores, userId: string): OutboxEntry[] {
+  return outbox.getState().entries.filter((entry) => entry.userId === userId);
 }
 
 function applyEntry(

@@ -3,9 +3,11 @@ import { isTransientFailure, type ApiFailure, type ApiResult } from '@/core/api'
 import type { Unsubscribe } from '@/core/connection';
 import { TRANSLATORS } from '@/i18n';
 import { callApi } from './callApi';
+import { subscribeToReconnection } from './connectionStatus';
 import type { Stores } from './createStores';
 import { selectLocale } from './locale';
-import { cacheSession } from './sessionCache';
+import { getUnsentEntries } from './outbox';
+import { cacheSession, refreshSession } from './sessionCache';
 import type { OutboxEntry } from './state';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -19,44 +21,47 @@ function sendEntry(
   switch (action.type) {
     case 'join':
       return callApi(stores, 'joinSession', { params, body: { expect: action.expect } }, id);
-    case 'drop':
-      return callApi(
-        stores,
-        'dropSession',
-        { params, body: { audience: action.audience, tappedAt } },
-        id,
-      );
+    case 'drop': {
+      const body = { audience: action.audience, tappedAt };
+      return callApi(stores, 'dropSession', { params, body }, id);
+    }
     case 'checkIn':
       return callApi(stores, 'checkIn', { params, body: { method: action.method, tappedAt } }, id);
   }
 }
 
-async function reportRefusal(
-  stores: Stores,
-  entry: OutboxEntry,
-  failure: ApiFailure,
-): Promise<void> {
-  const latest = await callApi(stores, 'getSession', { params: { id: entry.sessionId } });
-  if (latest.ok) await cacheSession(stores, latest.value);
-  const { describeError } = TRANSLATORS[selectLocale(stores.preferences.getState())];
-  stores.overlays.setState({ toast: { message: describeError(failure), tone: 'warning' } });
+/** After a 401 or a 429 the server has not considered the action, so that is no refusal of it. */
+function isRetryable(failure: ApiFailure): boolean {
+  return isTransientFailure(failure) || failure.status === 401 || failure.status === 429;
 }
 
-/** Waits for TanStack Query's pending notifications, so that no frame shows the old snapshot alone. */
-async function removeEntry({ outbox }: Stores, entryId: string): Promise<void> {
-  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
-  outbox.setState(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== entryId) }));
+function showRefusal({ overlays, preferences }: Stores, failure: ApiFailure): void {
+  const { describeError } = TRANSLATORS[selectLocale(preferences.getState())];
+  const { toast } = overlays.getState();
+  // One replay can bring several refusals within a second, and each must stay readable.
+  const earlierLines = toast?.tone === 'warning' ? toast.message.split('\n') : [];
+  const lines = new Set([...earlierLines, describeError(failure)]);
+  overlays.setState({ toast: { message: [...lines].join('\n'), tone: 'warning' } });
 }
 
 /** Returns false when the entry must stay in the outbox to be sent again. */
 async function deliverEntry(stores: Stores, entry: OutboxEntry): Promise<boolean> {
   const result = await sendEntry(stores, entry);
-  const isStillSignedIn = stores.auth.getState().user?.id === entry.userId;
-  if (!isStillSignedIn || (!result.ok && isTransientFailure(result.error))) return false;
+  if (!result.ok && isRetryable(result.error)) return false;
 
-  if (result.ok) await cacheSession(stores, result.value);
-  else await reportRefusal(stores, entry, result.error);
-  await removeEntry(stores, entry.id);
+  const latest = result.ok
+    ? result
+    : await callApi(stores, 'getSession', { params: { id: entry.sessionId } });
+  // The cache may belong to another account by now.
+  if (stores.auth.getState().user?.id !== entry.userId) return false;
+
+  if (latest.ok) await cacheSession(stores, latest.value);
+  if (!result.ok) showRefusal(stores, result.error);
+  // Waits for TanStack Query's notifications, so that no frame shows the old snapshot alone.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
+  stores.outbox.removeEntry(entry.id);
+  // The answer to a repeated request is the first attempt's, which may be out of date.
+  refreshSession(stores, entry.sessionId);
   return true;
 }
 
@@ -68,8 +73,9 @@ export function startOutboxSender(stores: Stores, userId: string): Unsubscribe {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function sendNextEntry(): Promise<void> {
-    const entry = stores.outbox.getState().entries.find((candidate) => candidate.userId === userId);
-    if (!entry || isSending || isStopped) return;
+    const [entry] = getUnsentEntries(stores, userId);
+    const isSignedIn = stores.auth.getState().user?.id === userId;
+    if (!entry || !isSignedIn || isSending || isStopped) return;
     clearTimeout(retryTimer);
 
     isSending = true;
@@ -85,15 +91,13 @@ export function startOutboxSender(stores: Stores, userId: string): Unsubscribe {
   }
 
   const unsubscribeFromOutbox = stores.outbox.subscribe(sendNextEntry);
-  const unsubscribeFromConnection = stores.connection.subscribe((current, previous) => {
-    if (current.isOnline && !previous.isOnline) void sendNextEntry();
-  });
+  const unsubscribeFromReconnection = subscribeToReconnection(stores, sendNextEntry);
   void sendNextEntry();
 
   return () => {
     isStopped = true;
     clearTimeout(retryTimer);
     unsubscribeFromOutbox();
-    unsubscribeFromConnection();
+    unsubscribeFromReconnection();
   };
 }

@@ -1,7 +1,8 @@
 import type { Page, Session } from '@arba/domain';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryFilters } from '@tanstack/react-query';
 import { getQueryOptions } from './apiQueries';
 import type { Stores } from './createStores';
+import { refreshQueries } from './refreshQueries';
 
 type SessionPages = InfiniteData<Page<Session>>;
 
@@ -10,10 +11,9 @@ export function findScheduledSession(
   { snapshots }: Stores,
   sessionId: string,
 ): { session: Session; updatedAtMs: number } | undefined {
-  for (const { key, data, updatedAtMs } of snapshots.getState().snapshots) {
-    if (key[0] !== 'listSessions' || key[2] !== 'paged') continue;
-    const sessions = (data as SessionPages).pages.flatMap((page) => page.items);
-    const session = sessions.find((item) => item.id === sessionId);
+  for (const { key, response, updatedAtMs } of snapshots.getState().snapshots) {
+    if (key[0] !== 'listSessions') continue;
+    const session = (response as Page<Session>).items.find((item) => item.id === sessionId);
     if (session) return { session, updatedAtMs };
   }
   return undefined;
@@ -23,7 +23,7 @@ export function findScheduledSession(
 export async function cacheSession(stores: Stores, session: Session): Promise<void> {
   const { queryClient } = stores;
   const { queryKey } = getQueryOptions(stores, 'getSession', { params: { id: session.id } });
-  const listFilter = { queryKey: ['listSessions'] };
+  const listFilter: QueryFilters = { queryKey: ['listSessions', {}, 'paged'] };
 
   // A read that started before the command would overwrite its answer with older data.
   await Promise.all([
@@ -41,5 +41,14 @@ export async function cacheSession(stores: Stores, session: Session): Promise<vo
           items: page.items.map((item) => (item.id === session.id ? session : item)),
         })),
       },
+  );
+}
+
+/** Reads the session, and the schedules that may show it, again. */
+export function refreshSession(stores: Stores, sessionId: string): void {
+  refreshQueries(
+    stores,
+    ([name, input]) =>
+      name === 'listSessions' || (name === 'getSession' && input.params?.id === sessionId),
   );
 }

@@ -1,40 +1,76 @@
-import type { Account, AnyInput, EndpointName, Instant, Locale, OfferAudience } from '@arba/domain';
-import type { Look, Tone } from '@/theme';
+import {
+  LOCALES,
+  accountSchema,
+  endpoints,
+  idSchema,
+  instantSchema,
+  offerAudienceSchema,
+  type AnyInput,
+  type EndpointName,
+} from '@arba/domain';
+import { z } from 'zod';
+import type { Tone } from '@/theme';
 
-export interface AuthState {
-  token: string | null;
-  user: Account | null;
-}
+export const authStateSchema = z.object({
+  token: z.string().nullable(),
+  user: accountSchema.nullable(),
+});
 
-export interface PreferencesState {
-  look: Look;
+export const preferencesStateSchema = z.object({
+  look: accountSchema.shape.look,
   /** Null follows the device's language. */
-  locale: Locale | null;
+  locale: z.enum(LOCALES).nullable(),
   /** The server's clock minus the device's, as last measured. */
-  clockOffsetMs: number;
-}
+  clockOffsetMs: z.int(),
+});
 
 export type ApiQueryKey = [name: EndpointName, input: AnyInput, kind: 'single' | 'paged'];
 
-export interface SnapshotsState {
+const snapshotSchema = z
+  .object({
+    key: z.tuple([
+      z.enum(Object.keys(endpoints) as EndpointName[]),
+      z.custom<AnyInput>(),
+      z.enum(['single', 'paged']),
+    ]),
+    /** The endpoint's response; of a list, the first page. */
+    response: z.unknown(),
+    updatedAtMs: z.number(),
+  })
+  .refine(({ key: [name], response }) => endpoints[name].response.safeParse(response).success);
+
+export const snapshotsStateSchema = z.object({
   /** The account that the snapshots belong to. */
-  userId: string | null;
-  snapshots: { key: ApiQueryKey; data: unknown; updatedAtMs: number }[];
-}
+  userId: z.string().nullable(),
+  /** One that no longer fits its endpoint, as after an update of the app, is left out. */
+  snapshots: z
+    .array(z.unknown())
+    .transform((values) => values.flatMap((value) => snapshotSchema.safeParse(value).data ?? [])),
+});
 
-export type OutboxAction =
-  | { type: 'join'; expect?: 'confirmed' }
-  | { type: 'drop'; audience?: OfferAudience }
-  | { type: 'checkIn'; method: 'geofence' | 'manual' };
+const outboxActionSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('join'), expect: z.literal('confirmed').optional() }),
+  z.object({ type: z.literal('drop'), audience: offerAudienceSchema.optional() }),
+  z.object({ type: z.literal('checkIn'), method: z.enum(['geofence', 'manual']) }),
+]);
 
-export interface OutboxEntry {
+export const outboxEntrySchema = z.object({
   /** Sent as the Idempotency-Key on every attempt. */
-  id: string;
-  userId: string;
-  sessionId: string;
-  tappedAt: Instant;
-  action: OutboxAction;
-}
+  id: idSchema,
+  /** Orders the entries, because a correction of the clock could reorder their `tappedAt`. */
+  sequence: z.int(),
+  userId: idSchema,
+  sessionId: idSchema,
+  tappedAt: instantSchema,
+  action: outboxActionSchema,
+});
+
+export type AuthState = z.output<typeof authStateSchema>;
+export type PreferencesState = z.output<typeof preferencesStateSchema>;
+export type Snapshot = z.output<typeof snapshotSchema>;
+export type SnapshotsState = z.output<typeof snapshotsStateSchema>;
+export type OutboxAction = z.output<typeof outboxActionSchema>;
+export type OutboxEntry = z.output<typeof outboxEntrySchema>;
 
 export interface OutboxState {
   entries: OutboxEntry[];
@@ -63,4 +99,6 @@ export interface OverlaysState {
 
 export interface ConnectionState {
   isOnline: boolean;
+  /** Whether data on screen has waited unusually long for the server to confirm it. */
+  isDelayed: boolean;
 }

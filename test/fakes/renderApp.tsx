@@ -2,7 +2,8 @@ import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { ServicesContext } from '@/core/services';
 import { storeCredentials } from '@/store/account';
-import { createStores, hydrateStores } from '@/store/createStores';
+import { createStores } from '@/store/createStores';
+import { hydrateStores } from '@/store/hydration';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { createFakeServer, type FakeUser } from './fakeServer';
 

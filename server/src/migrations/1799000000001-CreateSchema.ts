@@ -507,14 +507,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_ce2d5d9af4f54f20629fb7a478" ON "signups" ("userId", "checkInAt")
         `);
     await queryRunner.query(`
-            CREATE TABLE "socket_io_attachments" (
-                "id" BIGSERIAL NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL DEFAULT now(),
-                "payload" bytea NOT NULL,
-                CONSTRAINT "PK_dc5b76127041ee7cfa4d5f416d1" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             ALTER TABLE "auth_tokens"
             ADD CONSTRAINT "FK_c25fb956ebada4b256501585cca" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -859,9 +851,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "auth_tokens" DROP CONSTRAINT "FK_c25fb956ebada4b256501585cca"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "socket_io_attachments"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_ce2d5d9af4f54f20629fb7a478"

@@ -3,8 +3,8 @@ import type { Translation } from '@/i18n/types';
 
 export const connection: Translation<typeof source> = {
   delayed: 'ما زال التحديث جاريًا',
-  savedJustNow: 'حُفظت البيانات للتو',
-  savedAgo: 'مضى على الحفظ %{duration}',
+  updatedJustNow: 'آخر تحديث قبل لحظات',
+  updatedAgo: 'مضى على آخر تحديث %{duration}',
   unsent: {
     title: 'تسجيل الخروج وفقدان ما لم يُرسل؟',
     message: {

@@ -1,7 +1,7 @@
 export const connection = {
   delayed: 'Still updating',
-  savedJustNow: 'Saved just now',
-  savedAgo: 'Saved %{duration} ago',
+  updatedJustNow: 'Last updated just now',
+  updatedAgo: 'Last updated %{duration} ago',
   unsent: {
     title: 'Sign out and lose unsent changes?',
     message: {

@@ -5,6 +5,7 @@ import { useToast } from '@/hooks/useToast';
 import { useTranslation } from '@/i18n';
 import { clearAccount } from '@/store/account';
 import { callApi } from '@/store/callApi';
+import { getUnsentEntries } from '@/store/outbox';
 import { useStores } from '@/store/useStores';
 
 /**
@@ -20,9 +21,7 @@ export function useSignOut(): (scope: 'here' | 'everywhere') => Promise<void> {
   const toast = useToast();
 
   async function confirmLossOfUnsentActions(): Promise<boolean> {
-    const count = stores.outbox
-      .getState()
-      .entries.filter((entry) => entry.userId === userId).length;
+    const count = getUnsentEntries(stores, userId).length;
     if (count === 0) return true;
     return confirm({
       title: t('connection.unsent.title'),
@@ -48,6 +47,6 @@ export function useSignOut(): (scope: 'here' | 'everywhere') => Promise<void> {
       if (!result.ok) return toast.showFailure(result.error);
     }
     router.dismissTo('/');
-    clearAccount(stores);
+    clearAccount(stores, userId);
   };
 }

@@ -5,7 +5,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ICON_FONT, KeyboardProvider, OverlayHost } from '@/components/ui';
 import { useServices } from '@/core/services';
 import { AppearanceProvider } from '@/features/appearance/components/AppearanceProvider';
-import { createStores, hydrateStores } from '@/store/createStores';
+import { trackConnectionStatus } from '@/store/connectionStatus';
+import { createStores } from '@/store/createStores';
+import { followOtherTabs, hydrateStores } from '@/store/hydration';
 import { recordSnapshots } from '@/store/snapshots';
 import { StoresContext } from '@/store/useStores';
 import { FONT_ASSETS } from '@/theme';
@@ -22,10 +24,8 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
     void hydrateStores(stores).then(() => setIsHydrated(true));
   }, [stores]);
   useEffect(() => recordSnapshots(stores), [stores]);
-  useEffect(
-    () => services.network.subscribe((isOnline) => stores.connection.setState({ isOnline })),
-    [services, stores],
-  );
+  useEffect(() => followOtherTabs(stores), [stores]);
+  useEffect(() => trackConnectionStatus(stores), [stores]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
