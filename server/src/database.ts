@@ -1,9 +1,12 @@
 import { DataSource, type DataSourceOptions } from 'typeorm';
+import { KEEP_ALIVE_OPTIONS } from '#platform/database/side-pool';
 import type { Settings } from '#platform/settings';
 import * as entities from './entities';
 import * as migrations from './migrations';
 
 const MIGRATION_LOCK_ID = 4_444_001;
+const STARTUP_CONNECT_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 type PostgresOptions = Extract<DataSourceOptions, { type: 'postgres' }>;
 
@@ -20,9 +23,25 @@ export function createDataSourceOptions(databaseUrl: string): PostgresOptions {
   };
 }
 
+/** Opens a connection without statement timeouts, which a long migration would exceed. */
+async function connectForMigration(databaseUrl: string): Promise<DataSource> {
+  const dataSource = new DataSource({
+    ...createDataSourceOptions(databaseUrl),
+    connectTimeoutMS: STARTUP_CONNECT_TIMEOUT_MS,
+  });
+  return dataSource.initialize().catch((cause: NodeJS.ErrnoException) => {
+    const { host } = new URL(databaseUrl);
+    // The error for a host name with several addresses has a code and an empty message.
+    const reason = cause.message || cause.code;
+    throw new Error(`Cannot connect to PostgreSQL at ${host} (${reason}); check DATABASE_URL.`, {
+      cause,
+    });
+  });
+}
+
 /** Holds an advisory lock meanwhile, so that processes starting together migrate one at a time. */
-async function runMigrations(databaseUrl: string): Promise<void> {
-  const dataSource = await new DataSource(createDataSourceOptions(databaseUrl)).initialize();
+export async function runMigrations(databaseUrl: string): Promise<void> {
+  const dataSource = await connectForMigration(databaseUrl);
   try {
     await dataSource.transaction(async (lockHolder) => {
       await lockHolder.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK_ID]);
@@ -33,20 +52,17 @@ async function runMigrations(databaseUrl: string): Promise<void> {
   }
 }
 
-function createPoolOptions(settings: Settings): PostgresOptions {
-  return {
-    ...createDataSourceOptions(settings.databaseUrl),
-    poolSize: settings.databasePoolSize,
-    connectTimeoutMS: 15_000,
+export function connectDatabase(settings: Settings): Promise<DataSource> {
+  const { databaseUrl, databasePoolSize, databaseTimeoutMs } = settings;
+  return new DataSource({
+    ...createDataSourceOptions(databaseUrl),
+    poolSize: databasePoolSize,
+    connectTimeoutMS: databaseTimeoutMs,
     extra: {
-      lock_timeout: 10_000,
-      statement_timeout: 20_000,
-      idle_in_transaction_session_timeout: 60_000,
+      ...KEEP_ALIVE_OPTIONS,
+      lock_timeout: Math.ceil(databaseTimeoutMs / 2),
+      statement_timeout: databaseTimeoutMs,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     },
-  };
-}
-
-export async function connectDatabase(settings: Settings): Promise<DataSource> {
-  await runMigrations(settings.databaseUrl);
-  return new DataSource(createPoolOptions(settings)).initialize();
+  }).initialize();
 }

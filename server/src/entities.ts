@@ -1,6 +1,8 @@
 export { AnnouncementEntity } from '#modules/announcements/announcement.entity';
 export { AuditEntryEntity } from '#modules/audit/audit-entry.entity';
+export { ExternalIdentityEntity } from '#modules/auth/external-identity.entity';
 export { SignInCodeEntity } from '#modules/auth/sign-in-code.entity';
+export { SignInNonceEntity } from '#modules/auth/sign-in-nonce.entity';
 export { ClubStaffEntity } from '#modules/clubs/club-staff.entity';
 export { ClubEntity } from '#modules/clubs/club.entity';
 export { DrawEntity } from '#modules/draws/draw.entity';

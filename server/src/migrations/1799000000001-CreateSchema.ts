@@ -203,12 +203,30 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_f254d5990c888a89732352dd7e" ON "audit_entries" ("groupId", "sequence")
         `);
     await queryRunner.query(`
+            CREATE TABLE "external_identities" (
+                "issuer" text NOT NULL,
+                "subject" text NOT NULL,
+                "userId" uuid NOT NULL,
+                CONSTRAINT "PK_8cafd6f38cc139c8f9e2cab731d" PRIMARY KEY ("issuer", "subject")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_bd2c27ce5b15bc47b30f663f28" ON "external_identities" ("userId")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "sign_in_codes" (
                 "emailHash" text NOT NULL,
                 "codeHash" text NOT NULL,
                 "attemptCount" smallint NOT NULL,
                 "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
                 CONSTRAINT "PK_8d7964d4d8750c3d1a518d1f05f" PRIMARY KEY ("emailHash")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sign_in_nonces" (
+                "nonceHash" text NOT NULL,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_6427cd290a99b26aad5bee76fae" PRIMARY KEY ("nonceHash")
             )
         `);
     await queryRunner.query(`
@@ -551,6 +569,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_f0d3ed75222b2bbbd1f13115e48" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "external_identities"
+            ADD CONSTRAINT "FK_bd2c27ce5b15bc47b30f663f28e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "club_staff"
             ADD CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -820,6 +842,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "club_staff" DROP CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8"
         `);
     await queryRunner.query(`
+            ALTER TABLE "external_identities" DROP CONSTRAINT "FK_bd2c27ce5b15bc47b30f663f28e"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "announcements" DROP CONSTRAINT "FK_f0d3ed75222b2bbbd1f13115e48"
         `);
     await queryRunner.query(`
@@ -967,7 +992,16 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "club_staff"
         `);
     await queryRunner.query(`
+            DROP TABLE "sign_in_nonces"
+        `);
+    await queryRunner.query(`
             DROP TABLE "sign_in_codes"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_bd2c27ce5b15bc47b30f663f28"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "external_identities"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_f254d5990c888a89732352dd7e"

@@ -1,5 +1,6 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR } from '@nestjs/core';
+import { IdentityProvider } from './auth/identity-provider';
 import { TokenService } from './auth/token.service';
 import { Clock } from './clock';
 import { CommandRunner } from './commands/command-runner';
@@ -27,6 +28,7 @@ export class PlatformModule {
       { provide: Settings, useValue: settings },
       { provide: Clock, useValue: clock },
       { provide: LOGGER, useValue: logger },
+      IdentityProvider,
       JobQueue,
       LiveUpdates,
       Mailer,

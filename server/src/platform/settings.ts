@@ -12,6 +12,8 @@ export interface IdentityProviderSettings {
 export abstract class Settings {
   abstract databaseUrl: string;
   abstract databasePoolSize: number;
+  /** The longest wait for a pooled connection, and for one statement with its locks. */
+  abstract databaseTimeoutMs: number;
   abstract smtpUrl: string;
   abstract mailFrom: string;
   /** Receives reports, and is the contact on the privacy page. */
@@ -50,6 +52,11 @@ const environmentSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
     DATABASE_POOL_SIZE: z.coerce.number('must be a whole number from 2').int().min(2).default(10),
+    DATABASE_TIMEOUT_MS: z.coerce
+      .number('must be a whole number from 100')
+      .int()
+      .min(100)
+      .default(20_000),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
     MAIL_FROM: mailboxSchema,
     OPERATOR_EMAIL: mailboxSchema.optional(),
@@ -98,6 +105,7 @@ export function readSettings(
   return toSuccess({
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: values.DATABASE_TIMEOUT_MS,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
     operatorEmail: getMailboxAddress(values.OPERATOR_EMAIL ?? values.MAIL_FROM),

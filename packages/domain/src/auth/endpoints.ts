@@ -9,6 +9,16 @@ export const credentialsSchema = z.object({ token: z.string(), user: accountSche
 
 export type Credentials = z.output<typeof credentialsSchema>;
 
+/** What the app needs to ask the identity provider for an ID token. */
+const authorizationRequestSchema = z.object({
+  authorizationEndpoint: z.string(),
+  tokenEndpoint: z.string(),
+  clientId: z.string(),
+  nonce: z.string(),
+});
+
+export type AuthorizationRequest = z.output<typeof authorizationRequestSchema>;
+
 export const authEndpoints = {
   requestEmailCode: {
     method: 'POST',
@@ -22,6 +32,19 @@ export const authEndpoints = {
     path: '/auth/email-code/verify',
     summary: 'Exchange a sign-in code for a token',
     body: z.object({ email: emailSchema, code: signInCodeSchema }),
+    response: credentialsSchema,
+  },
+  startExternalSignIn: {
+    method: 'POST',
+    path: '/auth/external/nonce',
+    summary: 'Issue the one-use nonce that an ID token must carry',
+    response: authorizationRequestSchema,
+  },
+  finishExternalSignIn: {
+    method: 'POST',
+    path: '/auth/external',
+    summary: "Exchange the identity provider's ID token for a token",
+    body: z.object({ idToken: z.string().min(1) }),
     response: credentialsSchema,
   },
   signOut: {

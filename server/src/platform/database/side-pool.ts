@@ -1,6 +1,11 @@
 import pg from 'pg';
 import type { Logger } from '#platform/logger';
 
+const SIDE_POOL_TIMEOUT_MS = 20_000;
+
+/** Makes the operating system notice a database host that vanished without closing the socket. */
+export const KEEP_ALIVE_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 30_000 };
+
 /** A pool for a library that keeps a connection checked out. A lost connection is only logged. */
 export function createSidePool(
   databaseUrl: string,
@@ -10,8 +15,11 @@ export function createSidePool(
   const logConnectionError = (error: Error): void =>
     logger.warn({ err: error }, 'Database connection lost');
   const pool = new pg.Pool({
+    ...KEEP_ALIVE_OPTIONS,
     connectionString: databaseUrl,
     max: maxConnections,
+    connectionTimeoutMillis: SIDE_POOL_TIMEOUT_MS,
+    statement_timeout: SIDE_POOL_TIMEOUT_MS,
     application_name: 'arba',
   });
   pool.on('error', logConnectionError);

@@ -2,6 +2,7 @@ import { IMAGE_LIMIT_PARAMS, LIMITS } from '@arba/domain';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { EntityNotFoundError, QueryFailedError } from 'typeorm';
+import { isTransientDatabaseError } from '#platform/database/transient-errors';
 import { ApiError } from './api-error';
 
 /** SQLSTATE class 22: PostgreSQL could not use a value that the caller sent, such as a cursor. */
@@ -17,6 +18,7 @@ function getHttpStatus(exception: unknown): number {
 function toApiError(exception: unknown, request: FastifyRequest): ApiError {
   if (exception instanceof ApiError) return exception;
   if (exception instanceof EntityNotFoundError) return new ApiError('not_found');
+  if (isTransientDatabaseError(exception)) return new ApiError('unavailable');
   if (
     exception instanceof QueryFailedError &&
     String(exception.driverError.code).startsWith(DATA_EXCEPTION_CLASS)

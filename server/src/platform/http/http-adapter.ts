@@ -3,12 +3,22 @@ import { LIMITS } from '@arba/domain';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from '#platform/clock';
+import type { Settings } from '#platform/settings';
 
-export function createHttpAdapter(clock: Clock, logger: FastifyBaseLogger): FastifyAdapter {
+/** How long a client may take to send a request; enough for an image on a slow connection. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export function createHttpAdapter(
+  settings: Settings,
+  clock: Clock,
+  logger: FastifyBaseLogger,
+): FastifyAdapter {
   const adapter = new FastifyAdapter({
     loggerInstance: logger,
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies,
   });
   const fastify = adapter.getInstance();
 

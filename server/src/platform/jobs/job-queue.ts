@@ -11,8 +11,19 @@ import { Transactions } from '#platform/database/transactions';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { LOGGER, type Logger } from '#platform/logger';
 import { Settings } from '#platform/settings';
+import { Sweeper } from './sweeper';
 
 const WORKER_CONCURRENCY = 2;
+const RECOVERY_INTERVAL_MS = 10_000;
+
+/** No handler runs this long, so the job's process has died. graphile-worker would wait 4 hours. */
+const UNLOCK_ABANDONED_JOBS_SQL = `
+  SELECT graphile_worker.force_unlock_workers(ARRAY[locked_by])
+  FROM graphile_worker.jobs WHERE locked_at < now() - interval '2 minutes'`;
+
+const DELETE_FAILED_JOBS_SQL = `
+  SELECT graphile_worker.complete_jobs(array_agg(id))
+  FROM graphile_worker.jobs WHERE attempts >= max_attempts AND locked_at IS NULL`;
 
 export type EnqueueJobs<Payload> = (work: UnitOfWork, payloads: Payload[]) => Promise<void>;
 
@@ -26,9 +37,13 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
   constructor(
     settings: Settings,
     private readonly transactions: Transactions,
+    sweeper: Sweeper,
     @Inject(LOGGER) private readonly logger: Logger,
   ) {
     this.pool = createSidePool(settings.databaseUrl, WORKER_CONCURRENCY + 1, logger);
+    sweeper.registerSweep(({ db }) => db.query(UNLOCK_ABANDONED_JOBS_SQL), RECOVERY_INTERVAL_MS);
+    sweeper.registerSweep(() => this.startRunnerIfStopped(), RECOVERY_INTERVAL_MS);
+    sweeper.registerCleanup(({ db }) => db.query(DELETE_FAILED_JOBS_SQL));
   }
 
   /** Registers a handler and returns the function that enqueues its jobs in a transaction. */
@@ -46,7 +61,19 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
     };
   }
 
-  async onApplicationBootstrap(): Promise<void> {
+  onApplicationBootstrap(): Promise<void> {
+    return this.startRunnerIfStopped();
+  }
+
+  /** Runs after the sweeps have stopped, so that none starts the runner again. */
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.runner?.stop();
+    await this.pool.end();
+  }
+
+  /** graphile-worker stops for good when a database outage outlasts its retries. */
+  private async startRunnerIfStopped(): Promise<void> {
+    if (this.runner) return;
     this.runner = await run({
       pgPool: this.pool,
       taskList: this.taskList,
@@ -57,10 +84,8 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
         () => (level, message) => this.logger[level === 'error' ? 'warn' : 'debug'](message),
       ),
     });
-  }
-
-  async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
-    await this.pool.end();
+    void Promise.allSettled([this.runner.promise]).then(() => {
+      this.runner = undefined;
+    });
   }
 }

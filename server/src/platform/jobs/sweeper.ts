@@ -1,8 +1,8 @@
 import {
   Inject,
   Injectable,
-  type BeforeApplicationShutdown,
   type OnApplicationBootstrap,
+  type OnModuleDestroy,
 } from '@nestjs/common';
 import { Transactions } from '#platform/database/transactions';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
@@ -25,7 +25,7 @@ interface Sweep {
  * safe to repeat and to run twice at once. Work missed while the server was down is simply due.
  */
 @Injectable()
-export class Sweeper implements OnApplicationBootstrap, BeforeApplicationShutdown {
+export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly sweeps: Sweep[] = [];
   private timers: NodeJS.Timeout[] = [];
 
@@ -67,7 +67,7 @@ export class Sweeper implements OnApplicationBootstrap, BeforeApplicationShutdow
     );
   }
 
-  async beforeApplicationShutdown(): Promise<void> {
+  async onModuleDestroy(): Promise<void> {
     this.timers.forEach(clearInterval);
     await Promise.all(this.sweeps.map((sweep) => sweep.activeRun));
   }

@@ -1,4 +1,5 @@
 import { apiErrors } from './api';
+import { authErrors } from './auth';
 import { clubErrors } from './clubs';
 import { drawErrors } from './draws';
 import { groupErrors } from './groups';
@@ -9,6 +10,7 @@ import { travelErrors } from './travel';
 
 export const errors = {
   ...apiErrors,
+  ...authErrors,
   ...clubErrors,
   ...drawErrors,
   ...groupErrors,
