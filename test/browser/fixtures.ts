@@ -75,6 +75,7 @@ export const test = base.extend<
         baseURL,
         viewport: PHONE,
         reducedMotion: 'reduce',
+        serviceWorkers: 'block',
         permissions: ['clipboard-read', 'clipboard-write'],
         storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
         ...contextOptions,
