@@ -23,6 +23,11 @@ export function formatSessionTitle(
   return translator.t('sessions.title', { day, time: toGstTime(start) });
 }
 
+/** Names the session under the title of one of its screens. */
+export function formatSessionSubtitle({ t }: Translator, { start, club }: Session): string {
+  return t('sessions.subtitle', { startAt: start, club: club.name });
+}
+
 /** The group's name, or whose friend game it is. */
 export function formatOrganiser(translator: Translator, session: Session): string {
   const name = formatPersonName(translator, { displayName: session.hostName ?? '' });

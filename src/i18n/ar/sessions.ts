@@ -4,6 +4,7 @@ import type { Translation } from '@/i18n/types';
 export const sessions: Translation<typeof source> = {
   loadingTitle: 'الجلسة',
   title: '%{day}، %{time}',
+  subtitle: '%{startAt} · %{club}',
   schedule: '%{day}، من %{start} إلى %{end}',
   hostedBy: 'مباراة %{name}',
   clubAndOrganiser: '%{club} · %{organiser}',
@@ -54,6 +55,7 @@ export const sessions: Translation<typeof source> = {
     finished: 'انتهت',
     pending: 'قيد الإرسال',
   },
+  search: { label: 'البحث بالاسم', noMatch: 'لا أحد بهذا الاسم.' },
   seat: { arrived: 'حضر', runningLate: 'سيتأخر' },
   actions: {
     join: 'انضمام',
@@ -132,7 +134,6 @@ export const sessions: Translation<typeof source> = {
     draw: 'فتح القرعة',
     split: 'تقسيم التكلفة',
     rules: 'القواعد والرسوم',
-    invite: 'دعوة الأصدقاء',
     repeat: 'تكرار هذه الجلسة',
   },
   admin: {

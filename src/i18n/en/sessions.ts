@@ -1,6 +1,7 @@
 export const sessions = {
   loadingTitle: 'Session',
   title: '%{day}, %{time}',
+  subtitle: '%{startAt} · %{club}',
   schedule: '%{day}, %{start}–%{end}',
   hostedBy: "%{name}'s game",
   clubAndOrganiser: '%{club} · %{organiser}',
@@ -38,6 +39,7 @@ export const sessions = {
     finished: 'Finished',
     pending: 'Pending',
   },
+  search: { label: 'Search by name', noMatch: 'Nobody has that name.' },
   seat: { arrived: 'Arrived', runningLate: 'Running late' },
   actions: {
     join: 'Join',
@@ -111,7 +113,6 @@ export const sessions = {
     draw: 'Open draw',
     split: 'Cost split',
     rules: 'Rules and fees',
-    invite: 'Invite friends',
     repeat: 'Repeat this session',
   },
   admin: {

@@ -2,6 +2,7 @@ import { announcementNotices } from '../announcements/notices';
 import { ledgerNotices } from '../ledger/notices';
 import { memberNotices } from '../members/notices';
 import { reminderNotices } from '../reminders/notices';
+import { guestNotices } from '../sessions/guestNotices';
 import { sessionNotices } from '../sessions/notices';
 
 export const notices = {
@@ -9,5 +10,6 @@ export const notices = {
   ...ledgerNotices,
   ...memberNotices,
   ...reminderNotices,
+  ...guestNotices,
   ...sessionNotices,
 };

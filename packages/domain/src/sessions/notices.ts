@@ -132,6 +132,20 @@ export const sessionNotices = {
       ar: { title: 'لم يأخذ أحد مكانك', body: 'تُحتسب جلسة %{startAt} في %{clubName} غيابًا.' },
     },
   },
+  feeReleased: {
+    path,
+    emailCategory: 'change',
+    text: {
+      en: {
+        title: 'Your drop is free now',
+        body: 'An admin changed %{startAt} at %{clubName}, so you owe nothing for dropping out.',
+      },
+      ar: {
+        title: 'أصبح انسحابك مجانيًا',
+        body: 'عدّل مشرف جلسة %{startAt} في %{clubName}، فليس عليك شيء عن انسحابك.',
+      },
+    },
+  },
   dropReceivedLate: {
     path,
     emailCategory: 'offer',
@@ -214,6 +228,19 @@ export const sessionNotices = {
       ar: {
         title: 'وصل تسجيل حضور بعد الإنهاء',
         body: 'اقبل أو ارفض تسجيل حضور %{actorName} في جلسة %{startAt} في %{clubName}.',
+      },
+    },
+  },
+  checkInRefused: {
+    path,
+    text: {
+      en: {
+        title: "Your check-in wasn't accepted",
+        body: '%{startAt} at %{clubName} stays a no-show.',
+      },
+      ar: {
+        title: 'لم يُقبل تسجيل حضورك',
+        body: 'تبقى جلسة %{startAt} في %{clubName} محتسبة غيابًا.',
       },
     },
   },

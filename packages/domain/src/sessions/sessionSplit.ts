@@ -3,17 +3,21 @@ import { splitCost, type CostSplit, type SplitPlayer } from '../split/splitCost'
 import { getCapacity, getPlaceHolders } from './places';
 import type { SessionState, SignupState } from './schemas';
 
+/** Whether the player pays the no-show fee, counting an open offer as untaken. */
+export function paysNoShowFee(
+  { rules }: SessionState,
+  { status, isReplaced }: SignupState,
+): boolean {
+  return status === 'noShow' || status === 'offered' || (isReplaced && !rules.offerWaivesFee);
+}
+
 function toSplitPlayers(session: SessionState, signup: SignupState): SplitPlayer[] {
   const { userId, status } = signup;
   if (status === 'confirmed') {
     const arrivedAt: Instant = signup.checkInAt ?? session.start;
     return [{ userId, minutesLate: getMinutesBetween(session.start, arrivedAt) }];
   }
-  const paysNoShowFee =
-    status === 'noShow' ||
-    status === 'offered' ||
-    (signup.isReplaced && !session.rules.offerWaivesFee);
-  return paysNoShowFee ? [{ userId, minutesLate: null }] : [];
+  return paysNoShowFee(session, signup) ? [{ userId, minutesLate: null }] : [];
 }
 
 /**

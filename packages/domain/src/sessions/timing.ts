@@ -26,6 +26,11 @@ export function isInCheckInWindow(session: Schedule, instant: Instant): boolean 
   );
 }
 
+/** Whether an admin may record an arrival at `checkInAt`: inside the window and not in the future. */
+export function isValidCheckInTime(session: Schedule, checkInAt: Instant, now: Instant): boolean {
+  return isInCheckInWindow(session, checkInAt) && isAtOrAfter(now, checkInAt);
+}
+
 export function isSignupOpen(session: Pick<SessionState, 'opensAt'>, now: Instant): boolean {
   return session.opensAt === null || isAtOrAfter(now, session.opensAt);
 }

@@ -1,6 +1,7 @@
 import { hasEnded, isActive, type ResponseOf } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import { In, type SelectQueryBuilder } from 'typeorm';
+import { findBlockerIds } from '#modules/moderation/blocked-ids';
 import { NoticesService } from '#modules/notices/notices.service';
 import { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
 import { searchPeople } from '#modules/sessions/people-search';
@@ -12,14 +13,18 @@ import type { CallerContext, RequestContext } from '#platform/http/route';
 
 const RECENT_SESSION_COUNT = 100;
 
-/** The accounts that attended one of the caller's recent sessions. */
-function selectCoPlayers({ db, userId }: CallerContext): SelectQueryBuilder<UserEntity> {
+/** The accounts that attended one of the caller's recent sessions and have not blocked them. */
+async function selectCoPlayers({
+  db,
+  userId,
+}: CallerContext): Promise<SelectQueryBuilder<UserEntity>> {
+  const excludedIds = [userId, ...(await findBlockerIds(db, userId))];
   return db.createQueryBuilder(UserEntity, 'person').where(
-    `person.kind = 'account' AND person.id <> :userId AND person.id IN (
+    `person.kind = 'account' AND person.id <> ALL(:excludedIds) AND person.id IN (
       SELECT "userId" FROM signups WHERE "checkInAt" IS NOT NULL AND "sessionId" IN (
         SELECT "sessionId" FROM signups WHERE "userId" = :userId AND "checkInAt" IS NOT NULL
         ORDER BY "checkInAt" DESC LIMIT ${RECENT_SESSION_COUNT}))`,
-    { userId },
+    { userId, excludedIds },
   );
 }
 
@@ -33,7 +38,7 @@ export class CoPlayersService {
   async listCoPlayers(
     context: RequestContext<'listCoPlayers'>,
   ): Promise<ResponseOf<'listCoPlayers'>> {
-    const { items, nextCursor } = await searchPeople(selectCoPlayers(context), context.query);
+    const { items, nextCursor } = await searchPeople(await selectCoPlayers(context), context.query);
     const memberships = await context.db.findBy(GameMembershipEntity, {
       sessionId: context.params.id,
       userId: In(items.map((person) => person.id)),
@@ -51,7 +56,8 @@ export class CoPlayersService {
     const session = await lockSession(db, params.id);
     if (session.state === 'cancelled') throw new ApiError('session_cancelled');
     if (!isActive(session) || hasEnded(session, context.now)) throw new ApiError('session_ended');
-    const isCoPlayer = await selectCoPlayers(context).andWhere({ id: body.userId }).getExists();
+    const coPlayers = await selectCoPlayers(context);
+    const isCoPlayer = await coPlayers.andWhere({ id: body.userId }).getExists();
     if (!isCoPlayer) throw new ApiError('not_found');
 
     const membership = { sessionId: session.id, userId: body.userId };

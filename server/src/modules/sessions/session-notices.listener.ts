@@ -1,12 +1,12 @@
 import {
-  countFreePlaces,
   estimateShareFils,
+  findSignup,
   getCapacity,
   getPlaceHolders,
   getStandbyQueue,
-  hasStarted,
-  isActive,
+  hasEnded,
   isListed,
+  isShortAtCutoff,
   type SessionEvent,
   type SignupState,
 } from '@arba/domain';
@@ -18,6 +18,27 @@ import { findSessionMemberIds } from './session-members';
 import type { StoredSession } from './session-storage';
 
 type AddressedNotice = NewNotice & { userIds: string[] };
+
+/** The notice that a sponsor gets when the event is about their guest. */
+const GUEST_NOTICE_KINDS = {
+  promoted: 'guestPromoted',
+  demoted: 'guestDemoted',
+  added: 'guestAdded',
+  removed: 'guestRemoved',
+  feeReleased: 'guestRemoved',
+  offerTaken: 'guestOfferTaken',
+  offerExpired: 'guestOfferExpired',
+} as const;
+
+function describePlaceChange(
+  session: StoredSession,
+  { type, userId }: { type: keyof typeof GUEST_NOTICE_KINDS; userId: string },
+): AddressedNotice {
+  const sponsorId = findSignup(session, userId)?.sponsorId;
+  return sponsorId
+    ? { kind: GUEST_NOTICE_KINDS[type], userIds: [sponsorId], actorId: userId }
+    : { kind: type, userIds: [userId] };
+}
 
 /** A guest has no account, so their sponsor hears in their place. */
 function getContactIds(signups: SignupState[]): string[] {
@@ -37,7 +58,7 @@ async function describeShortSession(
   { db, now }: UnitOfWork,
   session: StoredSession,
 ): Promise<AddressedNotice | null> {
-  if (!isActive(session) || countFreePlaces(session) === 0 || hasStarted(session, now)) return null;
+  if (!isShortAtCutoff(session, now)) return null;
   return {
     kind: 'shortAtCutoff',
     userIds: await findSessionMemberIds(db, session, 'admin'),
@@ -60,13 +81,16 @@ async function toNotice(
     case 'promoted':
     case 'demoted':
     case 'offerExpired':
-    case 'dropReceivedLate':
-      return { kind: event.type, userIds: [event.userId] };
+    case 'feeReleased':
+      return describePlaceChange(session, event);
     case 'added':
     case 'removed':
-      return { kind: event.type, userIds: excludeActor([event.userId]) };
+      return event.userId === work.actorId ? null : describePlaceChange(session, event);
     case 'offerTaken':
-      return { kind: event.type, userIds: [event.userId], actorId: event.takerId };
+      return { actorId: event.takerId, ...describePlaceChange(session, event) };
+    case 'dropReceivedLate':
+    case 'checkInRefused':
+      return { kind: event.type, userIds: [event.userId] };
     case 'moved':
     case 'cancelled':
       return { kind: event.type, userIds: excludeActor(getContactIds(listed)) };
@@ -91,6 +115,7 @@ async function toNotice(
         userIds: excludeActor(await findMemberIdsExcept(work, session, listed)),
       };
     case 'opened':
+      if (hasEnded(session, work.now)) return null;
       return { kind: 'signupOpened', userIds: await findSessionMemberIds(work.db, session) };
     case 'locked':
       return describeShortSession(work, session);

@@ -16,10 +16,10 @@ import { useApiCommand } from '@/hooks/useApiCommand';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { GuestSheet } from './GuestSheet';
+import { PagedSection } from './PagedSection';
 import { PersonItem } from './PersonItem';
 import { PlaceButtons } from './PlaceButtons';
 import { SignupPill } from './SessionStatus';
-import { SignupSection } from './SignupLists';
 
 /** A guest is checked in by an admin or the desk, not by their sponsor. */
 type GuestAction = Exclude<PlayerAction, 'checkIn'>;
@@ -67,14 +67,10 @@ export function GuestSection({ session }: { session: Session }): ReactNode {
     session.rules.allowGuests && isSignupOpen(session, now) && !hasEnded(session, now);
   return (
     <>
-      <SignupSection
+      <PagedSection
         title={t('sessions.guests.title')}
-        signups={session.signups.filter(
-          (signup) => signup.sponsorId === userId && isListed(signup),
-        )}
-        renderSignup={(signup) => (
-          <GuestRow key={signup.userId} session={session} signup={signup} />
-        )}
+        items={session.signups.filter((signup) => signup.sponsorId === userId && isListed(signup))}
+        renderItem={(signup) => <GuestRow key={signup.userId} session={session} signup={signup} />}
       />
       {canBringGuest && (
         <Button

@@ -1,8 +1,25 @@
 import { isActive, type Session } from '@arba/domain';
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Card, ListItem } from '@/components/ui';
+import { useState, type ReactNode } from 'react';
+import { Card, ListItem, Sheet } from '@/components/ui';
+import { RulesSummary } from '@/features/rules/components/RulesSummary';
 import { useTranslation } from '@/i18n';
+
+function RulesLink({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('sessions.links.rules');
+  return (
+    <>
+      <ListItem icon="book-open" title={title} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <RulesSummary rules={session.rules} />
+        </Sheet>
+      )}
+    </>
+  );
+}
 
 /** The session's other screens. */
 export function SessionLinks({ session }: { session: Session }): ReactNode {
@@ -32,6 +49,7 @@ export function SessionLinks({ session }: { session: Session }): ReactNode {
           onPress={() => openScreen('split')}
         />
       )}
+      <RulesLink session={session} />
       {session.role === 'admin' && (
         <ListItem
           icon="repeat"

@@ -1,6 +1,8 @@
 import { isFinished, type Session } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui';
+import { DrawCard } from '@/features/draws/components/DrawCard';
+import { InviteFriendsButton } from '@/features/friendGames/components/InviteFriendsButton';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { AdminBanners } from '../components/AdminBanners';
@@ -38,6 +40,8 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
       <PlayerBanner session={session} />
       {session.role === 'admin' && <AdminBanners session={session} />}
       <SessionSummary session={session} />
+      <InviteFriendsButton session={session} />
+      <DrawCard session={session} />
       <SessionCourts session={session} />
       <StandbyList session={session} />
       <NoShowList session={session} />

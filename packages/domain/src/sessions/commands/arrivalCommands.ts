@@ -1,7 +1,7 @@
 import { getEarlier, isBefore, type Instant } from '../../common';
 import { findSignup } from '../places';
 import type { CheckInMethod, SignupState } from '../schemas';
-import { getCheckInOpening, isFinished, isInCheckInWindow } from '../timing';
+import { getCheckInOpening, isFinished, isInCheckInWindow, isValidCheckInTime } from '../timing';
 import { NO_CHECK_IN } from './signupChanges';
 import type { Attendance, HandlerResult, SessionCommandOf, SessionDraft } from './types';
 
@@ -35,10 +35,6 @@ export function recordCheckIn(
   signup.checkInMethod = method;
 }
 
-export function isValidCheckInTime({ session, now }: SessionDraft, checkInAt: Instant): boolean {
-  return isInCheckInWindow(session, checkInAt) && !isBefore(now, checkInAt);
-}
-
 export function checkInPlayer(
   draft: SessionDraft,
   { userId, method, tappedAt }: SessionCommandOf<'checkIn'>,
@@ -47,6 +43,8 @@ export function checkInPlayer(
   const signup = findSignup(session, userId);
   if (signup?.checkInAt || signup?.claimedCheckInAt) return undefined;
 
+  // After the finish an admin corrects attendance; a claim would only wait for that same admin.
+  if (isFinished(session) && method === 'admin') return { code: 'session_finished' };
   const requiredStatus = isFinished(session) ? 'noShow' : 'confirmed';
   if (signup?.status !== requiredStatus) return { code: 'not_confirmed' };
 
@@ -72,7 +70,9 @@ export function correctCheckIn(
 ): HandlerResult {
   const signup = findSignup(draft.session, userId);
   if (signup?.status !== 'confirmed') return { code: 'not_confirmed' };
-  if (checkInAt && !isValidCheckInTime(draft, checkInAt)) return { code: 'check_in_time_invalid' };
+  if (checkInAt && !isValidCheckInTime(draft.session, checkInAt, draft.now)) {
+    return { code: 'check_in_time_invalid' };
+  }
   trackAttendance(draft, signup, () => {
     if (checkInAt) recordCheckIn(draft, signup, checkInAt, 'admin');
     else Object.assign(signup, NO_CHECK_IN);

@@ -1,7 +1,8 @@
+import { isExpectedToAttend } from '../attendance';
 import { countFreePlaces, getPlaceHolders } from '../places';
 import type { AttendanceMark, SignupState } from '../schemas';
-import { hasStarted, isFinished } from '../timing';
-import { isValidCheckInTime, recordCheckIn, trackAttendance } from './arrivalCommands';
+import { hasStarted, isFinished, isValidCheckInTime } from '../timing';
+import { recordCheckIn, trackAttendance } from './arrivalCommands';
 import { NO_OFFER, confirmSignup, ensureSignup, unlistSignup } from './signupChanges';
 import type { HandlerResult, SessionCommandOf, SessionDraft } from './types';
 
@@ -11,8 +12,9 @@ function applyMark(draft: SessionDraft, signup: SignupState, mark: AttendanceMar
     const checkInAt = mark.checkInAt ?? signup.checkInAt ?? draft.session.start;
     if (checkInAt !== signup.checkInAt) recordCheckIn(draft, signup, checkInAt, 'admin');
   } else if (mark.attendance === 'noShow') {
+    if (signup.claimedCheckInAt)
+      draft.events.push({ type: 'checkInRefused', userId: signup.userId });
     unlistSignup(signup, 'noShow');
-    signup.isReplaced = false;
   } else {
     unlistSignup(signup, 'dropped');
     Object.assign(signup, NO_OFFER);
@@ -22,12 +24,13 @@ function applyMark(draft: SessionDraft, signup: SignupState, mark: AttendanceMar
 function applyMarks(draft: SessionDraft, marks: AttendanceMark[]): HandlerResult {
   for (const mark of marks) {
     const signup = ensureSignup(draft, mark.userId);
-    if (mark.checkInAt && !isValidCheckInTime(draft, mark.checkInAt)) {
+    if (mark.checkInAt && !isValidCheckInTime(draft.session, mark.checkInAt, draft.now)) {
       return { code: 'check_in_time_invalid' };
     }
-    // A standby player is never charged.
-    if (mark.attendance === 'noShow' && signup.status === 'standby')
+    // A player who held no place cannot be fined for staying away.
+    if (mark.attendance === 'noShow' && !isExpectedToAttend(signup)) {
       return { code: 'not_confirmed' };
+    }
     trackAttendance(draft, signup, () => applyMark(draft, signup, mark));
   }
   if (countFreePlaces(draft.session) < 0) return { code: 'no_free_place' };

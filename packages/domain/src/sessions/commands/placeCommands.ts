@@ -109,6 +109,7 @@ export function addPlayer(
   draft: SessionDraft,
   { userId, needsRollCall, sponsorId }: SessionCommandOf<'addPlayer'>,
 ): HandlerResult {
+  if (sponsorId && !draft.session.rules.allowGuests) return { code: 'guests_not_allowed' };
   const signup = ensureSignup(draft, userId);
   if (holdsPlace(signup)) return undefined;
 
@@ -127,7 +128,9 @@ export function removePlayer(
   { userId }: SessionCommandOf<'removePlayer'>,
 ): HandlerResult {
   const signup = findSignup(session, userId);
-  if (!signup || signup.status === 'dropped') return { code: 'not_signed_up' };
+  if (!signup || (signup.status === 'dropped' && !signup.isReplaced)) {
+    return { code: 'not_signed_up' };
+  }
   unlistSignup(signup, 'dropped');
   Object.assign(signup, NO_OFFER);
   events.push({ type: 'removed', userId });

@@ -1,6 +1,7 @@
 import { addMinutesTo, getEarlier, getMinutesBetween, isBefore, type Instant } from '../../common';
-import { getCapacity, getOffers, getPlaceHolders, isListed } from '../places';
+import { getCapacity, getPlaceHolders, isListed } from '../places';
 import type { SessionPlan, SessionState } from '../schemas';
+import { paysNoShowFee } from '../sessionSplit';
 import { hasEnded, isInCheckInWindow, isPastCutoff } from '../timing';
 import { NO_CHECK_IN, NO_OFFER, unlistSignup } from './signupChanges';
 import type { HandlerResult, SessionChanges, SessionCommandOf, SessionDraft } from './types';
@@ -38,11 +39,12 @@ function allowFreeDrops(session: SessionState): void {
   for (const signup of session.signups.filter(isListed)) signup.mayDropFree = true;
 }
 
-/** Turns every open offer into a free drop. */
-function releaseOffers(session: SessionState): void {
-  for (const offer of getOffers(session)) {
-    unlistSignup(offer, 'dropped');
-    Object.assign(offer, NO_OFFER);
+/** Turns every drop after the cut-off into a free one, whether its offer is open, taken or expired. */
+function releaseLateDrops({ session, events }: SessionDraft): void {
+  for (const signup of session.signups.filter(({ offeredAt }) => offeredAt)) {
+    if (paysNoShowFee(session, signup)) events.push({ type: 'feeReleased', userId: signup.userId });
+    if (signup.status !== 'standby') unlistSignup(signup, 'dropped');
+    Object.assign(signup, NO_OFFER);
   }
 }
 
@@ -65,6 +67,7 @@ function demoteSurplus({ session, events }: SessionDraft): void {
     Object.assign(signup, NO_OFFER, NO_CHECK_IN);
     if (isLeaving) {
       unlistSignup(signup, 'dropped');
+      events.push({ type: 'feeReleased', userId: signup.userId });
       return;
     }
     signup.status = 'standby';
@@ -97,7 +100,7 @@ export function updateSession(
     session.isRollCallDue = false;
   }
   if (changes.start || changes.clubId) {
-    releaseOffers(session);
+    releaseLateDrops(draft);
     allowFreeDrops(session);
     revalidateCheckIns(session, !changes.clubId);
     events.push({ type: 'moved', previousStart: previous.start });
@@ -107,7 +110,7 @@ export function updateSession(
   }
   if (!isPastCutoff(session, now)) {
     session.state = 'open';
-    releaseOffers(session);
+    releaseLateDrops(draft);
   }
   demoteSurplus(draft);
 }

@@ -55,9 +55,11 @@ export type SessionEvent =
   | { type: 'offerWidened'; userId: string }
   | { type: 'offerTaken'; userId: string; takerId: string }
   | { type: 'offerExpired'; userId: string }
+  | { type: 'feeReleased'; userId: string }
   | { type: 'dropReceivedLate'; userId: string }
   | { type: 'runningLate'; userId: string }
   | { type: 'checkInClaimed'; userId: string }
+  | { type: 'checkInRefused'; userId: string }
   | { type: 'attendanceChanged'; userId: string; before: Attendance; after: Attendance };
 
 /** The working copy that command handlers change. `applySessionCommands` never mutates its input. */

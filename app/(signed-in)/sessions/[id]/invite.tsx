@@ -1,0 +1,1 @@
+export { GameInvitesScreen as default } from '@/features/friendGames/screens/GameInvitesScreen';
