@@ -72,6 +72,7 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "look" smallint NOT NULL DEFAULT '1',
                 "locale" text NOT NULL DEFAULT 'en',
                 "pushToken" text,
+                "mergedIntoId" uuid,
                 "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
                 CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
                 CONSTRAINT "CHK_53dbf9eddbc4c972d163165259" CHECK (
@@ -79,6 +80,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 ),
                 CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_dc6119acd12382e13fdcba52a7" ON "users" ("mergedIntoId")
+            WHERE "mergedIntoId" IS NOT NULL
         `);
     await queryRunner.query(`
             CREATE TABLE "groups" (
@@ -529,6 +534,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_c25fb956ebada4b256501585cca" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "users"
+            ADD CONSTRAINT "FK_d26cd68a940c92bfa58d6e96aad" FOREIGN KEY ("mergedIntoId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "groups"
             ADD CONSTRAINT "FK_403e07041741b687767d76e91d2" FOREIGN KEY ("rulesId") REFERENCES "rules"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -875,6 +884,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "groups" DROP CONSTRAINT "FK_403e07041741b687767d76e91d2"
         `);
     await queryRunner.query(`
+            ALTER TABLE "users" DROP CONSTRAINT "FK_d26cd68a940c92bfa58d6e96aad"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "auth_tokens" DROP CONSTRAINT "FK_c25fb956ebada4b256501585cca"
         `);
     await queryRunner.query(`
@@ -1050,6 +1062,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "groups"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_dc6119acd12382e13fdcba52a7"
         `);
     await queryRunner.query(`
             DROP TABLE "users"

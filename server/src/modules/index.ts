@@ -13,6 +13,7 @@ export { MembersModule } from './members/members.module';
 export { ModerationModule } from './moderation/moderation.module';
 export { NameOnlyPlayersModule } from './name-only-players/name-only-players.module';
 export { NoticesModule } from './notices/notices.module';
+export { PlayerMergesModule } from './player-merges/player-merges.module';
 export { RemindersModule } from './reminders/reminders.module';
 export { RulesModule } from './rules/rules.module';
 export { SessionsModule } from './sessions/sessions.module';

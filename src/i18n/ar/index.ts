@@ -1,3 +1,4 @@
+export { announcements } from './announcements';
 export { appearance } from './appearance';
 export { attendance } from './attendance';
 export { auth } from './auth';
@@ -11,6 +12,7 @@ export { groups } from './groups';
 export { home } from './home';
 export { inbox } from './inbox';
 export { invites } from './invites';
+export { members } from './members';
 export { moderation } from './moderation';
 export { nameOnlyPlayers } from './nameOnlyPlayers';
 export { profileForm } from './profileForm';

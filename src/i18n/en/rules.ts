@@ -58,7 +58,6 @@ export const rules = {
       'New sessions use these rules. Sessions that are still before their cut-off can switch as well. With fewer places, the last to join move to standby.',
     confirm: 'Apply to open sessions',
     cancel: 'Only new sessions',
-    done: 'Open sessions updated',
   },
   example: {
     title: 'Worked example',

@@ -1,5 +1,6 @@
+import { z } from 'zod';
 import type { EndpointMap } from '../api/definitions';
-import { idParamsSchema } from '../api/schemas';
+import { emptySchema, idParamsSchema, idSchema } from '../api/schemas';
 import { personSchema } from '../users/schemas';
 import { nameOnlyPlayerSchema } from './schemas';
 
@@ -27,5 +28,13 @@ export const nameOnlyPlayerEndpoints = {
     method: 'PUT',
     path: '/name-only-players/:id',
     summary: "Change a name-only player's name and level",
+  },
+  mergeNameOnlyPlayer: {
+    method: 'POST',
+    path: '/name-only-players/:id/merge',
+    summary: "Move a name-only player's places, history and balance to a member's account",
+    params: idParamsSchema,
+    body: z.object({ userId: idSchema }),
+    response: emptySchema,
   },
 } satisfies EndpointMap;

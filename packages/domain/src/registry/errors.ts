@@ -8,6 +8,7 @@ import { inputErrors } from '../input/errors';
 import { inviteErrors } from '../invites/errors';
 import { ledgerErrors } from '../ledger/errors';
 import { memberErrors } from '../members/errors';
+import { nameOnlyPlayerErrors } from '../nameOnlyPlayers/errors';
 import { rulesErrors } from '../rules/errors';
 import { sessionErrors } from '../sessions/errors';
 import { travelErrors } from '../travel/errors';
@@ -23,6 +24,7 @@ export const errors = {
   ...inviteErrors,
   ...ledgerErrors,
   ...memberErrors,
+  ...nameOnlyPlayerErrors,
   ...rulesErrors,
   ...sessionErrors,
   ...travelErrors,

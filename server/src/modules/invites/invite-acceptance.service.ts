@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { recordAudit } from '#modules/audit/record-audit';
 import { ClubStaffService } from '#modules/clubs/club-staff.service';
 import { MembershipsService } from '#modules/groups/memberships.service';
+import { PlayerMergesService } from '#modules/player-merges/player-merges.service';
 import { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
 import { SessionCommandsService } from '#modules/sessions/session-commands.service';
 import { lockSession } from '#modules/sessions/session-storage';
@@ -17,6 +18,7 @@ export class InviteAcceptanceService {
     private readonly memberships: MembershipsService,
     private readonly sessionCommands: SessionCommandsService,
     private readonly clubStaff: ClubStaffService,
+    private readonly merges: PlayerMergesService,
   ) {}
 
   async getDestination(
@@ -32,7 +34,9 @@ export class InviteAcceptanceService {
   async acceptInvite(context: RequestContext<'acceptInvite'>): Promise<InviteDestination> {
     const { userId, params } = context;
     const invite = unwrapDecision(await findValidInvite(context, params.code));
-    const { groupId, sessionId, clubId } = invite;
+    const { groupId, sessionId, clubId, playerId } = invite;
+    // The claim comes first, as it frees the membership that a full group needs for the caller.
+    if (playerId) await this.merges.claimPlayer(context, playerId);
     if (groupId) await this.memberships.addMember(context, groupId, userId, 'player');
     if (sessionId) await this.joinGame(context, sessionId);
     if (clubId) await this.clubStaff.addStaff(context, clubId, userId);

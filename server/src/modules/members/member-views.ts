@@ -1,5 +1,6 @@
 import type { Member, Page } from '@arba/domain';
 import { MembershipEntity } from '#modules/groups/membership.entity';
+import { loadReliability } from '#modules/history/load-reliability';
 import { toPerson } from '#modules/users/user-views';
 import { createPage, decodeCursor, mapPage } from '#platform/database/pagination';
 import type { RequestContext } from '#platform/http/route';
@@ -44,11 +45,15 @@ export async function listMemberViews(
   context: RequestContext<'listMembers'>,
 ): Promise<Page<Member>> {
   const page = await loadMemberships(context);
+  const userIds = page.items.map((membership) => membership.userId);
+  const reliabilities =
+    context.role === 'admin' ? await loadReliability(context.db, userIds) : null;
   return mapPage(page, ({ groupId, userId, role, joinedAt, user }) => ({
     groupId,
     userId,
     role,
     joinedAt,
     user: toPerson(user),
+    reliability: reliabilities?.get(userId) ?? null,
   }));
 }

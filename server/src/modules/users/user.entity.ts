@@ -5,7 +5,7 @@ import {
   type Instant,
   type Locale,
 } from '@arba/domain';
-import { Check, Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '#platform/database/columns';
 
 /** Anyone who can hold a place. Rows are never deleted, because ledgers and audit entries name them. */
@@ -44,6 +44,12 @@ export class UserEntity {
 
   @Column('text', { nullable: true })
   pushToken!: string | null;
+
+  /** The account that took over this name-only player. Older audit entries still show this row. */
+  @Index({ where: '"mergedIntoId" IS NOT NULL' })
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => UserEntity)
+  mergedIntoId!: string | null;
 
   @InstantColumn()
   createdAt!: Instant;

@@ -11,4 +11,6 @@ export const groupErrors: Translation<typeof source> = {
   owner_protected: 'يبقى المالك مشرفًا حتى ينقل ملكية المجموعة.',
   cannot_remove_self: 'لإزالة نفسك، غادر المجموعة.',
   account_required: 'ليس لهذا اللاعب حساب بعد. أرسل إليه رابطه الشخصي أولًا.',
+  merge_clash:
+    'سجلّ %{name} وهذا الحساب محسوبان معًا في جلسة %{startAt}. على مشرف أولًا إزالة أحدهما منها والتراجع عن دفعته.',
 };

@@ -8,4 +8,6 @@ export const groupErrors = {
   owner_protected: 'The owner stays an admin until they hand the group over.',
   cannot_remove_self: 'To remove yourself, leave the group.',
   account_required: "This player doesn't have an account yet. Send them their personal link first.",
+  merge_clash:
+    "%{name} and this account both count in the session of %{startAt}. An admin must first take one of them off it and undo that one's payment.",
 };

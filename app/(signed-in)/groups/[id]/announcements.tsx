@@ -1,0 +1,1 @@
+export { GroupAnnouncementsScreen as default } from '@/features/announcements/screens/GroupAnnouncementsScreen';

@@ -1,0 +1,1 @@
+export { GroupInvitesScreen as default } from '@/features/invites/screens/GroupInvitesScreen';

@@ -1,0 +1,1 @@
+export { EditRulesScreen as default } from '@/features/rules/screens/EditRulesScreen';

@@ -1,0 +1,1 @@
+export { SessionAnnouncementsScreen as default } from '@/features/announcements/screens/SessionAnnouncementsScreen';

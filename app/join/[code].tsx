@@ -1,0 +1,1 @@
+export { OpenInviteScreen as default } from '@/features/invites/screens/OpenInviteScreen';
