@@ -235,6 +235,144 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "club_rates" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "clubId" uuid NOT NULL,
+                "groupId" uuid,
+                "hours" jsonb,
+                "rateFils" integer NOT NULL,
+                CONSTRAINT "CHK_0e201e67c28f8e51549cc74ea4" CHECK (
+                    "rateFils" >= 0
+                    AND (
+                        "groupId" IS NOT NULL
+                        OR hours IS NOT NULL
+                    )
+                ),
+                CONSTRAINT "PK_42d9cae3e8173e9947faee7b091" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_b69826dea2f4bcb8a4efa30db8" ON "club_rates" ("clubId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "court_requests" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "sessionId" uuid NOT NULL,
+                "clubId" uuid NOT NULL,
+                "groupId" uuid,
+                "requestedBy" uuid,
+                "state" text NOT NULL,
+                "lastEvent" text NOT NULL,
+                "start" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "durationMin" smallint NOT NULL,
+                "courts" smallint NOT NULL,
+                "courtNumbers" smallint array NOT NULL,
+                "priceFils" integer,
+                "suggestedStart" TIMESTAMP(3) WITH TIME ZONE,
+                "holdExpiresAt" TIMESTAMP(3) WITH TIME ZONE,
+                "reason" text NOT NULL,
+                "lastMessageAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "CHK_9bd72b14bae0b3f8c1ef1ab148" CHECK (
+                    (state = 'suggested') = (
+                        "suggestedStart" IS NOT NULL
+                        AND "holdExpiresAt" IS NOT NULL
+                    )
+                ),
+                CONSTRAINT "PK_caf7c1dcc7784fc61e8f7188db2" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_501981f93f901745097784e66e" ON "court_requests" ("holdExpiresAt")
+            WHERE "holdExpiresAt" IS NOT NULL
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_fe9aff0daa771f59ee3ca4cf1e" ON "court_requests" ("clubId", "groupId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_ab79608cb531611d8ee508e288" ON "court_requests" ("clubId", "lastMessageAt", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_d6023dcecda0b3b44801098024" ON "court_requests" ("clubId", "start", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_a0b66a82e22e615991c57c8a67" ON "court_requests" ("sessionId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "IDX_3730739727a0420e5cff2c9c18" ON "court_requests" ("sessionId")
+            WHERE state NOT IN ('declined', 'cancelled')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "court_allocations" (
+                "requestId" uuid NOT NULL,
+                "court" smallint NOT NULL,
+                "clubId" uuid NOT NULL,
+                "start" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "end" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "court_allocations_do_not_overlap" EXCLUDE USING gist (
+                    "clubId" WITH =,
+                    court WITH =,
+                    tstzrange(start, "end") WITH &&
+                ),
+                CONSTRAINT "PK_faeda5fc0b83a23aba92daadcc4" PRIMARY KEY ("requestId", "court")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "court_blocks" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "clubId" uuid NOT NULL,
+                "court" smallint NOT NULL,
+                "extraCourts" smallint array NOT NULL,
+                "start" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "end" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "recurringWeekday" smallint,
+                "lastDate" text,
+                "skippedDates" text array NOT NULL,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE,
+                "label" text NOT NULL,
+                "groupId" uuid,
+                "rateFils" integer,
+                CONSTRAINT "CHK_c43147e0ca8df969bb07bd5622" CHECK (
+                    start < "end"
+                    AND "recurringWeekday" BETWEEN 1 AND 7
+                ),
+                CONSTRAINT "PK_4b5a673735a903c09d7dc156a36" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_118b9347433070088ebf41810a" ON "court_blocks" ("clubId", "expiresAt")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "booking_messages" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "requestId" uuid NOT NULL,
+                "clientId" uuid,
+                "senderId" uuid,
+                "isFromClub" boolean NOT NULL DEFAULT false,
+                "text" text NOT NULL,
+                "event" jsonb,
+                "at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "CHK_edf3a856191054214355cca162" CHECK (("senderId" IS NULL) <> (event IS NULL)),
+                CONSTRAINT "PK_b91a56d40d232a92ccba4432ebc" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_437109bb09a74eaac5ba54645a" ON "booking_messages" ("senderId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_173d17bd78992e5582b0956cb3" ON "booking_messages" ("requestId", "sequence")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "booking_read_markers" (
+                "userId" uuid NOT NULL,
+                "requestId" uuid NOT NULL,
+                "messageSequence" bigint NOT NULL,
+                CONSTRAINT "PK_2ac07b780b801e62a13a5067c9b" PRIMARY KEY ("userId", "requestId")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "club_staff" (
                 "clubId" uuid NOT NULL,
                 "userId" uuid NOT NULL,
@@ -582,6 +720,62 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_bd2c27ce5b15bc47b30f663f28e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "club_rates"
+            ADD CONSTRAINT "FK_a46a867771e5434eed7e317e74b" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_rates"
+            ADD CONSTRAINT "FK_c5a2fcde91020e1c420c17b42cf" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_requests"
+            ADD CONSTRAINT "FK_02a37cef852540ff7dd113341d8" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_requests"
+            ADD CONSTRAINT "FK_64097b847439c34ae54292367a9" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_requests"
+            ADD CONSTRAINT "FK_2efdd4b3d7d23c2478477fc8c4d" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_requests"
+            ADD CONSTRAINT "FK_61e238f499d00044e8c678d1fa5" FOREIGN KEY ("requestedBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_allocations"
+            ADD CONSTRAINT "FK_fbe8a3b914def719d8a9cc2873c" FOREIGN KEY ("requestId") REFERENCES "court_requests"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_allocations"
+            ADD CONSTRAINT "FK_979eeac2d8f326247df09667bc3" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_blocks"
+            ADD CONSTRAINT "FK_b8b14dc39e035928074499b3189" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_blocks"
+            ADD CONSTRAINT "FK_a590a0e538e46ba0d91e200406d" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "booking_messages"
+            ADD CONSTRAINT "FK_437109bb09a74eaac5ba54645a4" FOREIGN KEY ("senderId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "booking_messages"
+            ADD CONSTRAINT "FK_409fc26a707830d3e007343d60c" FOREIGN KEY ("requestId") REFERENCES "court_requests"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "booking_read_markers"
+            ADD CONSTRAINT "FK_3314538fb0d498d3a123c58f1af" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "booking_read_markers"
+            ADD CONSTRAINT "FK_cf8bae58ad879f77137928e550a" FOREIGN KEY ("requestId") REFERENCES "court_requests"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "club_staff"
             ADD CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -851,6 +1045,48 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "club_staff" DROP CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8"
         `);
     await queryRunner.query(`
+            ALTER TABLE "booking_read_markers" DROP CONSTRAINT "FK_cf8bae58ad879f77137928e550a"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "booking_read_markers" DROP CONSTRAINT "FK_3314538fb0d498d3a123c58f1af"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "booking_messages" DROP CONSTRAINT "FK_409fc26a707830d3e007343d60c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "booking_messages" DROP CONSTRAINT "FK_437109bb09a74eaac5ba54645a4"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_blocks" DROP CONSTRAINT "FK_a590a0e538e46ba0d91e200406d"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_blocks" DROP CONSTRAINT "FK_b8b14dc39e035928074499b3189"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_allocations" DROP CONSTRAINT "FK_979eeac2d8f326247df09667bc3"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_allocations" DROP CONSTRAINT "FK_fbe8a3b914def719d8a9cc2873c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_requests" DROP CONSTRAINT "FK_61e238f499d00044e8c678d1fa5"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_requests" DROP CONSTRAINT "FK_2efdd4b3d7d23c2478477fc8c4d"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_requests" DROP CONSTRAINT "FK_64097b847439c34ae54292367a9"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "court_requests" DROP CONSTRAINT "FK_02a37cef852540ff7dd113341d8"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_rates" DROP CONSTRAINT "FK_c5a2fcde91020e1c420c17b42cf"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_rates" DROP CONSTRAINT "FK_a46a867771e5434eed7e317e74b"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "external_identities" DROP CONSTRAINT "FK_bd2c27ce5b15bc47b30f663f28e"
         `);
     await queryRunner.query(`
@@ -1002,6 +1238,54 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "club_staff"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "booking_read_markers"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_173d17bd78992e5582b0956cb3"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_437109bb09a74eaac5ba54645a"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "booking_messages"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_118b9347433070088ebf41810a"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "court_blocks"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "court_allocations"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_3730739727a0420e5cff2c9c18"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_a0b66a82e22e615991c57c8a67"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_d6023dcecda0b3b44801098024"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_ab79608cb531611d8ee508e288"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_fe9aff0daa771f59ee3ca4cf1e"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_501981f93f901745097784e66e"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "court_requests"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_b69826dea2f4bcb8a4efa30db8"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "club_rates"
         `);
     await queryRunner.query(`
             DROP TABLE "sign_in_nonces"

@@ -1,6 +1,9 @@
 export { AnnouncementsModule } from './announcements/announcements.module';
 export { AuthModule } from './auth/auth.module';
+export { AvailabilityModule } from './availability/availability.module';
+export { BookingsModule } from './bookings/bookings.module';
 export { ClubsModule } from './clubs/clubs.module';
+export { DeskModule } from './desk/desk.module';
 export { DrawsModule } from './draws/draws.module';
 export { GamesModule } from './games/games.module';
 export { GroupsModule } from './groups/groups.module';

@@ -1,6 +1,9 @@
 import { announcementEndpoints } from '../announcements/endpoints';
 import { authEndpoints } from '../auth/endpoints';
+import { availabilityEndpoints } from '../availability/endpoints';
+import { bookingEndpoints } from '../bookings/endpoints';
 import { clubEndpoints } from '../clubs/endpoints';
+import { deskEndpoints } from '../desk/endpoints';
 import { drawEndpoints } from '../draws/endpoints';
 import { groupEndpoints } from '../groups/endpoints';
 import { healthEndpoints } from '../health/endpoints';
@@ -21,7 +24,10 @@ import { userEndpoints } from '../users/endpoints';
 export const endpoints = {
   ...announcementEndpoints,
   ...authEndpoints,
+  ...availabilityEndpoints,
+  ...bookingEndpoints,
   ...clubEndpoints,
+  ...deskEndpoints,
   ...drawEndpoints,
   ...groupEndpoints,
   ...healthEndpoints,

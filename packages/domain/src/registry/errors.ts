@@ -1,5 +1,7 @@
 import { apiErrors } from '../api/errors';
 import { authErrors } from '../auth/errors';
+import { availabilityErrors } from '../availability/errors';
+import { bookingErrors } from '../bookings/errors';
 import { clubErrors } from '../clubs/errors';
 import { drawErrors } from '../draws/errors';
 import { groupErrors } from '../groups/errors';
@@ -16,6 +18,8 @@ import { travelErrors } from '../travel/errors';
 export const errors = {
   ...apiErrors,
   ...authErrors,
+  ...availabilityErrors,
+  ...bookingErrors,
   ...clubErrors,
   ...drawErrors,
   ...groupErrors,

@@ -1,4 +1,5 @@
 import { announcementNotices } from '../announcements/notices';
+import { bookingNotices } from '../bookings/notices';
 import { ledgerNotices } from '../ledger/notices';
 import { memberNotices } from '../members/notices';
 import { nameOnlyPlayerNotices } from '../nameOnlyPlayers/notices';
@@ -8,6 +9,7 @@ import { sessionNotices } from '../sessions/notices';
 
 export const notices = {
   ...announcementNotices,
+  ...bookingNotices,
   ...ledgerNotices,
   ...memberNotices,
   ...nameOnlyPlayerNotices,

@@ -6,6 +6,6 @@ import { ClubsService } from './clubs.service';
 @Module({
   controllers: [ClubsController],
   providers: [ClubsService, ClubStaffService],
-  exports: [ClubStaffService],
+  exports: [ClubsService, ClubStaffService],
 })
 export class ClubsModule {}

@@ -1,7 +1,10 @@
-import type { Club, Page, PageQuery } from '@arba/domain';
+import { toBookingEvent, type Club, type Page, type PageQuery } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import type { SelectQueryBuilder } from 'typeorm';
+import { selectAllocatedRequests } from '#modules/availability/club-schedule';
 import { loadPage, mapPage } from '#platform/database/pagination';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { ApiError } from '#platform/http/api-error';
 import type { CallerContext, RequestContext } from '#platform/http/route';
 import { LiveUpdates } from '#platform/live/live-updates';
 import { ClubStaffEntity } from './club-staff.entity';
@@ -20,6 +23,20 @@ async function loadClubPage(
   userId: string,
 ): Promise<Page<Club>> {
   return mapPage(await loadPage(builder, query, ['name', 'id']), (club) => toClub(club, userId));
+}
+
+async function requireNoBookingAbove(
+  { db, now }: UnitOfWork,
+  clubId: string,
+  courts: number,
+): Promise<void> {
+  const request = await selectAllocatedRequests(db, clubId, { start: now, end: null })
+    .andWhere(':courts < ANY(request.courtNumbers)', { courts })
+    .limit(1)
+    .getOne();
+  if (!request) return;
+  const { start, courtNumbers } = toBookingEvent(request);
+  throw new ApiError('court_in_use', { court: Math.max(...courtNumbers), startAt: start });
 }
 
 @Injectable()
@@ -58,8 +75,14 @@ export class ClubsService {
   async updateClub(context: RequestContext<'updateClub'>): Promise<Club> {
     const { db, body } = context;
     const { id } = await lockClub(db, context.params.id);
+    if (body.courts) await requireNoBookingAbove(context, id, body.courts);
     await db.save(ClubEntity, { ...body, id });
-    this.live.publish(context, [id], { topic: 'club', ids: [id] });
+    this.publishClub(context, id);
     return this.getClub(context, id);
+  }
+
+  /** Tells the club's staff to read its details, blocks and rates again. */
+  publishClub(work: UnitOfWork, clubId: string): void {
+    this.live.publish(work, [clubId], { topic: 'club', ids: [clubId] });
   }
 }

@@ -1,5 +1,6 @@
 import { apiErrors } from './api';
 import { authErrors } from './auth';
+import { bookingErrors } from './bookings';
 import { clubErrors } from './clubs';
 import { drawErrors } from './draws';
 import { groupErrors } from './groups';
@@ -11,6 +12,7 @@ import { travelErrors } from './travel';
 export const errors = {
   ...apiErrors,
   ...authErrors,
+  ...bookingErrors,
   ...clubErrors,
   ...drawErrors,
   ...groupErrors,

@@ -1,0 +1,57 @@
+import {
+  addMinutesTo,
+  getMinutesBetween,
+  getWeekday,
+  toGstDate,
+  toInstant,
+  type GstDate,
+  type Instant,
+} from '../common';
+import { areOverlapping, listGstDates, type Interval } from './intervals';
+import type { CourtBlockInput } from './schemas';
+
+export type BlockTiming = Pick<
+  CourtBlockInput,
+  'start' | 'end' | 'recurringWeekday' | 'lastDate' | 'skippedDates'
+>;
+
+export function getBlockedCourts(block: Pick<CourtBlockInput, 'court' | 'extraCourts'>): number[] {
+  return [...new Set([block.court, ...block.extraCourts])].sort((left, right) => left - right);
+}
+
+function shiftToDate({ start, end }: Interval, date: GstDate): Interval {
+  const shiftMin = getMinutesBetween(toInstant(toGstDate(start)), toInstant(date));
+  return { start: addMinutesTo(start, shiftMin), end: addMinutesTo(end, shiftMin) };
+}
+
+function isRecurrenceDate(block: BlockTiming, date: GstDate): boolean {
+  return (
+    getWeekday(date) === block.recurringWeekday &&
+    date >= toGstDate(block.start) &&
+    (block.lastDate === null || date <= block.lastDate) &&
+    !block.skippedDates.includes(date)
+  );
+}
+
+/** The occurrences of `block` that overlap `range`. Each belongs to the GST date of its start. */
+export function getBlockOccurrences(block: BlockTiming, range: Interval): Interval[] {
+  const { start, end } = block;
+  if (block.recurringWeekday === null) return areOverlapping(block, range) ? [{ start, end }] : [];
+
+  const earliestStart = addMinutesTo(range.start, getMinutesBetween(end, start));
+  return listGstDates({ start: earliestStart, end: range.end })
+    .filter((date) => isRecurrenceDate(block, date))
+    .map((date) => shiftToDate(block, date))
+    .filter((occurrence) => areOverlapping(occurrence, range));
+}
+
+/** An instant by which every occurrence is over; null for a weekly block without a `lastDate`. */
+export function getBlockExpiry(block: BlockTiming): Instant | null {
+  if (block.recurringWeekday === null) return block.end;
+  return block.lastDate && shiftToDate(block, block.lastDate).end;
+}
+
+/** A block that is kept for a group does not stand in that group's way. */
+export function isKeptFor(block: { groupId: string | null }, groupId: string | null): boolean {
+  return groupId !== null && block.groupId === groupId;
+}

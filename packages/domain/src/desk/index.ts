@@ -1,0 +1,3 @@
+export * from './deskList';
+export * from './endpoints';
+export * from './schemas';

@@ -1,0 +1,40 @@
+import type { DeskDay } from '@arba/domain';
+import { Controller } from '@nestjs/common';
+import { CourtRequestEntity } from '#modules/bookings/court-request.entity';
+import { findRequestRole } from '#modules/bookings/request-access';
+import { allowClub, isClubStaff } from '#modules/clubs/club-access';
+import { defineAccess } from '#platform/access';
+import { Context, Route, type RequestContext } from '#platform/http/route';
+import { DeskService } from './desk.service';
+
+/** Unlike answering a request, working the desk is open to staff who also organise the session. */
+const allowDesk = defineAccess(async (db, userId, { id }) => {
+  const request = await db.findOneBy(CourtRequestEntity, { id });
+  const isStaff = request && (await isClubStaff(db, userId, request.clubId));
+  return isStaff ? 'staff' : findRequestRole(db, userId, id);
+});
+
+@Controller()
+export class DeskController {
+  constructor(private readonly desk: DeskService) {}
+
+  @Route('getDeskDay', allowClub('staff'))
+  getDeskDay(@Context() context: RequestContext<'getDeskDay'>): Promise<DeskDay> {
+    return this.desk.getDeskDay(context);
+  }
+
+  @Route('checkInAtDesk', allowDesk('staff'))
+  checkInPlayer(@Context() context: RequestContext<'checkInAtDesk'>): Promise<void> {
+    return this.desk.checkInPlayer(context);
+  }
+
+  @Route('recordDeskReceipt', allowDesk('staff'))
+  recordReceipt(@Context() context: RequestContext<'recordDeskReceipt'>): Promise<void> {
+    return this.desk.recordReceipt(context);
+  }
+
+  @Route('removeDeskReceipt', allowDesk('staff'))
+  removeReceipt(@Context() context: RequestContext<'removeDeskReceipt'>): Promise<void> {
+    return this.desk.removeReceipt(context);
+  }
+}

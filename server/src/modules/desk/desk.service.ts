@@ -1,0 +1,120 @@
+import {
+  BOOKED_REQUEST_STATES,
+  CHECK_IN_OPENS_BEFORE_START_MIN,
+  FINISH_AFTER_END_MIN,
+  addMinutesTo,
+  getDayInterval,
+  isBooked,
+  isFinished,
+  summariseDeskDay,
+  type DeskBooking,
+  type DeskDay,
+  type DeskPlayer,
+} from '@arba/domain';
+import { Injectable } from '@nestjs/common';
+import { In, LessThan, Not } from 'typeorm';
+import type { CourtRequestEntity } from '#modules/bookings/court-request.entity';
+import { lockRequest, selectRequestsEndingAfter } from '#modules/bookings/request-queries';
+import { DeskReceiptsService, type DeskAmount } from '#modules/ledger/desk-receipts.service';
+import { SessionCommandsService } from '#modules/sessions/session-commands.service';
+import { SignupEntity } from '#modules/sessions/signup.entity';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { ApiError } from '#platform/http/api-error';
+import type { RequestContext } from '#platform/http/route';
+import { LiveUpdates } from '#platform/live/live-updates';
+
+function getArrival({ checkInAt, status }: SignupEntity): DeskPlayer['arrival'] {
+  if (status !== 'confirmed') return 'absent';
+  return checkInAt ? 'arrived' : 'expected';
+}
+
+/** Lists those who are coming, and anyone else who has something to pay. */
+function toDeskPlayers(signups: SignupEntity[], amounts: DeskAmount[]): DeskPlayer[] {
+  return signups
+    .flatMap((signup) => {
+      const amount = amounts.find(({ playerId }) => playerId === signup.userId);
+      if (signup.status !== 'confirmed' && !amount) return [];
+      return {
+        id: signup.userId,
+        displayName: signup.user.displayName,
+        arrival: getArrival(signup),
+        checkInAt: signup.checkInAt,
+        dueFils: amount?.dueFils ?? 0,
+        receiptFils: amount?.receiptFils ?? null,
+      };
+    })
+    .sort((left, right) => left.displayName.localeCompare(right.displayName, 'en'));
+}
+
+function toDeskBooking(
+  { id, sessionId, partyName, start, durationMin, courtNumbers }: CourtRequestEntity,
+  daySignups: SignupEntity[],
+  dayAmounts: DeskAmount[],
+): DeskBooking {
+  const signups = daySignups.filter((signup) => signup.sessionId === sessionId);
+  const amounts = dayAmounts.filter((amount) => amount.sessionId === sessionId);
+  const isProvisional = !signups.some(({ session }) => isFinished(session));
+  const players = toDeskPlayers(signups, amounts);
+  return { id, partyName, start, durationMin, courtNumbers, isProvisional, players };
+}
+
+/** The desk reaches a session only while it has a booking at the club. */
+async function lockBookedSessionId({ db }: UnitOfWork, requestId: string): Promise<string> {
+  const request = await lockRequest(db, requestId);
+  if (!isBooked(request)) throw new ApiError('request_state_changed');
+  return request.sessionId;
+}
+
+@Injectable()
+export class DeskService {
+  constructor(
+    private readonly commands: SessionCommandsService,
+    private readonly receipts: DeskReceiptsService,
+    live: LiveUpdates,
+  ) {
+    commands.addListener(async (work, { after: { clubId, courtNumbers } }) => {
+      if (courtNumbers) live.publish(work, [clubId], { topic: 'session', ids: [clubId] });
+    });
+  }
+
+  async getDeskDay({ db, params, query }: RequestContext<'getDeskDay'>): Promise<DeskDay> {
+    const day = getDayInterval(query.date);
+    const earliestEnd = addMinutesTo(day.start, -FINISH_AFTER_END_MIN);
+    const latestStart = addMinutesTo(day.end, CHECK_IN_OPENS_BEFORE_START_MIN);
+    const requests = await selectRequestsEndingAfter(db, params.id, earliestEnd)
+      .andWhere({ state: In(BOOKED_REQUEST_STATES), start: LessThan(latestStart) })
+      .orderBy({ 'request.start': 'ASC', 'request.courtNumbers': 'ASC' })
+      .getMany();
+    const sessionIds = requests.map((request) => request.sessionId);
+    const signups = await db.find(SignupEntity, {
+      where: { sessionId: In(sessionIds), status: Not('standby') },
+      relations: { user: true, session: true },
+      order: { userId: 'ASC' },
+    });
+    const amounts = await this.receipts.loadDeskAmounts(db, sessionIds);
+    const bookings = requests.map((request) => toDeskBooking(request, signups, amounts));
+    return summariseDeskDay(bookings, query.date);
+  }
+
+  async checkInPlayer(context: RequestContext<'checkInAtDesk'>): Promise<void> {
+    const { id, playerId: userId } = context.params;
+    const sessionId = await lockBookedSessionId(context, id);
+    await this.commands.applyCommands(context, sessionId, {
+      type: 'checkIn',
+      userId,
+      method: 'desk',
+    });
+  }
+
+  async recordReceipt(context: RequestContext<'recordDeskReceipt'>): Promise<void> {
+    const { id, playerId } = context.params;
+    const sessionId = await lockBookedSessionId(context, id);
+    await this.receipts.recordReceipt(context, { ...context.body, sessionId, playerId });
+  }
+
+  async removeReceipt(context: RequestContext<'removeDeskReceipt'>): Promise<void> {
+    const { id, playerId } = context.params;
+    const sessionId = await lockBookedSessionId(context, id);
+    await this.receipts.removeReceipt(context, { sessionId, playerId });
+  }
+}

@@ -1,0 +1,21 @@
+export const bookingErrors = {
+  block_ends_before_start: "A block can't end before it starts.",
+  weekly_block_too_long: 'A weekly block can last 24 hours at most.',
+  block_in_past: 'That time has already passed.',
+  block_collides: {
+    one: '%{names} already has this court on %{startAt}.',
+    other: '%{count} bookings are in the way, starting %{startAt}: %{names}.',
+  },
+  rate_scope_required: 'Choose a group or certain hours. Everything else pays the standard rate.',
+  court_count_mismatch: 'Choose exactly as many courts as the session has: %{courts}.',
+  club_closed: 'The club is closed at that time.',
+  courts_unavailable: 'Those courts are no longer free. Choose another time or other courts.',
+  slot_in_past: 'That time has already passed.',
+  slot_unchanged: 'Nothing would change. Choose another time.',
+  club_not_connected: "This club doesn't take requests in Arba. Contact it directly.",
+  club_is_connected: 'This club confirms its own bookings. Send it a request.',
+  request_exists: 'Courts are already requested for this session.',
+  request_state_changed: 'This booking has just changed. Check it and try again.',
+  hold_expired: 'The club no longer holds that time. Ask for it again in the chat.',
+  cost_fixed_by_club: 'The club confirmed this booking at %{priceFils}, so the cost is fixed.',
+};
