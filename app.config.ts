@@ -8,6 +8,8 @@ const publicUrl = process.env.PUBLIC_URL;
 /** Links to this host open in the app, once the server's association files name the app. */
 const linkHosts = publicUrl ? [new URL(publicUrl).hostname] : [];
 const LINK_PATH_PREFIXES = ['/join', '/sessions', '/groups', '/requests'];
+const LOCATION_REASON =
+  'Arba uses your location to check you in, estimate when to leave and, in trip mode, warn you if you head away from the club. It never leaves your phone.';
 
 const config: ExpoConfig = {
   name: 'Arba',
@@ -22,9 +24,12 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: appId,
+    // expo-notifications does not declare it, and without it Android 12+ can delay the alarm.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_BACKGROUND,
@@ -40,6 +45,22 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        // A foreground service needs no ACCESS_BACKGROUND_LOCATION.
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', sounds: ['./assets/alarm.wav'] },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -14,6 +14,7 @@ export { ClubEntity } from '#modules/clubs/club.entity';
 export { DrawEntity } from '#modules/draws/draw.entity';
 export { GroupEntity } from '#modules/groups/group.entity';
 export { MembershipEntity } from '#modules/groups/membership.entity';
+export { ClubGuideEntity } from '#modules/guides/club-guide.entity';
 export { SessionOutcomeEntity } from '#modules/history/session-outcome.entity';
 export { ImageEntity } from '#modules/images/image.entity';
 export { InviteEntity } from '#modules/invites/invite.entity';

@@ -2,9 +2,13 @@ import { createContext, use, type ComponentType } from 'react';
 import type { Api } from './api';
 import type { LiveConnection, NetworkMonitor } from './connection';
 import type { Clipboard, Haptics, KeyValueStorage, Sharing } from './device';
+import type { ExternalApps } from './externalApps';
 import type { ImagePicker } from './imagePicker';
 import type { Locator } from './location';
+import type { NotificationScheduler } from './notifications';
+import type { PushGateway } from './pushGateway';
 import type { DeviceStorage } from './storage';
+import type { TripTracker } from './tripTracker';
 
 /** Everything that the screens need from outside: the server and the device. */
 export interface Services {
@@ -18,6 +22,12 @@ export interface Services {
   haptics: Haptics;
   imagePicker: ImagePicker;
   locator: Locator;
+  tripTracker: TripTracker;
+  externalApps: ExternalApps;
+  /** Absent in a browser. */
+  notifications?: NotificationScheduler;
+  /** Absent until a push provider is added. */
+  pushGateway?: PushGateway;
   createUuid: () => string;
   /** Further ways to sign in, shown under the sign-in form. */
   SignInFooter?: ComponentType;

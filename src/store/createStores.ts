@@ -12,6 +12,7 @@ import {
   type AuthState,
   type ConnectionState,
   type OverlaysState,
+  type PermissionsState,
   type PreferencesState,
   type SnapshotsState,
 } from './state';
@@ -33,6 +34,7 @@ export interface Stores {
   outbox: OutboxStore;
   overlays: StoreApi<OverlaysState>;
   connection: StoreApi<ConnectionState>;
+  permissions: StoreApi<PermissionsState>;
   /** Fetches, pages and shares the server data that is on screen. */
   queryClient: QueryClient;
 }
@@ -73,6 +75,8 @@ export function createStores(services: Services): Stores {
       look: DEFAULT_LOOK,
       locale: null,
       clockOffsetMs: 0,
+      travelMinByClubId: {},
+      hasRequestedNotifications: false,
     }),
     snapshots: createPersistedStore('snapshots', storage, snapshotsStateSchema, {
       userId: null,
@@ -81,6 +85,7 @@ export function createStores(services: Services): Stores {
     outbox: createOutboxStore(storage),
     overlays: createStore<OverlaysState>(() => ({ toast: null, confirmation: null, hostIds: [] })),
     connection: createStore<ConnectionState>(() => ({ isOnline: true, isDelayed: false })),
+    permissions: createStore<PermissionsState>(() => ({})),
     queryClient,
   };
 }

@@ -9,6 +9,11 @@ export function getServerNow({ preferences }: Stores): Instant {
   return new Date(Date.now() + preferences.getState().clockOffsetMs).toISOString();
 }
 
+/** What the device's clock will read when the server's reaches `instant`. */
+export function toDeviceTimeMs({ preferences }: Stores, instant: Instant): number {
+  return Date.parse(instant) - preferences.getState().clockOffsetMs;
+}
+
 export function recordServerTime(
   { preferences }: Stores,
   serverTime: Instant,

@@ -9,6 +9,7 @@ import {
   type EndpointName,
 } from '@arba/domain';
 import { z } from 'zod';
+import type { PermissionState } from '@/core/permissions';
 import type { Tone } from '@/theme';
 
 export const authStateSchema = z.object({
@@ -22,6 +23,10 @@ export const preferencesStateSchema = z.object({
   locale: z.enum(LOCALES).nullable(),
   /** The server's clock minus the device's, as last measured. */
   clockOffsetMs: z.int(),
+  /** The player's own travel times, which replace the estimate. */
+  travelMinByClubId: z.record(z.string(), z.int().optional()).default({}),
+  /** Whether the app has shown the notification prompt without the user asking for it. */
+  hasRequestedNotifications: z.boolean().default(false),
 });
 
 export type ApiQueryKey = [name: EndpointName, input: AnyInput, kind: 'single' | 'paged'];
@@ -96,6 +101,9 @@ export interface OverlaysState {
   /** The mounted overlay hosts. The last is on top, and is the one that shows overlays. */
   hostIds: string[];
 }
+
+/** Each service's permission, once it has been read. */
+export type PermissionsState = Partial<Record<'locator' | 'notifications', PermissionState>>;
 
 export interface ConnectionState {
   isOnline: boolean;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toFailure } from '@arba/domain';
 import type { Services } from '@/core/services';
+import { createFakePhoneServices } from './fakePhoneServices';
 import type { FakeServer } from './fakeServer';
 
 function createMemoryStorage() {
@@ -17,6 +18,7 @@ function createMemoryStorage() {
 /** A phone whose services are in memory and whose network, which a test can cut, leads to `server`. */
 export function createFakeDevice(server: FakeServer, overrides: Partial<Services> = {}) {
   const networkListeners = new Set<(isOnline: boolean) => void>();
+  const storage = createMemoryStorage();
   let isOnline = true;
 
   const services = {
@@ -42,12 +44,13 @@ export function createFakeDevice(server: FakeServer, overrides: Partial<Services
         return () => void networkListeners.delete(listener);
       },
     },
-    storage: createMemoryStorage(),
+    storage,
     secureStorage: createMemoryStorage(),
     clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn(async () => {}) },
     sharing: { shareText: jest.fn(async () => 'shared'), shareFile: jest.fn(async () => {}) },
     haptics: { signalSuccess: jest.fn() },
     createUuid: randomUUID,
+    ...createFakePhoneServices(storage),
     ...overrides,
   };
 

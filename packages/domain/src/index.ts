@@ -9,6 +9,7 @@ export * from './common';
 export * from './desk';
 export * from './draws';
 export * from './groups';
+export * from './guides';
 export * from './health';
 export * from './history';
 export * from './images';

@@ -407,6 +407,20 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
         `);
     await queryRunner.query(`
+            CREATE TABLE "club_guides" (
+                "groupId" uuid NOT NULL,
+                "clubId" uuid NOT NULL,
+                "sequence" BIGSERIAL NOT NULL,
+                "entrancePin" text NOT NULL,
+                "notes" text NOT NULL,
+                "courtMapUrl" text,
+                CONSTRAINT "PK_41a6d17320c94957b6bdc645528" PRIMARY KEY ("groupId", "clubId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_4b9544afefa09dabb18169c677" ON "club_guides" ("groupId", "sequence")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "session_outcomes" (
                 "sessionId" uuid NOT NULL,
                 "userId" uuid NOT NULL,
@@ -796,6 +810,14 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_187d573e43b2c2aa3960df20b78" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "club_guides"
+            ADD CONSTRAINT "FK_f16efb9b3308adb9719c855ae7a" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_guides"
+            ADD CONSTRAINT "FK_fd547b8d503692a574c93fc9566" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "session_outcomes"
             ADD CONSTRAINT "FK_891e254186e06049eaaaa6dbf01" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -1030,6 +1052,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "session_outcomes" DROP CONSTRAINT "FK_891e254186e06049eaaaa6dbf01"
         `);
     await queryRunner.query(`
+            ALTER TABLE "club_guides" DROP CONSTRAINT "FK_fd547b8d503692a574c93fc9566"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_guides" DROP CONSTRAINT "FK_f16efb9b3308adb9719c855ae7a"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_187d573e43b2c2aa3960df20b78"
         `);
     await queryRunner.query(`
@@ -1223,6 +1251,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "session_outcomes"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_4b9544afefa09dabb18169c677"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "club_guides"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_187d573e43b2c2aa3960df20b7"

@@ -7,6 +7,7 @@ export { DeskModule } from './desk/desk.module';
 export { DrawsModule } from './draws/draws.module';
 export { GamesModule } from './games/games.module';
 export { GroupsModule } from './groups/groups.module';
+export { GuidesModule } from './guides/guides.module';
 export { HealthModule } from './health/health.module';
 export { HistoryModule } from './history/history.module';
 export { ImagesModule } from './images/images.module';

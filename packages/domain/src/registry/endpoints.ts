@@ -6,6 +6,7 @@ import { clubEndpoints } from '../clubs/endpoints';
 import { deskEndpoints } from '../desk/endpoints';
 import { drawEndpoints } from '../draws/endpoints';
 import { groupEndpoints } from '../groups/endpoints';
+import { guideEndpoints } from '../guides/endpoints';
 import { healthEndpoints } from '../health/endpoints';
 import { historyEndpoints } from '../history/endpoints';
 import { imageEndpoints } from '../images/endpoints';
@@ -30,6 +31,7 @@ export const endpoints = {
   ...deskEndpoints,
   ...drawEndpoints,
   ...groupEndpoints,
+  ...guideEndpoints,
   ...healthEndpoints,
   ...historyEndpoints,
   ...imageEndpoints,

@@ -5,6 +5,7 @@ import { bookingErrors } from '../bookings/errors';
 import { clubErrors } from '../clubs/errors';
 import { drawErrors } from '../draws/errors';
 import { groupErrors } from '../groups/errors';
+import { guideErrors } from '../guides/errors';
 import { imageErrors } from '../images/errors';
 import { inputErrors } from '../input/errors';
 import { inviteErrors } from '../invites/errors';
@@ -23,6 +24,7 @@ export const errors = {
   ...clubErrors,
   ...drawErrors,
   ...groupErrors,
+  ...guideErrors,
   ...imageErrors,
   ...inputErrors,
   ...inviteErrors,

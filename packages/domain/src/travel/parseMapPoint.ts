@@ -1,5 +1,5 @@
 import { createTextSchema } from '../api/issues';
-import { toFailure, toSuccess, type Result } from '../common';
+import { LIMITS, toFailure, toSuccess, type Result } from '../common';
 import { normalizeDigits, normalizeLine } from '../input/normalize';
 import type { travelErrors } from './errors';
 import type { MapPoint } from './mapPoint';
@@ -25,6 +25,7 @@ function explainMissingPoint(link: string | undefined): MapPointErrorCode {
 
 /** Reads typed coordinates, or a maps link on its own or inside a shared message. */
 export function parseMapPoint(text: string): Result<MapPoint, MapPointErrorCode> {
+  if (text.length > LIMITS.textLength) return toFailure('map_point_invalid');
   const line = normalizeDigits(normalizeLine(text));
   const link = findLink(line);
   const point = link ? readMapLink(link) : readCoordinates(line);

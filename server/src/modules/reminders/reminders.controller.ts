@@ -13,12 +13,16 @@ export class RemindersController {
   }
 
   @Route('updateReminders', 'signedIn')
-  updateReminders(@Context() context: RequestContext<'updateReminders'>): Promise<ReminderSettings> {
+  updateReminders(
+    @Context() context: RequestContext<'updateReminders'>,
+  ): Promise<ReminderSettings> {
     return this.reminders.updateReminders(context);
   }
 
   @Route('reportDeviceReminders', 'signedIn')
-  reportDeviceReminders(@Context() context: RequestContext<'reportDeviceReminders'>): Promise<void> {
+  reportDeviceReminders(
+    @Context() context: RequestContext<'reportDeviceReminders'>,
+  ): Promise<void> {
     return this.reminders.reportDeviceReminders(context);
   }
 }

@@ -14,7 +14,11 @@ import { LiveUpdates } from '#platform/live/live-updates';
 import { DeviceRemindersEntity } from './device-reminders.entity';
 import { ReminderSettingsEntity } from './reminder-settings.entity';
 
-async function findRemindedSessions({ db, userId, now }: CallerContext): Promise<RemindedSession[]> {
+async function findRemindedSessions({
+  db,
+  userId,
+  now,
+}: CallerContext): Promise<RemindedSession[]> {
   const sessions = await db
     .createQueryBuilder(SessionEntity, 'session')
     .innerJoin('session.club', 'club')

@@ -1,7 +1,15 @@
+import type { ReactNode } from 'react';
+import { TripMonitor } from '@/features/gameDay/components/TripMonitor';
+import { NotificationTasks } from '@/features/reminders/components/NotificationTasks';
 import { useAccountSync } from '../hooks/useAccountSync';
 
 /** The work that runs for as long as an account is signed in, whichever screen is open. */
-export function BackgroundTasks(): null {
+export function BackgroundTasks(): ReactNode {
   useAccountSync();
-  return null;
+  return (
+    <>
+      <NotificationTasks />
+      <TripMonitor />
+    </>
+  );
 }

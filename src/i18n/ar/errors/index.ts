@@ -4,6 +4,7 @@ import { bookingErrors } from './bookings';
 import { clubErrors } from './clubs';
 import { drawErrors } from './draws';
 import { groupErrors } from './groups';
+import { guidesErrors } from './guides';
 import { imageErrors } from './images';
 import { ledgerErrors } from './ledger';
 import { sessionErrors } from './sessions';
@@ -16,6 +17,7 @@ export const errors = {
   ...clubErrors,
   ...drawErrors,
   ...groupErrors,
+  ...guidesErrors,
   ...imageErrors,
   ...ledgerErrors,
   ...sessionErrors,

@@ -41,9 +41,12 @@ it.each([
   [351, 50, false],
   [499, 3_000, true],
   [501, 3_000, false],
-])('a fix %i m away, accurate to %i m, is inside the geofence: %s', (northM, accuracyM, expected) => {
-  expect(isInsideGeofence(createFix({ northM, accuracyM }), CLUB_POINT)).toBe(expected);
-});
+])(
+  'a fix %i m away, accurate to %i m, is inside the geofence: %s',
+  (northM, accuracyM, expected) => {
+    expect(isInsideGeofence(createFix({ northM, accuracyM }), CLUB_POINT)).toBe(expected);
+  },
+);
 
 describe('the leave-by time', () => {
   it('estimates 1.4 times the straight line at 45 km/h, rounded up', () => {

@@ -1,0 +1,58 @@
+import type { gameDay as source } from '@/i18n/en/gameDay';
+import type { Translation } from '@/i18n/types';
+
+export const gameDay: Translation<typeof source> = {
+  title: 'يوم اللعب',
+  subtitle: '%{when} · %{clubName}',
+  arrived: 'وصلت الساعة %{time}',
+  notConfirmed: 'سترى موعد انطلاقك عندما يتأكد مكانك.',
+  finished: 'انتهت هذه الجلسة.',
+  cancelled: 'أُلغيت هذه الجلسة، فلا داعي للذهاب.',
+  courtBeforeDraw: 'تحدد القرعة شريكك، وقد تغيّر ملعبك.',
+  partnerBeforeDraw: 'تحدد القرعة شريكك.',
+  runningLate: 'سأتأخر',
+  lateReported: 'يعلم الآخرون أنك ستتأخر.',
+  lateReportedWithFees: 'يعلم الآخرون أنك ستتأخر. وتبقى رسوم التأخير سارية.',
+  leaveBy: {
+    title: 'انطلق قبل %{time}',
+    countdown: 'المتبقي: %{duration}',
+    now: 'انطلق الآن',
+    estimate: 'تقدير من موقعك على بُعد %{distance}، دون حساب الازدحام.',
+    ownTime: 'حسب مدة الطريق التي حددتها لهذا النادي.',
+    arriveBy: 'احضر قبل %{time}',
+    prompt: 'أي قبل البدء بـ %{minutes} دقائق. أضف مدة الطريق لتعرف متى تنطلق.',
+    locating: 'نحدد موقعك لحساب موعد انطلاقك…',
+    useLocation: 'استخدام موقعي',
+  },
+  timeline: {
+    drive: 'الطريق %{duration}',
+    buffer: 'هامش %{minutes} دقائق',
+    play: 'اللعب',
+  },
+  travelTime: {
+    set: 'تحديد مدة الطريق',
+    title: 'كم يستغرق طريقك؟',
+    label: 'مدة الطريق',
+    hint: 'تُحفظ على هذا الجهاز لكل جلسة في %{clubName}.',
+    clear: 'الاعتماد على التقدير',
+  },
+  trip: {
+    label: 'وضع الرحلة',
+    offHint: 'ينبّهك إذا ابتعدت عن النادي. يبقى موقعك على هذا الجهاز.',
+    onHint: 'يواصل العمل خلف تطبيق الخرائط، ويتوقف عند وصولك.',
+    browserHint: 'في المتصفح، لا ينبّهك إلا وهذه الصفحة ظاهرة.',
+    noNotificationsHint: 'الإشعارات متوقفة، فلا ينبّهك إلا وتطبيق أربعة ظاهر.',
+    denied:
+      'يحتاج وضع الرحلة إلى موقعك، وأربعة غير مسموح له باستخدامه. ما زال بإمكانك تسجيل الحضور.',
+    openSettings: 'فتح إعدادات الموقع',
+    noPoint: 'يحتاج وضع الرحلة إلى موقع النادي على الخريطة، ولم يُحدَّد بعد.',
+    notOpen: 'يمكنك تشغيله ابتداءً من %{opensAt}.',
+    expired: 'ينتهي وضع الرحلة بعد 30 دقيقة من البدء.',
+    failed: 'تعذّر تشغيل وضع الرحلة. تأكد من تفعيل الموقع والسماح لأربعة باستخدامه.',
+    awayTitle: 'هل أخطأت الطريق؟',
+    awayMessage: 'أنت تبتعد عن %{clubName}.',
+    arrived: 'لقد وصلت. توقف وضع الرحلة.',
+    ongoingTitle: 'وضع الرحلة يعمل',
+    ongoingMessage: 'ينبّهك أربعة إذا ابتعدت عن النادي.',
+  },
+};
