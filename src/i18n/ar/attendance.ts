@@ -6,6 +6,7 @@ export const attendance: Translation<typeof source> = {
   emptyMessage: 'أضف أعضاء، أو أي شخص باسمه. لهم الانسحاب مجانًا حتى موعد البدء.',
   replaced: 'حلّ غيرهم محلّهم',
   nameOnly: 'بالاسم فقط',
+  manageNameOnly: 'الرابط الشخصي والبيانات',
   addPlayer: 'إضافة لاعب',
   add: 'إضافة',
   addNamed: 'إضافة %{name}',

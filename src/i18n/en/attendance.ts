@@ -3,6 +3,7 @@ export const attendance = {
   emptyMessage: 'Add members, or anyone by name. They can drop out free until the start.',
   replaced: 'Replaced',
   nameOnly: 'Name only',
+  manageNameOnly: 'Personal link and details',
   addPlayer: 'Add a player',
   add: 'Add',
   addNamed: 'Add %{name}',

@@ -6,8 +6,9 @@ import {
   type Session,
   type Signup,
 } from '@arba/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Sheet, Text } from '@/components/ui';
+import { NameOnlyAdminSheet } from '@/features/groups/components/NameOnlyAdminSheet';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useNow } from '@/hooks/useNow';
@@ -20,6 +21,28 @@ interface PlayerSheetProps {
   session: Session;
   signup: Signup;
   onClose: () => void;
+}
+
+function NameOnlyButton({ session, signup }: Omit<PlayerSheetProps, 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="outlined"
+        icon="link"
+        label={t('attendance.manageNameOnly')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <NameOnlyAdminSheet
+          player={signup.user}
+          groupId={session.groupId}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
 }
 
 /** What an admin can do about one player before the finish. */
@@ -55,6 +78,7 @@ export function PlayerSheet({ session, signup, onClose }: PlayerSheetProps): Rea
       {signup.status === 'standby' && hasOpenPlace && (
         <Button label={t('attendance.givePlace')} onPress={() => addPlayer(signup.user)} />
       )}
+      {signup.user.kind === 'nameOnly' && <NameOnlyButton session={session} signup={signup} />}
       <Button
         variant="danger"
         label={t('attendance.remove')}

@@ -49,6 +49,11 @@ export function SessionLinks({ session }: { session: Session }): ReactNode {
           onPress={() => openScreen('split')}
         />
       )}
+      <ListItem
+        icon="volume-2"
+        title={t('announcements.title')}
+        onPress={() => openScreen('announcements')}
+      />
       <RulesLink session={session} />
       {session.role === 'admin' && (
         <ListItem

@@ -1,6 +1,7 @@
 import { isFinished, type Session } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui';
+import { LatestAnnouncement } from '@/features/announcements/components/LatestAnnouncement';
 import { DrawCard } from '@/features/draws/components/DrawCard';
 import { InviteFriendsButton } from '@/features/friendGames/components/InviteFriendsButton';
 import { useNow } from '@/hooks/useNow';
@@ -39,6 +40,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
     >
       <PlayerBanner session={session} />
       {session.role === 'admin' && <AdminBanners session={session} />}
+      <LatestAnnouncement audience={{ type: 'session', id: session.id }} />
       <SessionSummary session={session} />
       <InviteFriendsButton session={session} />
       <DrawCard session={session} />

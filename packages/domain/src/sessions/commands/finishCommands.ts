@@ -1,5 +1,5 @@
 import { isExpectedToAttend } from '../attendance';
-import { countFreePlaces, getPlaceHolders } from '../places';
+import { getCapacity, getPlaceHolders } from '../places';
 import type { AttendanceMark, SignupState } from '../schemas';
 import { hasStarted, isFinished, isValidCheckInTime } from '../timing';
 import { recordCheckIn, trackAttendance } from './arrivalCommands';
@@ -33,7 +33,8 @@ function applyMarks(draft: SessionDraft, marks: AttendanceMark[]): HandlerResult
     }
     trackAttendance(draft, signup, () => applyMark(draft, signup, mark));
   }
-  if (countFreePlaces(draft.session) < 0) return { code: 'no_free_place' };
+  const attendees = getPlaceHolders(draft.session).filter((signup) => signup.checkInAt);
+  if (attendees.length > getCapacity(draft.session)) return { code: 'no_free_place' };
 }
 
 /** Makes every place holder without a check-in a no-show and marks the session played. */
