@@ -1,4 +1,5 @@
 export { AnnouncementsModule } from './announcements/announcements.module';
+export { AuditModule } from './audit/audit.module';
 export { AuthModule } from './auth/auth.module';
 export { AvailabilityModule } from './availability/availability.module';
 export { BookingsModule } from './bookings/bookings.module';

@@ -42,15 +42,18 @@ export function getChargeBalance(charge: ChargeState): ChargeBalance {
   };
 }
 
-export function sumCharges(charges: ChargeState[]): ChargeSums {
+export function sumCharges(charges: ChargeState[], pendingDeskFils = 0): ChargeSums {
   const balances = charges.map(getChargeBalance);
+  const claimedCharges = charges.filter((charge) => charge.claimedAt);
   return {
     amountFils: sumBy(charges, (charge) => charge.amountFils),
     paidFils: sumBy(balances, (balance) => balance.paidFils),
     waivedFils: sumBy(balances, (balance) => balance.waivedFils),
     outstandingFils: sumBy(balances, (balance) => balance.outstandingFils),
+    claimedFils: sumBy(claimedCharges, (charge) => getChargeBalance(charge).outstandingFils),
+    pendingDeskFils,
+    chargeCount: charges.length,
     openCount: balances.filter((balance) => balance.status === 'open').length,
-    isClaimed: charges.some((charge) => charge.claimedAt !== null),
   };
 }
 
@@ -67,15 +70,15 @@ export function sumBilledTo(
   userId: string,
   charges: ChargeState[],
   receipts: DeskReceipt[],
-): ChargeSums & { pendingDeskFils: number } {
+): ChargeSums {
   const ownReceipts = receipts.filter((receipt) => receipt.userId === userId);
-  return {
-    ...sumCharges(charges.filter((charge) => charge.userId === userId)),
-    pendingDeskFils: sumBy(ownReceipts, (receipt) => getPendingFils(receipt, charges)),
-  };
+  return sumCharges(
+    charges.filter((charge) => charge.userId === userId),
+    sumBy(ownReceipts, (receipt) => getPendingFils(receipt, charges)),
+  );
 }
 
 /** What is left to pay once desk receipts are counted; negative when it is to be returned. */
-export function getDueFils(sums: { outstandingFils: number; pendingDeskFils?: number }): number {
-  return sums.outstandingFils - (sums.pendingDeskFils ?? 0);
+export function getDueFils(sums: ChargeSums): number {
+  return sums.outstandingFils - sums.pendingDeskFils;
 }

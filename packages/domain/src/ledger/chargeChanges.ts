@@ -139,10 +139,10 @@ export function undoEntries(
   );
 }
 
-/** Marks the owed charges of `userId` as reported paid, unless they already are. */
+/** Marks the open charges of `userId` as reported paid, unless they already are. */
 export function claimCharges(charges: ChargeState[], userId: string, now: Instant): ChargeState[] {
   return charges.map((charge) =>
-    charge.userId === userId && !charge.claimedAt && getChargeBalance(charge).outstandingFils > 0
+    charge.userId === userId && !charge.claimedAt && getChargeBalance(charge).status === 'open'
       ? { ...charge, claimedAt: now }
       : charge,
   );

@@ -6,7 +6,6 @@ import {
   emptySchema,
   idParamsSchema,
   idSchema,
-  instantSchema,
   pageQuerySchema,
   textSchema,
 } from '../api/schemas';
@@ -14,6 +13,7 @@ import {
   chargeSchema,
   chargeStatusSchema,
   debtSchema,
+  entrySelectionSchema,
   gstMonthSchema,
   ledgerChargeSchema,
   ledgerFilterSchema,
@@ -68,7 +68,7 @@ export const ledgerEndpoints = {
     path: '/sessions/:id/receipts/settle',
     summary: 'Settle everything that the club desk ticked as paid',
     params: idParamsSchema,
-    response: emptySchema,
+    response: entrySelectionSchema,
   },
   claimPayment: {
     method: 'POST',
@@ -92,7 +92,7 @@ export const ledgerEndpoints = {
     path: '/ledgers/:id/undo',
     summary: 'Undo the payment or waiver from recordedAt, on each charge where it is the last',
     params: idParamsSchema,
-    body: z.object({ chargeIds: z.array(idSchema), recordedAt: instantSchema }),
+    body: entrySelectionSchema,
     response: emptySchema,
   },
   getLedgerTotals: {
@@ -126,8 +126,12 @@ export const ledgerEndpoints = {
     path: '/ledgers/:id/players/:userId/settle',
     summary: "Settle a player's open charges; 409 if they do not add up to expectedFils",
     params: ledgerPlayerParamsSchema,
-    body: balanceScopeSchema.extend({ expectedFils: z.int().optional() }),
-    response: z.object({ chargeIds: z.array(idSchema), recordedAt: instantSchema }),
+    body: balanceScopeSchema.extend({
+      expectedFils: z.int().optional(),
+      /** Confirms the reported payments and leaves other charges open. */
+      isClaimedOnly: z.boolean().default(false),
+    }),
+    response: entrySelectionSchema,
   },
   declinePaymentClaim: {
     method: 'POST',

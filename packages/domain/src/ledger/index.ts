@@ -5,5 +5,6 @@ export * from './errors';
 export * from './ledgerFileName';
 export * from './ledgerMonths';
 export * from './notices';
+export * from './paymentSummary';
 export * from './schemas';
 export * from './sessionCharges';

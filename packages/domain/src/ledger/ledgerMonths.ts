@@ -1,7 +1,7 @@
 import { UTCDate } from '@date-fns/utc';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
-import { formatGst, toInstant, type Instant } from '../common';
+import { LIMITS, addMinutesTo, formatGst, toInstant, type Instant } from '../common';
 import type { GstMonth, LedgerFilter } from './schemas';
 
 const MONTH_PATTERN = 'yyyy-MM';
@@ -21,4 +21,14 @@ export function getMonthStart(month: GstMonth): Instant {
 /** Only open charges are summed over every month, so no total grows with a group's history. */
 export function resolveLedgerMonth(filter: LedgerFilter, now: Instant): GstMonth | undefined {
   return filter.month ?? (filter.status === 'open' ? undefined : toGstMonth(now));
+}
+
+/** The months in which a group can have sessions, newest first. A session may predate its group. */
+export function listLedgerMonths(groupCreatedAt: Instant, now: Instant): GstMonth[] {
+  const firstMonth = toGstMonth(addMinutesTo(groupCreatedAt, -LIMITS.maxDurationMin));
+  const months: GstMonth[] = [];
+  for (let month = toGstMonth(now); month >= firstMonth; month = addMonthsTo(month, -1)) {
+    months.push(month);
+  }
+  return months;
 }

@@ -82,16 +82,22 @@ export const ledgerSessionSchema = z.object({
 
 export const chargeSumsSchema = chargeAmountsSchema.extend({
   amountFils: z.int(),
+  /** The part of `outstandingFils` that was reported as paid. */
+  claimedFils: z.int(),
+  /** Paid at the desk and not yet settled by an admin. */
+  pendingDeskFils: z.int(),
+  chargeCount: z.int(),
   openCount: z.int(),
-  isClaimed: z.boolean(),
 });
 
 export const playerSumsSchema = chargeSumsSchema.extend({ user: personSchema });
 
-export const sessionSumsSchema = chargeSumsSchema.extend({
-  session: ledgerSessionSchema,
-  /** Paid at the desk and not yet settled by an admin. */
-  pendingDeskFils: z.int(),
+export const sessionSumsSchema = chargeSumsSchema.extend({ session: ledgerSessionSchema });
+
+/** Names the payments or waivers that one command recorded. */
+export const entrySelectionSchema = z.object({
+  chargeIds: z.array(idSchema),
+  recordedAt: instantSchema,
 });
 
 export const ledgerChargeSchema = chargeSchema.extend({
@@ -104,6 +110,7 @@ export const ledgerTotalsSchema = z.object({
   amountFils: z.int(),
   paidFils: z.int(),
   waivedFils: z.int(),
+  pendingDeskFils: z.int(),
   owedFils: z.int(),
   refundFils: z.int(),
 });
@@ -136,6 +143,7 @@ export type LedgerSession = z.output<typeof ledgerSessionSchema>;
 export type ChargeSums = z.output<typeof chargeSumsSchema>;
 export type PlayerSums = z.output<typeof playerSumsSchema>;
 export type SessionSums = z.output<typeof sessionSumsSchema>;
+export type EntrySelection = z.output<typeof entrySelectionSchema>;
 export type LedgerCharge = z.output<typeof ledgerChargeSchema>;
 export type LedgerTotals = z.output<typeof ledgerTotalsSchema>;
 export type LedgerFilter = z.output<typeof ledgerFilterSchema>;

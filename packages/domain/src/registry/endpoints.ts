@@ -1,4 +1,5 @@
 import { announcementEndpoints } from '../announcements/endpoints';
+import { auditEndpoints } from '../audit/endpoints';
 import { authEndpoints } from '../auth/endpoints';
 import { availabilityEndpoints } from '../availability/endpoints';
 import { bookingEndpoints } from '../bookings/endpoints';
@@ -24,6 +25,7 @@ import { userEndpoints } from '../users/endpoints';
 
 export const endpoints = {
   ...announcementEndpoints,
+  ...auditEndpoints,
   ...authEndpoints,
   ...availabilityEndpoints,
   ...bookingEndpoints,

@@ -1,4 +1,5 @@
 import {
+  chargeSumsSchema,
   sumBy,
   sumCharges,
   type ChargeSums,
@@ -6,7 +7,7 @@ import {
   type PageQuery,
   type SessionSums,
 } from '@arba/domain';
-import { In, type EntityManager, type SelectQueryBuilder } from 'typeorm';
+import { In, type EntityManager, type ObjectLiteral, type SelectQueryBuilder } from 'typeorm';
 import { createPage, decodeCursor } from '#platform/database/pagination';
 import type { ChargeWhere } from './charge-filter';
 import { ChargeEntity } from './charge.entity';
@@ -22,20 +23,44 @@ export function selectCharges(
   return db.createQueryBuilder(ChargeEntity, 'charge').where(where);
 }
 
-/** Selects a `UserSumsRow` for each billed person. The casts make `pg` return numbers. */
+const SUM_COLUMNS = Object.keys(chargeSumsSchema.shape);
+
+const PENDING_DESK_FILS_SQL = `
+  CASE WHEN bool_or(charge.status = 'open') THEN (
+    SELECT sum(receipt."pendingFils") FROM desk_receipts AS receipt
+    WHERE receipt."sessionId" = charge."sessionId" AND receipt."userId" = charge."userId"
+  ) END`;
+
+/** Selects a `UserSumsRow` for each billed person, from the row alias `sums`. */
 export function selectUserSums(
   db: EntityManager,
   where: ChargeWhere,
-): SelectQueryBuilder<ChargeEntity> {
-  return selectCharges(db, where)
+): SelectQueryBuilder<ObjectLiteral> {
+  const sumsBySession = selectCharges(db, where)
     .select('charge.userId', 'userId')
-    .addSelect('sum(charge.amountFils)::float8', 'amountFils')
-    .addSelect('sum(charge.paidFils)::float8', 'paidFils')
-    .addSelect('sum(charge.waivedFils)::float8', 'waivedFils')
-    .addSelect('sum(charge.outstandingFils)::float8', 'outstandingFils')
-    .addSelect(`count(*) FILTER (WHERE charge.status = 'open')::int`, 'openCount')
-    .addSelect('bool_or(charge.claimedAt IS NOT NULL)', 'isClaimed')
-    .groupBy('charge.userId');
+    .addSelect('sum(charge.amountFils)', 'amountFils')
+    .addSelect('sum(charge.paidFils)', 'paidFils')
+    .addSelect('sum(charge.waivedFils)', 'waivedFils')
+    .addSelect('sum(charge.outstandingFils)', 'outstandingFils')
+    .addSelect(
+      'sum(charge.outstandingFils) FILTER (WHERE charge.claimedAt IS NOT NULL)',
+      'claimedFils',
+    )
+    .addSelect(PENDING_DESK_FILS_SQL, 'pendingDeskFils')
+    .addSelect('count(*)', 'chargeCount')
+    .addSelect(`count(*) FILTER (WHERE charge.status = 'open')`, 'openCount')
+    .groupBy('charge.userId')
+    .addGroupBy('charge.sessionId');
+  // pg returns numeric as a string and float8 as a number.
+  const columns = SUM_COLUMNS.map((name) => `COALESCE(sum("${name}"), 0)::float8 AS "${name}"`);
+  const sumsByUserSql = `
+    SELECT "userId", ${columns.join(', ')}
+    FROM (${sumsBySession.getQuery()}) AS by_session
+    GROUP BY "userId"`;
+  return db
+    .createQueryBuilder()
+    .from(`(${sumsByUserSql})`, 'sums')
+    .setParameters(sumsBySession.getParameters());
 }
 
 /** Sums the charges matching `where` in each of `sessionIds`, and returns a lookup by session id. */
@@ -47,15 +72,18 @@ export async function loadSessionSums(
   const sessionId = In(sessionIds);
   const getSession = createLookup(await loadLedgerSessions(db, sessionIds));
   const charges = await db.findBy(ChargeEntity, { ...where, sessionId });
-  const receipts = await db.findBy(DeskReceiptEntity, {
-    sessionId,
-    ...(where.userId && { userId: where.userId }),
-  });
-  return (id) => ({
-    session: getSession(id),
-    ...sumCharges(charges.filter((charge) => charge.sessionId === id)),
-    pendingDeskFils: sumBy(receipts, (row) => (row.sessionId === id ? row.pendingFils : 0)),
-  });
+  const receipts = await db.findBy(DeskReceiptEntity, { sessionId });
+  return (id) => {
+    const sessionCharges = charges.filter((charge) => charge.sessionId === id);
+    const debtorIds = sessionCharges
+      .filter(({ status }) => status === 'open')
+      .map(({ userId }) => userId);
+    const pendingDeskFils = sumBy(
+      receipts.filter((receipt) => receipt.sessionId === id && debtorIds.includes(receipt.userId)),
+      (receipt) => receipt.pendingFils,
+    );
+    return { session: getSession(id), ...sumCharges(sessionCharges, pendingDeskFils) };
+  };
 }
 
 /** Pages through the sessions that have a charge matching `where`, newest first. */

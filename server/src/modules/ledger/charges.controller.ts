@@ -1,4 +1,4 @@
-import type { Charge, SessionCharges } from '@arba/domain';
+import type { Charge, EntrySelection, SessionCharges } from '@arba/domain';
 import { Controller } from '@nestjs/common';
 import { allowSession } from '#modules/sessions/session-access';
 import { Context, Route, type RequestContext } from '#platform/http/route';
@@ -26,7 +26,9 @@ export class ChargesController {
   }
 
   @Route('settleDeskReceipts', allowSession('admin'))
-  settleDeskReceipts(@Context() context: RequestContext<'settleDeskReceipts'>): Promise<object> {
+  settleDeskReceipts(
+    @Context() context: RequestContext<'settleDeskReceipts'>,
+  ): Promise<EntrySelection> {
     return this.sessionCharges.settleDeskReceipts(context);
   }
 

@@ -46,17 +46,15 @@ const LIST_DEBTS_SQL = `
 export async function getLedgerTotals(
   context: RequestContext<'getLedgerTotals'>,
 ): Promise<LedgerTotals> {
-  const { db } = context;
-  const [sumsSql, parameters] = selectUserSums(db, toLedgerWhere(context)).getQueryAndParameters();
-  const [totals]: [LedgerTotals] = await db.query(
-    `SELECT COALESCE(sum("amountFils"), 0) AS "amountFils",
-      COALESCE(sum("paidFils"), 0) AS "paidFils",
-      COALESCE(sum("waivedFils"), 0) AS "waivedFils",
-      COALESCE(sum("outstandingFils") FILTER (WHERE "outstandingFils" > 0), 0) AS "owedFils",
-      COALESCE(-sum("outstandingFils") FILTER (WHERE "outstandingFils" < 0), 0) AS "refundFils"
-    FROM (${sumsSql}) AS sums`,
-    parameters,
-  );
+  const dueFilsSql = '"outstandingFils" - "pendingDeskFils"';
+  const [totals]: [LedgerTotals] = await selectUserSums(context.db, toLedgerWhere(context))
+    .select('COALESCE(sum("amountFils"), 0)', 'amountFils')
+    .addSelect('COALESCE(sum("paidFils"), 0)', 'paidFils')
+    .addSelect('COALESCE(sum("waivedFils"), 0)', 'waivedFils')
+    .addSelect('COALESCE(sum("pendingDeskFils"), 0)', 'pendingDeskFils')
+    .addSelect(`COALESCE(sum(${dueFilsSql}) FILTER (WHERE ${dueFilsSql} > 0), 0)`, 'owedFils')
+    .addSelect(`COALESCE(-sum(${dueFilsSql}) FILTER (WHERE ${dueFilsSql} < 0), 0)`, 'refundFils')
+    .execute();
   return totals;
 }
 
@@ -65,14 +63,12 @@ export async function listLedgerPlayers(
 ): Promise<Page<PlayerSums>> {
   const { db, query } = context;
   const builder = selectUserSums(db, toLedgerWhere(context))
-    .orderBy({ '"isClaimed"': 'DESC', '"outstandingFils"': 'DESC', '"userId"': 'DESC' })
+    .orderBy({ '"claimedFils"': 'DESC', '"outstandingFils"': 'DESC', '"userId"': 'DESC' })
     .limit(query.limit + 1);
   if (query.cursor) {
-    builder.having(
-      `(bool_or(charge.claimedAt IS NOT NULL), sum(charge.outstandingFils), charge.userId)
-        < (:...cursorValues)`,
-      { cursorValues: decodeCursor(query.cursor, 3) },
-    );
+    builder.where('("claimedFils", "outstandingFils", "userId") < (:...cursorValues)', {
+      cursorValues: decodeCursor(query.cursor, 3),
+    });
   }
   const rows = await builder.getRawMany<UserSumsRow>();
   const getPerson = createLookup(
@@ -82,7 +78,7 @@ export async function listLedgerPlayers(
     ),
   );
   return mapPage(
-    createPage(rows, query.limit, (row) => [row.isClaimed, row.outstandingFils, row.userId]),
+    createPage(rows, query.limit, (row) => [row.claimedFils, row.outstandingFils, row.userId]),
     ({ userId, ...sums }) => ({ ...sums, user: getPerson(userId) }),
   );
 }

@@ -4,7 +4,7 @@ import type {
   LedgerTotals,
   Page,
   PlayerSums,
-  ResponseOf,
+  EntrySelection,
   SessionSums,
 } from '@arba/domain';
 import { Controller, type StreamableFile } from '@nestjs/common';
@@ -51,9 +51,7 @@ export class LedgerController {
   }
 
   @Route('settleBalance', allowLedger('admin'))
-  settleBalance(
-    @Context() context: RequestContext<'settleBalance'>,
-  ): Promise<ResponseOf<'settleBalance'>> {
+  settleBalance(@Context() context: RequestContext<'settleBalance'>): Promise<EntrySelection> {
     return this.settlement.settleBalance(context);
   }
 

@@ -7,6 +7,7 @@ import {
   redactWorking,
   settleReceipts,
   sumBilledTo,
+  type EntrySelection,
   type SessionCharges,
 } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
@@ -86,13 +87,13 @@ export class SessionChargesService {
     return {};
   }
 
-  async settleDeskReceipts(context: RequestContext<'settleDeskReceipts'>): Promise<object> {
+  async settleDeskReceipts(context: RequestContext<'settleDeskReceipts'>): Promise<EntrySelection> {
     const { db, now, params } = context;
     if (!isFinished(await lockSession(db, params.id))) throw new ApiError('session_not_finished');
     const ledger = await this.store.lockLedger(db, [params.id]);
     const charges = settleReceipts(ledger, now, randomUUID);
-    await this.store.saveCharges(context, ledger, charges, 'charge.settled');
-    return {};
+    const chargeIds = await this.store.saveCharges(context, ledger, charges, 'charge.settled');
+    return { chargeIds, recordedAt: now };
   }
 
   async claimPayment(context: RequestContext<'claimPayment'>): Promise<object> {

@@ -11,7 +11,7 @@ import {
   type AuditAction,
   type Charge,
   type ChargeState,
-  type ResponseOf,
+  type EntrySelection,
 } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import { In, MoreThan, type EntityManager } from 'typeorm';
@@ -65,16 +65,15 @@ export class SettlementService {
     return {};
   }
 
-  async settleBalance(
-    context: RequestContext<'settleBalance'>,
-  ): Promise<ResponseOf<'settleBalance'>> {
+  async settleBalance(context: RequestContext<'settleBalance'>): Promise<EntrySelection> {
     const { now: recordedAt, body } = context;
     const { ledger, openCharges } = await this.lockBalance(context);
-    const { outstandingFils } = sumCharges(openCharges);
+    const dueCharges = openCharges.filter((charge) => charge.claimedAt || !body.isClaimedOnly);
+    const { outstandingFils } = sumCharges(dueCharges);
     const isAsExpected = body.expectedFils === undefined || body.expectedFils === outstandingFils;
-    if (openCharges.length > 0 && !isAsExpected) throw new ApiError('balance_changed');
+    if (dueCharges.length > 0 && !isAsExpected) throw new ApiError('balance_changed');
 
-    const charges = settleCharges(ledger, getIds(openCharges), { reason: null, recordedAt });
+    const charges = settleCharges(ledger, getIds(dueCharges), { reason: null, recordedAt });
     const chargeIds = await this.store.saveCharges(context, ledger, charges, 'charge.settled');
     return { chargeIds, recordedAt };
   }

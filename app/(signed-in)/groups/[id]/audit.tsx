@@ -1,0 +1,1 @@
+export { GroupAuditScreen as default } from '@/features/audit/screens/AuditScreen';

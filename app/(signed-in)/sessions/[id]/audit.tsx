@@ -1,0 +1,1 @@
+export { SessionAuditScreen as default } from '@/features/audit/screens/AuditScreen';

@@ -1,0 +1,47 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Card, ListItem, Section } from '@/components/ui';
+import { useApiCommand } from '@/hooks/useApiCommand';
+import { useTranslation } from '@/i18n';
+
+const SETTINGS = [
+  { segment: 'appearance', icon: 'droplet' },
+  { segment: 'reminders', icon: 'clock' },
+  { segment: 'notices', icon: 'mail' },
+  { segment: 'calendar', icon: 'calendar' },
+  { segment: 'account', icon: 'shield' },
+] as const;
+
+export function SettingsLinks(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const updateMe = useApiCommand('updateMe');
+
+  async function switchToClub(): Promise<void> {
+    const result = await updateMe.sendWithToast({ body: { role: 'club' } });
+    if (result.ok) router.replace('/club');
+  }
+
+  return (
+    <Section title={t('profile.settingsTitle')}>
+      <Card gap="none">
+        {SETTINGS.map(({ segment, icon }) => (
+          <ListItem
+            key={segment}
+            icon={icon}
+            title={t(`profile.settings.${segment}`)}
+            onPress={() => router.push(`/settings/${segment}`)}
+          />
+        ))}
+      </Card>
+      <Card>
+        <ListItem
+          icon="grid"
+          title={t('profile.switchToClub')}
+          subtitle={t('profile.switchToClubHint')}
+          onPress={switchToClub}
+        />
+      </Card>
+    </Section>
+  );
+}

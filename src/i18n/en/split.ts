@@ -1,0 +1,36 @@
+export const split = {
+  title: 'Split',
+  subtitle: '%{start} · %{clubName}',
+  own: {
+    owed: { label: 'You owe', caption: 'to %{payee}' },
+    claimed: { label: 'Waiting for an admin', caption: 'You said you paid %{payee}' },
+    refund: { label: 'You get back', caption: 'from %{payee}' },
+    paidAtDesk: { label: 'Paid at desk', caption: 'An admin will mark it settled' },
+    balanced: { label: 'Nothing more to pay', caption: 'What you paid covers the correction' },
+    settled: { label: "You're settled up", caption: 'Paid to %{payee}' },
+    waived: { label: 'Waived', caption: 'You have nothing to pay' },
+    free: { label: 'No charge', caption: 'You have nothing to pay' },
+  },
+  payeeHeadline: 'You paid for the court',
+  payeeCaption: 'The others pay their part to you',
+  earlyReceipt: 'You paid %{amountFils}. Any difference shows once the session is finished.',
+  cancelledReceipt: 'Ask the desk for your %{amountFils} back.',
+  provisional:
+    'To be paid to %{payee}. The exact split is worked out when the session finishes, with late and no-show fees covering the cost first.',
+  courtCost: 'Court cost',
+  cancelled: 'This session was cancelled, so nobody is charged.',
+  players: 'Players',
+  stillOwed: '%{owedFils} still owed',
+  nothingOwed: 'Nothing owed',
+  working: 'How it was worked out',
+  rules: 'Rules for this session',
+  correct: 'Correct attendance or cost',
+  settleReceipts: { one: 'Settle 1 desk payment', other: 'Settle %{count} desk payments' },
+  receiptsSettled: 'Desk payments settled',
+  payee: {
+    title: 'Who is owed',
+    message:
+      "If a member paid for the court, the others owe them, and that member's own charges are settled.",
+    label: 'Players pay',
+  },
+};

@@ -1,0 +1,126 @@
+import { DeskReceiptsService } from '@arba/server/modules/ledger/desk-receipts.service';
+import { Transactions } from '@arba/server/platform/database/transactions';
+import { expect, it } from 'vitest';
+import { createGroup, createSession } from '../support/factories';
+import { findCharge } from '../support/ledgerFactories';
+import { setUpServer } from './setUpServer';
+
+const server = await setUpServer();
+const desk = server.app.get(DeskReceiptsService);
+const transactions = server.app.get(Transactions);
+
+/** A running AED 300 session of three players; the desk has ticked the first for AED 100. */
+async function setUpReceipt() {
+  const fixture = await createGroup(server, { playerCount: 3 });
+  const { admin, players } = fixture;
+  const session = await createSession(server, fixture, { startsInMin: -5, joiners: players });
+  const params = { id: session.id };
+  const key = { sessionId: session.id, playerId: players[0].id };
+  await transactions.run(null, (work) => desk.recordReceipt(work, { ...key, amountFils: 10_000 }));
+  return {
+    ...fixture,
+    player: players[0],
+    params,
+    readCharge: () => findCharge(admin, session.id, players[0]),
+    removeReceipt: () => transactions.run(null, (work) => desk.removeReceipt(work, key)),
+    async readDueFils() {
+      const amounts = await transactions.run(null, ({ db }) =>
+        desk.loadDeskAmounts(db, [session.id]),
+      );
+      return players.map(({ id }) => amounts.find(({ playerId }) => playerId === id)?.dueFils);
+    },
+    finishSession(attendances = []) {
+      const marks = players.map(({ id }, index) => ({
+        userId: id,
+        attendance: attendances[index] ?? 'present',
+      }));
+      return admin.call('finishSession', { params, body: { marks } });
+    },
+  };
+}
+
+it('shows the provisional share, less any receipt, before the finish', async () => {
+  const { readDueFils } = await setUpReceipt();
+
+  expect(await readDueFils()).toEqual([0, 10_000, 10_000]);
+});
+
+it('has nothing due when a member paid for the court', async () => {
+  const { admin, params, readDueFils } = await setUpReceipt();
+
+  await admin.call('setSessionPayee', { params, body: { payeeId: admin.id } });
+
+  expect(await readDueFils()).toEqual([0, 0, 0]);
+});
+
+it('leaves the charge open until an admin settles it', async () => {
+  const { finishSession, readCharge } = await setUpReceipt();
+
+  await finishSession();
+
+  expect((await readCharge()).status).toBe('open');
+});
+
+it("takes a pending receipt off the player's debts", async () => {
+  const { player, finishSession } = await setUpReceipt();
+
+  await finishSession();
+
+  expect((await player.call('listMyDebts')).items).toEqual([]);
+});
+
+it("takes a pending receipt off the ledger's total", async () => {
+  const { admin, group, finishSession } = await setUpReceipt();
+
+  await finishSession();
+
+  expect(await admin.call('getLedgerTotals', { params: { id: group.id } })).toMatchObject({
+    owedFils: 20_000,
+    pendingDeskFils: 10_000,
+  });
+});
+
+it.each([
+  ['is as shown', [], 0],
+  ['rose', ['present', 'excused'], 5_000],
+  ['fell away', ['excused'], -10_000],
+])(
+  'settles the receipt and keeps the difference when the charge %s',
+  async (_, attendances, outstandingFils) => {
+    const { admin, params, finishSession, readCharge } = await setUpReceipt();
+    await finishSession(attendances);
+
+    await admin.call('settleDeskReceipts', { params });
+
+    expect(await readCharge()).toMatchObject({ paidFils: 10_000, outstandingFils });
+  },
+);
+
+it('does not count a receipt again after its charge was settled singly', async () => {
+  const { admin, params, finishSession, readCharge } = await setUpReceipt();
+  await finishSession();
+  await admin.call('settleCharge', { params: { id: (await readCharge()).id } });
+
+  await admin.call('settleDeskReceipts', { params });
+
+  expect(await readCharge()).toMatchObject({ status: 'settled', paidFils: 10_000 });
+});
+
+it('audits a tick and its removal', async () => {
+  const { admin, params, removeReceipt } = await setUpReceipt();
+
+  await removeReceipt();
+
+  expect((await admin.call('listSessionAudit', { params })).items.slice(0, 2)).toMatchObject([
+    { action: 'receipt.removed', before: { amountFils: 10_000 } },
+    { action: 'receipt.recorded', after: { amountFils: 10_000 } },
+  ]);
+});
+
+it('refuses to remove a receipt that an admin has settled', async () => {
+  const { admin, params, finishSession, removeReceipt } = await setUpReceipt();
+  await finishSession();
+  await admin.call('settleDeskReceipts', { params });
+
+  await expect(removeReceipt()).rejects.toMatchObject({ body: { code: 'receipt_settled' } });
+});
