@@ -1,5 +1,7 @@
+import type { Instant } from '../common';
 import { getPlaceHolders } from '../sessions/places';
 import type { SessionState, SignupState } from '../sessions/schemas';
+import { hasStarted } from '../sessions/timing';
 import { getLineupPlayers, getTeamSize, type Lineup } from './lineup';
 
 /**
@@ -12,6 +14,13 @@ export function getPresentPlayers<Entry extends SignupState>(session: {
   const holders = getPlaceHolders(session);
   if (!holders.some((signup) => signup.checkInAt)) return holders;
   return holders.filter((signup) => signup.checkInAt || signup.needsRollCall);
+}
+
+/** Whether players are arriving or playing while some have not checked in, so an admin must say. */
+export function isPresenceUncertain(session: SessionState, now: Instant): boolean {
+  const holders = getPlaceHolders(session);
+  const checkedInCount = holders.filter((signup) => signup.checkInAt).length;
+  return checkedInCount < holders.length && (checkedInCount > 0 || hasStarted(session, now));
 }
 
 /** How many more players it takes to fill one court. */

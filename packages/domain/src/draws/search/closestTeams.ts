@@ -1,7 +1,7 @@
 import { createRange, sumBy } from '../../common';
 import { getMatchupPlayers, getTeamGap, type DrawPlayer, type Matchup } from '../lineup';
 import type { LevelSearch } from './levelSearch';
-import { findMatchups } from './playerSearch';
+import { PlayerSearch } from './playerSearch';
 import { sortByLevel, type Pairings } from './teams';
 
 /** The most courts that one exhaustive search for closer teams covers. */
@@ -14,7 +14,7 @@ type Matchups = Matchup<DrawPlayer>[];
 
 /**
  * The sets of court indexes to search, in order. Up to four courts make one set, so the result is
- * exact. More courts make evenly spaced sets of four that cover every pair: 128 sets for 16 courts.
+ * exact. More courts make evenly spaced sets of up to four that cover every pair; 16 make 128.
  */
 function listCourtSets(courtCount: number): number[][] {
   const indexes = createRange(0, courtCount - 1);
@@ -26,18 +26,18 @@ function listCourtSets(courtCount: number): number[][] {
 }
 
 /** Redraws the players of `matchups` until no smaller sum of team gaps exists for them. */
-function minimizeGaps(matchups: Matchups, search: LevelSearch, pairings: Pairings): Matchups {
+function minimizeGaps(matchups: Matchups, search: PlayerSearch): Matchups {
   const players = sortByLevel(matchups.flatMap(getMatchupPlayers));
   const gapBudget = sumBy(matchups, getTeamGap) - GAP_SUM_STEP;
-  const closer = findMatchups(players, gapBudget, search, pairings);
-  return closer ? minimizeGaps(closer, search, pairings) : matchups;
+  const closer = search.findMatchups(players, gapBudget);
+  return closer ? minimizeGaps(closer, search) : matchups;
 }
 
-function improveMatchups(initial: Matchups, search: LevelSearch, pairings: Pairings): Matchups {
+function improveMatchups(initial: Matchups, search: PlayerSearch): Matchups {
   let matchups = initial;
   for (const courtSet of listCourtSets(initial.length)) {
     const selected = matchups.filter((_, index) => courtSet.includes(index));
-    const improved = minimizeGaps(selected, search, pairings);
+    const improved = minimizeGaps(selected, search);
     matchups = matchups.map((matchup) => improved[selected.indexOf(matchup)] ?? matchup);
   }
   return matchups;
@@ -50,9 +50,10 @@ export function findClosestTeams(
   pairings?: Pairings,
 ): Matchups {
   return searches
-    .flatMap((search) => {
-      const initial = findMatchups(sortByLevel(players), Infinity, search, pairings);
-      return initial ? [improveMatchups(initial, search, pairings)] : [];
+    .flatMap((levelSearch) => {
+      const search = new PlayerSearch(levelSearch, pairings);
+      const initial = search.findMatchups(sortByLevel(players), Infinity);
+      return initial ? [improveMatchups(initial, search)] : [];
     })
     .reduce((best, other) => (sumBy(other, getTeamGap) < sumBy(best, getTeamGap) ? other : best));
 }
