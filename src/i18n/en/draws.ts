@@ -1,15 +1,14 @@
 export const draws = {
   title: 'Draw',
-  open: 'Open draw',
+  occasion: '%{startAt} · %{clubName}',
   rounds: 'Rounds',
   round: 'Round %{round}',
   court: 'Court %{court}',
   courtSum: 'Level sum %{sum}',
-  teamSum: 'Team %{sum}',
+  teamSum: 'Team level %{sum}',
   level: 'Level %{level}',
   you: 'You · Level %{level}',
   onOffer: 'Place on offer',
-  player: '%{name}, level %{level}',
   rotating: 'Rotating in',
   assignment: {
     court: "You're on court %{court}",
@@ -21,7 +20,8 @@ export const draws = {
   empty: {
     round1: {
       title: 'No draw yet',
-      admin: 'Arba finds the most even courts that your players’ levels allow.',
+      admin:
+        'Arba finds the most even courts that the levels allow. You can swap players afterwards.',
       player: 'Your court and partner will show here once an admin makes the draw.',
     },
     round2: {
@@ -31,21 +31,27 @@ export const draws = {
     },
     tooFewTitle: 'Not enough players yet',
     closedTitle: 'Not drawn',
-    closed: 'This session is over, and this round was not drawn.',
+    closed: 'This session closed before this round was drawn.',
   },
   balance: {
-    doublesEven: 'Courts are perfectly even',
-    doubles: { one: 'Courts are within 1 level', other: 'Courts are %{count} levels apart' },
-    singlesEven: 'Opponents are perfectly matched',
-    singles: {
-      one: 'Opponents are within 1 level',
-      other: 'Opponents are up to %{count} levels apart',
+    even: {
+      courts: 'Courts are perfectly even',
+      teams: 'Teams are perfectly even',
+      opponents: 'Opponents are perfectly matched',
+    },
+    apart: {
+      courts: { one: 'Courts are within 1 level', other: 'Courts are %{count} levels apart' },
+      teams: { one: 'Teams are within 1 level', other: 'Teams are %{count} levels apart' },
+      opponents: {
+        one: 'Opponents are within 1 level',
+        other: 'Opponents are up to %{count} levels apart',
+      },
     },
     closestPossible: '%{summary}: the closest possible',
-    noRepeats: 'No pair from round 1 is repeated',
+    noRepeats: 'No pair from round 1 is repeated.',
     repeats: {
-      one: '1 pair from round 1 is repeated',
-      other: '%{count} pairs from round 1 are repeated',
+      one: '1 pair from round 1 is repeated.',
+      other: '%{count} pairs from round 1 are repeated.',
     },
     vacancy: 'A court is short of players',
     vacancyAdvice: 'The next to join takes the free place. Or draw again to fill whole courts.',
@@ -60,22 +66,27 @@ export const draws = {
   },
   swap: {
     hint: 'To swap, tap two players, or hold one and drag.',
-    selected: 'Now tap the player to swap with %{name}.',
+    seat: '%{name}, level %{level}',
+    selectedSeat: '%{name}, level %{level}, selected',
+    prompt: 'Now tap the player to swap with %{name}.',
     done: 'Swapped %{first} and %{second}.',
+    undone: 'Swap undone.',
   },
   redraw: {
     title: 'Draw again?',
     losesSwaps: 'The swaps made by hand will be lost.',
     losesRound2: 'Round 2 and any swaps made by hand will be lost.',
     keep: 'Keep this draw',
+    done: 'This is the fairest draw for these players.',
   },
   presence: {
     title: 'Who is here?',
-    message: 'Not everyone has checked in. Switch on anyone who is here to play.',
+    message: 'Not everyone has checked in. Choose who plays round 2.',
+    selectAll: 'Everyone',
+    notCheckedIn: 'Not checked in',
     confirm: { one: 'Reshuffle 1 player', other: 'Reshuffle %{count} players' },
   },
   text: {
-    heading: 'Round %{round} · %{startAt} · %{clubName}',
     court: 'Court %{court}: %{teamA} vs %{teamB}',
     rotating: 'Rotating in: %{names}',
     teamSeparator: ' & ',

@@ -1,6 +1,6 @@
 import { findCourtAssignment, type DrawnSignup, type DrawRound, type Lineup } from '@arba/domain';
 import type { ReactNode } from 'react';
-import { Avatar, Card, Column, Pill, Row, Text } from '@/components/ui';
+import { Avatar, Card, Column, Icon, Pill, Row, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { formatPersonName, useTranslation } from '@/i18n';
 
@@ -26,7 +26,8 @@ function PlayerList({ label, players }: { label: string; players: DrawnSignup[] 
 
 interface AssignmentCardProps {
   lineup: Lineup<DrawnSignup>;
-  round: DrawRound;
+  /** Named on the card where the screen around it does not say which round it is. */
+  round?: DrawRound;
   onPress?: () => void;
 }
 
@@ -45,7 +46,8 @@ export function AssignmentCard({ lineup, round, onPress }: AssignmentCardProps):
             ? t('draws.assignment.resting')
             : t('draws.assignment.court', { court: assignment.court })}
         </Text>
-        <Pill tone="accent" label={t('draws.round', { round })} />
+        {round && <Pill tone="accent" label={t('draws.round', { round })} />}
+        {onPress && <Icon name="chevron-right" color="quiet" />}
       </Row>
       {isResting ? (
         <Text color="quiet">{t('draws.assignment.restingHint')}</Text>

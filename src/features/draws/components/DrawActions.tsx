@@ -1,0 +1,82 @@
+import {
+  DRAW_ROUNDS,
+  countMissingPlayers,
+  getPlaceHolders,
+  type Draw,
+  type DrawRound,
+  type Session,
+} from '@arba/domain';
+import type { ReactNode } from 'react';
+import { Button, Row } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { useDrawing } from '../hooks/useDrawing';
+import type { Swaps } from '../hooks/useSwaps';
+import { PresenceSheet } from './PresenceSheet';
+import { SwapPrompt } from './SwapPrompt';
+
+interface DrawActionsProps {
+  session: Session;
+  draws: Draw[];
+  /** The draw on screen, and the swaps on it. */
+  draw: Draw | undefined;
+  swaps: Swaps | undefined;
+  onDrawn: (round: DrawRound) => void;
+}
+
+export function DrawActions({ session, draws, draw, swaps, onDrawn }: DrawActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const drawing = useDrawing(session, draws, onDrawn);
+  if (swaps?.selected)
+    return <SwapPrompt person={swaps.selected} onCancel={swaps.clearSelection} />;
+
+  const nextRound = DRAW_ROUNDS.at(draws.length);
+  const hasTooFew =
+    countMissingPlayers(getPlaceHolders(session).length, session.rules.maxPerCourt) > 0;
+  return (
+    <>
+      {draw && swaps && (
+        <Row wrap>
+          <Button
+            grow
+            isCompact
+            variant="outlined"
+            icon="refresh-cw"
+            label={t('draws.actions.redraw')}
+            isBusy={drawing.pendingRound === draw.round}
+            disabled={swaps.isPending}
+            onPress={() => drawing.requestDraw(draw.round)}
+          />
+          {draw.canUndoSwap && (
+            <Button
+              grow
+              isCompact
+              variant="outlined"
+              icon="corner-up-left"
+              label={t('draws.actions.undo')}
+              isBusy={swaps.isPending}
+              onPress={swaps.undoSwap}
+            />
+          )}
+        </Row>
+      )}
+      {nextRound && (
+        <Button
+          icon="shuffle"
+          label={t(`draws.actions.round${nextRound}`)}
+          isBusy={drawing.pendingRound === nextRound}
+          disabled={hasTooFew}
+          onPress={() => drawing.requestDraw(nextRound)}
+        />
+      )}
+      {drawing.isAskingPresence && (
+        <PresenceSheet
+          session={session}
+          reshuffle={draws.find(({ round }) => round === 2)}
+          isBusy={drawing.pendingRound === 2}
+          onConfirm={(userIds) => drawing.sendDraw(2, userIds)}
+          onClose={drawing.dismissPresence}
+        />
+      )}
+    </>
+  );
+}
