@@ -4,6 +4,7 @@ import { FormField, SubmitButton, TextField } from '@/components/inputs';
 import { Sheet, Text } from '@/components/ui';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useGuardedClose } from '@/hooks/useDiscardGuard';
 import { useTranslation } from '@/i18n';
 
 interface WaiveSheetProps {
@@ -21,8 +22,9 @@ export function WaiveSheet({ charge, onWaived, onClose }: WaiveSheetProps): Reac
     send: (body) => waiveCharge.send({ params: { id: charge.id }, body }),
     onSuccess: onWaived,
   });
+  const closeSheet = useGuardedClose(form, onClose);
   return (
-    <Sheet title={t(`ledger.waiver.titles.${charge.kind}`)} onClose={onClose}>
+    <Sheet title={t(`ledger.waiver.titles.${charge.kind}`)} onClose={closeSheet}>
       <Text color="quiet">{t('ledger.waiver.message')}</Text>
       <FormField form={form} name="reason">
         {(field) => (

@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui';
 import { LatestAnnouncement } from '@/features/announcements/components/LatestAnnouncement';
 import { DrawCard } from '@/features/draws/components/DrawCard';
 import { InviteFriendsButton } from '@/features/friendGames/components/InviteFriendsButton';
+import { SessionMoneyCard } from '@/features/ledger/components/SessionMoneyCard';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { AdminBanners } from '../components/AdminBanners';
@@ -41,6 +42,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
       <PlayerBanner session={session} />
       {session.role === 'admin' && <AdminBanners session={session} />}
       <LatestAnnouncement audience={{ type: 'session', id: session.id }} />
+      <SessionMoneyCard session={session} />
       <SessionSummary session={session} />
       <InviteFriendsButton session={session} />
       <DrawCard session={session} />
