@@ -1,6 +1,6 @@
 import { formatMessageParams, type Locale, type MessageParams } from '@arba/domain';
 import { I18n } from 'i18n-js';
-import { ar as getArabicPluralForm } from 'make-plural';
+import { ar as getArabicPluralForm, en as getEnglishPluralForm } from 'make-plural';
 import type { ApiFailure } from '@/core/api';
 import * as ar from './ar';
 import * as en from './en';
@@ -17,6 +17,7 @@ export interface Translator {
 }
 
 const i18n = new I18n({ en: { ...en }, ar: { ...ar } });
+i18n.pluralization.register('en', (_, count) => [getEnglishPluralForm(count), 'other']);
 i18n.pluralization.register('ar', (_, count) => [getArabicPluralForm(count), 'other']);
 
 function createTranslator(locale: Locale): Translator {

@@ -1,6 +1,7 @@
-import { gstDateSchema } from '@arba/domain';
+import { formatGstDay, gstDateSchema, toInstant } from '@arba/domain';
 import { useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTranslation } from '@/i18n';
 import { usePalette } from '@/theme';
 import type { DateTimeFieldProps } from './dateTimeProps';
 import { Field, useInputStyles } from './Field';
@@ -17,6 +18,8 @@ const BARE_INPUT: CSSProperties = {
 function DateInput({ value, onChange, ...field }: DateTimeFieldProps): ReactNode {
   const inputStyles = useInputStyles();
   const colorScheme = usePalette().isDark ? 'dark' : 'light';
+  // The browser orders day and month by the system's region, so the hint spells the day out.
+  const dayName = formatGstDay(toInstant(value), useTranslation().locale);
   // Holds a half-typed date, which the form never sees.
   const [draft, setDraft] = useState<string | null>(null);
 
@@ -26,7 +29,7 @@ function DateInput({ value, onChange, ...field }: DateTimeFieldProps): ReactNode
   }
 
   return (
-    <Field {...field}>
+    <Field {...field} hint={field.hint ?? dayName}>
       <View style={[inputStyles.box, Boolean(field.error) && inputStyles.invalid]}>
         <input
           type="date"
