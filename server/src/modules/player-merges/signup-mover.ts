@@ -1,4 +1,4 @@
-import { chooseMergedSignup, hasStarted, isActive } from '@arba/domain';
+import { chooseMergedSignup, hasStarted, isActive, isFinished } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import { In, MoreThan, Not, type EntityManager } from 'typeorm';
 import { replacePlayerInDraws } from '#modules/draws/draw-storage';
@@ -41,8 +41,9 @@ async function findOverlaps(
     const nameOnly = playerSignups.get(session.id);
     const own = accountSignups.get(session.id);
     if (!nameOnly || !own) return [];
-    const recorded = playerRecords.has(session.id) ? nameOnly : own;
-    const kept = isActive(session) ? chooseMergedSignup(own, nameOnly) : recorded;
+    let kept = chooseMergedSignup(own, nameOnly);
+    if (isFinished(session) && playerRecords.has(session.id)) kept = nameOnly;
+    if (isFinished(session) && accountRecords.has(session.id)) kept = own;
     return [{ session, kept, discarded: kept === own ? nameOnly : own }];
   });
 }
