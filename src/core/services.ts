@@ -3,6 +3,7 @@ import type { Api } from './api';
 import type { LiveConnection, NetworkMonitor } from './connection';
 import type { Clipboard, Haptics, KeyValueStorage, Sharing } from './device';
 import type { ExternalApps } from './externalApps';
+import type { IdentityBrowser } from './identityBrowser';
 import type { ImagePicker } from './imagePicker';
 import type { Locator } from './location';
 import type { NotificationScheduler } from './notifications';
@@ -20,6 +21,7 @@ export interface Services {
   clipboard: Clipboard;
   sharing: Sharing;
   haptics: Haptics;
+  identityBrowser: IdentityBrowser;
   imagePicker: ImagePicker;
   locator: Locator;
   tripTracker: TripTracker;

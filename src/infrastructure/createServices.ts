@@ -5,6 +5,7 @@ import type { Services } from '@/core/services';
 import { clipboard } from './clipboard';
 import { externalApps } from './externalApps';
 import { createHttpApi } from './httpApi';
+import { identityBrowser } from './identityBrowser';
 import { imagePicker } from './imagePicker';
 import { createLiveConnection } from './liveConnection';
 import { locator } from './locator';
@@ -24,6 +25,7 @@ export function createServices(apiBaseUrl: string): Services {
     secureStorage,
     clipboard,
     sharing,
+    identityBrowser,
     imagePicker,
     locator,
     tripTracker,

@@ -1,3 +1,4 @@
+export * from './accountData';
 export * from './announcements';
 export * from './api';
 export * from './audit';

@@ -598,6 +598,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_dca1b28e1be05cc9feff8437bb" ON "notices" ("actorId")
+            WHERE "actorId" IS NOT NULL
+        `);
+    await queryRunner.query(`
             CREATE INDEX "IDX_02ca6c733f76a959915445fe31" ON "notices" ("sessionId", "kind")
         `);
     await queryRunner.query(`
@@ -677,6 +681,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 WHERE (position > 0) DEFERRABLE INITIALLY DEFERRED,
                     CONSTRAINT "PK_0b04c00b63debfe94234c295641" PRIMARY KEY ("sessionId", "userId")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_dceb6c08a1b749b2c09dac10f9" ON "signups" ("sponsorId")
+            WHERE "sponsorId" IS NOT NULL
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_ce2d5d9af4f54f20629fb7a478" ON "signups" ("userId", "checkInAt")
@@ -1157,6 +1165,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP INDEX "public"."IDX_ce2d5d9af4f54f20629fb7a478"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_dceb6c08a1b749b2c09dac10f9"
+        `);
+    await queryRunner.query(`
             DROP TABLE "signups"
         `);
     await queryRunner.query(`
@@ -1185,6 +1196,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_02ca6c733f76a959915445fe31"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_dca1b28e1be05cc9feff8437bb"
         `);
     await queryRunner.query(`
             DROP TABLE "notices"

@@ -1,3 +1,4 @@
+export { AccountDataModule } from './account-data/account-data.module';
 export { AnnouncementsModule } from './announcements/announcements.module';
 export { AuditModule } from './audit/audit.module';
 export { AuthModule } from './auth/auth.module';

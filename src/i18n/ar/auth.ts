@@ -12,4 +12,8 @@ export const auth: Translation<typeof source> = {
   resendCode: 'أرسل رمزًا جديدًا',
   codeResent: 'رمز جديد في طريقه إليك.',
   changeEmail: 'استخدم عنوانًا آخر',
+  or: 'أو',
+  continueWith: 'المتابعة عبر %{provider}',
+  signedInAs: 'سجّلت الدخول بالبريد %{email}',
+  changeAccount: 'استخدم حسابًا آخر',
 };

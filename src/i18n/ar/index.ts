@@ -1,3 +1,4 @@
+export { account } from './account';
 export { announcements } from './announcements';
 export { appearance } from './appearance';
 export { attendance } from './attendance';
@@ -19,6 +20,7 @@ export { ledger } from './ledger';
 export { members } from './members';
 export { moderation } from './moderation';
 export { nameOnlyPlayers } from './nameOnlyPlayers';
+export { privacy } from './privacy';
 export { profile } from './profile';
 export { profileForm } from './profileForm';
 export { reminders } from './reminders';

@@ -22,4 +22,8 @@ export const moderation: Translation<typeof source> = {
   blocked: 'تم حظر %{name}.',
   unblock: 'إلغاء الحظر',
   unblocked: 'أُلغي حظر %{name}.',
+  unblockPerson: 'إلغاء حظر %{name}',
+  blockedPeople: 'المحظورون',
+  nobodyBlockedTitle: 'لم تحظر أحدًا',
+  nobodyBlockedMessage: 'يمكنك حظر شخص من قائمة أعضاء المجموعة أو من رسالته في المحادثة.',
 };

@@ -9,4 +9,8 @@ export const auth = {
   resendCode: 'Send a new code',
   codeResent: 'A new code is on its way.',
   changeEmail: 'Use another address',
+  or: 'or',
+  continueWith: 'Continue with %{provider}',
+  signedInAs: 'Signed in as %{email}',
+  changeAccount: 'Use another account',
 };

@@ -19,4 +19,8 @@ export const moderation = {
   blocked: '%{name} is blocked.',
   unblock: 'Unblock',
   unblocked: '%{name} is unblocked.',
+  unblockPerson: 'Unblock %{name}',
+  blockedPeople: 'Blocked people',
+  nobodyBlockedTitle: "You haven't blocked anyone",
+  nobodyBlockedMessage: "You can block someone from a group's members or from their chat message.",
 };

@@ -1,3 +1,4 @@
+import { accountDataEndpoints } from '../accountData/endpoints';
 import { announcementEndpoints } from '../announcements/endpoints';
 import { auditEndpoints } from '../audit/endpoints';
 import { authEndpoints } from '../auth/endpoints';
@@ -24,6 +25,7 @@ import { sessionPlayerEndpoints } from '../sessions/playerEndpoints';
 import { userEndpoints } from '../users/endpoints';
 
 export const endpoints = {
+  ...accountDataEndpoints,
   ...announcementEndpoints,
   ...auditEndpoints,
   ...authEndpoints,

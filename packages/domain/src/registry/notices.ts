@@ -1,3 +1,4 @@
+import { accountDataNotices } from '../accountData/notices';
 import { announcementNotices } from '../announcements/notices';
 import { bookingNotices } from '../bookings/notices';
 import { ledgerNotices } from '../ledger/notices';
@@ -8,6 +9,7 @@ import { guestNotices } from '../sessions/guestNotices';
 import { sessionNotices } from '../sessions/notices';
 
 export const notices = {
+  ...accountDataNotices,
   ...announcementNotices,
   ...bookingNotices,
   ...ledgerNotices,

@@ -10,6 +10,6 @@ import { MembersController } from './members.controller';
   imports: [GroupsModule, NoticesModule, SessionsModule],
   controllers: [MembersController],
   providers: [MemberRolesService, DeparturesService],
-  exports: [DeparturesService],
+  exports: [DeparturesService, MemberRolesService],
 })
 export class MembersModule {}

@@ -10,6 +10,7 @@ import { InstantColumn, SequenceColumn } from '#platform/database/columns';
 @Index(['userId', 'sequence'])
 @Index(['userId', 'sequence'], { where: '"readAt" IS NULL' })
 @Index(['sessionId', 'kind'])
+@Index(['actorId'], { where: '"actorId" IS NOT NULL' })
 export class NoticeEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

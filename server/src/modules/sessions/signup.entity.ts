@@ -15,6 +15,7 @@ import { SessionEntity } from './session.entity';
 
 @Entity('signups')
 @Index(['userId', 'checkInAt'])
+@Index(['sponsorId'], { where: '"sponsorId" IS NOT NULL' })
 @Check(`(position > 0) = (status IN ('confirmed', 'offered', 'standby'))`)
 @Check(`("offerAudience" IS NOT NULL) = (status = 'offered')`)
 @Exclusion(

@@ -1,4 +1,4 @@
-import { endpoints } from '@arba/domain';
+import { endpoints, parseSignInCode } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { FormField, SubmitButton, TextField } from '@/components/inputs';
 import { Button, Column, Row, Text } from '@/components/ui';
@@ -24,9 +24,18 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
     send: ({ code }) => verifyCode.send({ body: { email, code } }),
     onSuccess: (credentials) => storeCredentials(stores, credentials),
   });
+
+  async function resendCode(): Promise<void> {
+    const result = await requestCode.sendWithToast(
+      { body: { email, locale } },
+      t('auth.codeResent'),
+    );
+    if (result.ok) form.reset();
+  }
+
   return (
     <Column gap="md">
-      <Text>{t('auth.codeSent', { email })}</Text>
+      <Text align="center">{t('auth.codeSent', { email })}</Text>
       <FormField form={form} name="code">
         {(field) => (
           <TextField
@@ -35,6 +44,11 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
+            selectTextOnFocus
+            onChange={(text) => {
+              field.onChange(text);
+              if (parseSignInCode(text).ok) form.submit();
+            }}
             onSubmitEditing={form.submit}
           />
         )}
@@ -46,9 +60,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
           variant="plain"
           label={t('auth.resendCode')}
           isBusy={requestCode.isPending}
-          onPress={() =>
-            requestCode.sendWithToast({ body: { email, locale } }, t('auth.codeResent'))
-          }
+          onPress={resendCode}
         />
         <Button isCompact variant="plain" label={t('auth.changeEmail')} onPress={onChangeEmail} />
       </Row>

@@ -6,12 +6,17 @@ import { useApiCommand } from '@/hooks/useApiCommand';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useTranslation } from '@/i18n';
 
-export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+interface EmailFormProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNode {
   const { t, locale } = useTranslation();
   const requestCode = useApiCommand('requestEmailCode');
   const form = useApiForm({
     schema: endpoints.requestEmailCode.body.pick({ email: true }),
-    defaultValues: { email: '' },
+    defaultValues: { email: initialEmail },
     send: ({ email }) => requestCode.send({ body: { email, locale } }),
     onSuccess: (_, { email }) => onCodeSent(email),
   });

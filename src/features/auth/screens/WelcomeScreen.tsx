@@ -1,25 +1,18 @@
 import { profileSchema } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { ChipField, FormField, SubmitButton } from '@/components/inputs';
-import { Screen } from '@/components/ui';
+import { Button, Column, Screen, Text } from '@/components/ui';
+import { ProfileFields } from '@/features/account/components/ProfileFields';
+import { useProfileForm } from '@/features/account/hooks/useProfileForm';
 import { useAccount } from '@/hooks/useAccount';
-import { useApiCommand } from '@/hooks/useApiCommand';
-import { useApiForm } from '@/hooks/useApiForm';
 import { useTranslation } from '@/i18n';
-import { useStores } from '@/store/useStores';
-import { ProfileFields } from '../components/ProfileFields';
+import { useSignOut } from '../hooks/useSignOut';
 
 export function WelcomeScreen(): ReactNode {
-  const { t, locale } = useTranslation();
-  const { auth } = useStores();
-  const { displayName, level, avatarId, role } = useAccount();
-  const updateMe = useApiCommand('updateMe');
-  const form = useApiForm({
-    schema: profileSchema,
-    defaultValues: { displayName, level, avatarId, role },
-    send: (profile) => updateMe.send({ body: { ...profile, locale } }),
-    onSuccess: (user) => auth.setState({ user }),
-  });
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const signOut = useSignOut();
+  const form = useProfileForm();
   const roleOptions = profileSchema.shape.role.options.map((value) => ({
     value,
     label: t(`profileForm.roles.${value}`),
@@ -34,6 +27,19 @@ export function WelcomeScreen(): ReactNode {
         {(field) => <ChipField {...field} label={t('profileForm.role')} options={roleOptions} />}
       </FormField>
       <ProfileFields form={form} />
+      <Column gap="none" align="center">
+        {email ? (
+          <Text variant="caption" color="quiet" align="center">
+            {t('auth.signedInAs', { email })}
+          </Text>
+        ) : null}
+        <Button
+          isCompact
+          variant="plain"
+          label={t('auth.changeAccount')}
+          onPress={() => signOut('here')}
+        />
+      </Column>
     </Screen>
   );
 }

@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Card, ListItem, Screen, Section } from '@/components/ui';
+import { BlockedPeopleSheet } from '@/features/moderation/components/BlockedPeopleSheet';
+import { useAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/i18n';
+import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
+import { SignOutSection } from '../components/SignOutSection';
+import { useExportAccount } from '../hooks/useExportAccount';
+
+export function AccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { email } = useAccount();
+  const { exportAccount, isPending: isExporting } = useExportAccount();
+  const [openSheet, setOpenSheet] = useState<'blockedPeople' | 'deletion' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <Screen title={t('account.title')} subtitle={email ?? undefined} parentHref="/profile">
+      <Section title={t('account.dataTitle')}>
+        <Card>
+          <ListItem
+            icon="shield"
+            title={t('privacy.title')}
+            subtitle={t('account.privacyHint')}
+            onPress={() => router.push('/privacy')}
+          />
+          <ListItem
+            icon="slash"
+            title={t('moderation.blockedPeople')}
+            onPress={() => setOpenSheet('blockedPeople')}
+          />
+          <ListItem
+            icon="download"
+            title={t('account.export')}
+            subtitle={t(isExporting ? 'account.exporting' : 'account.exportHint')}
+            onPress={exportAccount}
+          />
+        </Card>
+      </Section>
+      <SignOutSection />
+      <Card>
+        <ListItem
+          isDestructive
+          icon="trash-2"
+          title={t('account.delete')}
+          onPress={() => setOpenSheet('deletion')}
+        />
+      </Card>
+      {openSheet === 'blockedPeople' && <BlockedPeopleSheet onClose={closeSheet} />}
+      {openSheet === 'deletion' && <DeleteAccountSheet onClose={closeSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+export const account = {
+  title: 'Account and privacy',
+  dataTitle: 'Your data',
+  privacyHint: 'What Arba keeps, and who sees it',
+  export: 'Export my data',
+  exportHint: 'Your profile, places, charges and messages',
+  exporting: 'Preparing your file…',
+  devicesTitle: 'Your devices',
+  signOut: 'Sign out',
+  signOutHint: 'On this device only',
+  signOutEverywhere: 'Sign out everywhere',
+  signOutEverywhereHint: 'For a lost or shared phone',
+  signOutEverywhereTitle: 'Sign out everywhere?',
+  signOutEverywhereMessage: "You'll need to sign in again on every device, including this one.",
+  delete: 'Delete my account',
+  deleteTitle: 'Delete your account?',
+  consequences: {
+    profile: 'Your name, e-mail address, picture and messages are erased.',
+    places: 'You drop out of coming sessions. After a cut-off, your place is offered to others.',
+    ownership:
+      "Groups you own and games you host pass to another member, or close if there isn't one.",
+    charges: 'Past charges stay in each ledger without your name. Settle up first if you can.',
+  },
+  acknowledgeDeletion: "I understand that this can't be undone",
+  confirmDeletion: 'Delete for good',
+  deleted: 'Your account is deleted.',
+};
