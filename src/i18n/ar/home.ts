@@ -6,8 +6,5 @@ export const home: Translation<typeof source> = {
   noGroupsMessage: 'أنشئ مجموعة لمبارياتك المعتادة، أو انضم إلى مجموعة بالرابط الذي وصلك.',
   noSessionsTitle: 'لا جلسات قادمة',
   noSessionsMessage: 'ستظهر هنا جلسات مجموعاتك القادمة فور إنشائها.',
-  createGroup: 'إنشاء مجموعة',
-  pasteInvite: 'لصق رابط دعوة',
   startFriendGame: 'إنشاء مباراة أصدقاء',
-  newSession: 'جلسة جديدة',
 };

@@ -123,6 +123,7 @@ export const sessions: Translation<typeof source> = {
     title: 'ضيوفك',
     guest: 'ضيف',
     guestOf: 'ضيف %{name}',
+    billedToYou: 'على حسابك',
     bring: 'إحضار ضيف',
     explanation: 'يأخذ ضيفك مكانًا، أو يدخل قائمة الانتظار إن اكتمل العدد. تُحسب حصته وأي رسوم عليك.',
     name: 'اسم الضيف',
@@ -149,15 +150,20 @@ export const sessions: Translation<typeof source> = {
     audit: 'سجل التغييرات',
     addCourt: 'إضافة ملعب',
     releaseCourt: 'الاستغناء عن ملعب',
-    releaseTitle: 'الاستغناء عن ملعب؟',
-    releaseConfirm: 'استغناء',
+    changeCourtsTitle: {
+      one: 'اللعب على ملعب واحد؟',
+      two: 'اللعب على ملعبين؟',
+      few: 'اللعب على %{count} ملاعب؟',
+      other: 'اللعب على %{count} ملعبًا؟',
+    },
+    changeCourtsConfirm: 'تغيير الملاعب',
     demotionCount: {
       one: 'ينتقل آخر لاعب حصل على مكان إلى مقدمة قائمة الانتظار.',
       two: 'ينتقل آخر لاعبَين حصلا على مكان إلى مقدمة قائمة الانتظار.',
       few: 'ينتقل آخر %{count} لاعبين حصلوا على مكان إلى مقدمة قائمة الانتظار.',
       other: 'ينتقل آخر %{count} لاعبًا حصلوا على مكان إلى مقدمة قائمة الانتظار.',
     },
-    courtsChanged: {
+    courtsAndCost: {
       one: 'الآن ملعب واحد بتكلفة %{costFils}',
       two: 'الآن ملعبان بتكلفة %{costFils}',
       few: 'الآن %{count} ملاعب بتكلفة %{costFils}',

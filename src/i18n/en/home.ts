@@ -3,8 +3,5 @@ export const home = {
   noGroupsMessage: 'Start a group for your regular games, or join one with the link you were sent.',
   noSessionsTitle: 'No sessions coming up',
   noSessionsMessage: "Your groups' next sessions will show here as soon as they are set up.",
-  createGroup: 'Create group',
-  pasteInvite: 'Paste invite link',
   startFriendGame: 'Start a friend game',
-  newSession: 'New session',
 };

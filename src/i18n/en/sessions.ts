@@ -101,6 +101,7 @@ export const sessions = {
     title: 'Your guests',
     guest: 'Guest',
     guestOf: "%{name}'s guest",
+    billedToYou: 'Billed to you',
     bring: 'Bring a guest',
     explanation:
       'Your guest takes a place, or waits on standby if there is none. Their share and any fee are billed to you.',
@@ -128,13 +129,13 @@ export const sessions = {
     audit: 'Audit log',
     addCourt: 'Add a court',
     releaseCourt: 'Release a court',
-    releaseTitle: 'Release a court?',
-    releaseConfirm: 'Release',
+    changeCourtsTitle: { one: 'Play on 1 court?', other: 'Play on %{count} courts?' },
+    changeCourtsConfirm: 'Change courts',
     demotionCount: {
       one: 'The last player to get a place moves to the front of standby.',
       other: 'The last %{count} players to get a place move to the front of standby.',
     },
-    courtsChanged: {
+    courtsAndCost: {
       one: 'Now 1 court for %{costFils}',
       other: 'Now %{count} courts for %{costFils}',
     },

@@ -1,6 +1,6 @@
 import { addMinutesTo, getMinutesBetween, isBefore, LIMITS, type Instant } from '../common';
 import { countFreePlaces } from './places';
-import type { SessionPlan, SessionState } from './schemas';
+import type { Session, SessionPlan, SessionState } from './schemas';
 import { hasStarted, isActive, isPastCutoff } from './timing';
 
 const MINUTES_PER_WEEK = 7 * 24 * 60;
@@ -22,6 +22,11 @@ export function getCourtChanges(
 ): Pick<SessionPlan, 'courts' | 'courtCostFils'> {
   const courtCostFils = Math.round((session.courtCostFils * courts) / session.courts);
   return { courts, courtCostFils: Math.min(courtCostFils, LIMITS.amountFils) };
+}
+
+/** Whether a connected club has confirmed the courts, which a change of plan would release. */
+export function hasBookedCourts(session: Pick<Session, 'club' | 'courtNumbers'>): boolean {
+  return session.club.bookingMode === 'app' && session.courtNumbers !== null;
 }
 
 /** How many place holders would lose their place with this many `courts`. */

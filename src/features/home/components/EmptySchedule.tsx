@@ -14,10 +14,10 @@ export function EmptySchedule({ hasGroups }: { hasGroups: boolean }): ReactNode 
     >
       {!hasGroups && (
         <>
-          <Button label={t('home.createGroup')} onPress={() => router.push('/groups/new')} />
+          <Button label={t('groups.create')} onPress={() => router.push('/groups/new')} />
           <Button
             variant="outlined"
-            label={t('home.pasteInvite')}
+            label={t('groups.pasteInvite')}
             onPress={() => router.push('/join')}
           />
         </>

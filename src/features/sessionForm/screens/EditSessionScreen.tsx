@@ -1,4 +1,10 @@
-import { countSurplusPlayers, isActive, isListed, type Session } from '@arba/domain';
+import {
+  countSurplusPlayers,
+  hasBookedCourts,
+  isActive,
+  isListed,
+  type Session,
+} from '@arba/domain';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -26,11 +32,9 @@ function EditConsequences({ session, form }: { session: Session; form: SessionFo
   const { dirtyFields } = useFormState({ control });
   const surplusCount = countSurplusPlayers(session, useWatch({ control, name: 'courts' }));
   const isMoved = dirtyFields.date || dirtyFields.time || dirtyFields.clubId;
-  const isBooked = session.club.bookingMode === 'app' && session.courtNumbers !== null;
+  const isResized = dirtyFields.durationMin || dirtyFields.courts;
   const sentences = [
-    isBooked &&
-      (isMoved || dirtyFields.durationMin || dirtyFields.courts) &&
-      t('sessionForm.rebookWarning'),
+    hasBookedCourts(session) && (isMoved || isResized) && t('sessionForm.rebookWarning'),
     isMoved && session.signups.some(isListed) && t('sessionForm.moveWarning'),
     surplusCount > 0 && t('sessions.admin.demotionCount', { count: surplusCount }),
   ].filter(Boolean);

@@ -1,7 +1,7 @@
 import { LIMITS, hasStarted, isActive, isFinished, type Session } from '@arba/domain';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, IconButton, ListItem, Row, Sheet } from '@/components/ui';
+import { Button, Card, IconButton, ListItem, Row, Section, Sheet } from '@/components/ui';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useNow } from '@/hooks/useNow';
@@ -17,26 +17,33 @@ function CourtButtons({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const { changeCourts, isPending } = useChangeCourts(session);
   return (
-    <Row wrap>
-      <Button
-        grow
-        isCompact
-        variant="outlined"
-        icon="minus"
-        label={t('sessions.admin.releaseCourt')}
-        disabled={isPending || session.courts === 1}
-        onPress={() => changeCourts(session.courts - 1)}
-      />
-      <Button
-        grow
-        isCompact
-        variant="outlined"
-        icon="plus"
-        label={t('sessions.admin.addCourt')}
-        disabled={isPending || session.courts === LIMITS.sessionCourts}
-        onPress={() => changeCourts(session.courts + 1)}
-      />
-    </Row>
+    <Section
+      title={t('sessions.admin.courtsAndCost', {
+        count: session.courts,
+        costFils: session.courtCostFils,
+      })}
+    >
+      <Row wrap>
+        <Button
+          grow
+          isCompact
+          variant="outlined"
+          icon="minus"
+          label={t('sessions.admin.releaseCourt')}
+          disabled={isPending || session.courts === 1}
+          onPress={() => changeCourts(session.courts - 1)}
+        />
+        <Button
+          grow
+          isCompact
+          variant="outlined"
+          icon="plus"
+          label={t('sessions.admin.addCourt')}
+          disabled={isPending || session.courts === LIMITS.sessionCourts}
+          onPress={() => changeCourts(session.courts + 1)}
+        />
+      </Row>
+    </Section>
   );
 }
 

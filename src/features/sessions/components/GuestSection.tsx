@@ -36,6 +36,7 @@ const REQUEST_BODIES: Record<GuestAction, ParsedInputOf<'actForGuest'>['body']> 
 };
 
 function GuestRow({ session, signup }: { session: Session; signup: Signup }): ReactNode {
+  const { t } = useTranslation();
   const actForGuest = useApiCommand('actForGuest');
   const actions = getPlayerActions(session, signup.userId, useNow());
   const params = { id: session.id, userId: signup.userId };
@@ -44,6 +45,7 @@ function GuestRow({ session, signup }: { session: Session; signup: Signup }): Re
       <PersonItem person={signup.user} detail={<SignupPill signup={signup} />} />
       <PlaceButtons<GuestAction>
         isCompact
+        hint={t('sessions.guests.billedToYou')}
         session={session}
         actions={actions.filter((action) => action !== 'checkIn')}
         isBusy={actForGuest.isPending}

@@ -2,9 +2,12 @@ import type { OfferAudience, PlayerAction } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { useCheckIn } from '@/features/gameDay/hooks/useCheckIn';
 import { useApiCommand } from '@/hooks/useApiCommand';
-import { useEnqueueAction } from '@/hooks/useSession';
+import { useEnqueueAction, usePendingEntries } from '@/hooks/useSession';
 import { useOwnActions } from '../hooks/useOwnActions';
 import { PlaceButtons, type PlaceButtonsProps } from './PlaceButtons';
+
+/** These bypass the outbox, so they wait for it: otherwise they could overtake an earlier tap. */
+const DIRECT_ACTIONS: PlayerAction[] = ['acceptOffer', 'withdrawOffer'];
 
 type OwnPlaceButtonsProps = Pick<PlaceButtonsProps, 'session' | 'hint' | 'isCompact'>;
 
@@ -15,6 +18,7 @@ export function OwnPlaceButtons(props: OwnPlaceButtonsProps): ReactNode {
   const { checkIn, isLocating } = useCheckIn(session);
   const acceptOffer = useApiCommand('acceptOffer');
   const withdrawOffer = useApiCommand('withdrawOffer');
+  const hasPendingEntries = usePendingEntries(session.id).length > 0;
   const params = { id: session.id };
 
   function performAction(action: PlayerAction, audience?: OfferAudience): void {
@@ -43,6 +47,7 @@ export function OwnPlaceButtons(props: OwnPlaceButtonsProps): ReactNode {
       {...props}
       actions={actions}
       isBusy={isLocating || acceptOffer.isPending || withdrawOffer.isPending}
+      disabledActions={hasPendingEntries ? DIRECT_ACTIONS : []}
       onAction={performAction}
     />
   );

@@ -1,6 +1,6 @@
 import type { OfferAudience, PlayerAction, Session } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Row, Text, type ButtonProps } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useCooldown } from '../hooks/useCooldown';
@@ -24,6 +24,7 @@ export interface PlaceButtonsProps<Action extends PlayerAction = PlayerAction> {
   /** `audience` comes with `offer`, once the player has seen the fee and chosen. */
   onAction: (action: Action | 'offer', audience?: OfferAudience) => void;
   isBusy: boolean;
+  disabledActions?: Action[];
   /** A short line before the buttons. */
   hint?: string | null;
   isCompact?: boolean;
@@ -35,6 +36,7 @@ export function PlaceButtons<Action extends PlayerAction>({
   actions,
   onAction,
   isBusy,
+  disabledActions = [],
   hint,
   isCompact,
 }: PlaceButtonsProps<Action>): ReactNode {
@@ -51,23 +53,27 @@ export function PlaceButtons<Action extends PlayerAction>({
 
   if (actions.length === 0 && !hint) return null;
   return (
-    <Row wrap justify="flex-end">
+    <Row wrap>
       {hint ? (
-        <Text grow variant="caption" color="quiet" style={styles.hint}>
+        <Text
+          variant="caption"
+          color="quiet"
+          style={actions.length === 1 ? styles.cell : styles.line}
+        >
           {hint}
         </Text>
       ) : null}
       {actions.map((action, index) => (
-        <Button
-          key={index}
-          grow={!hint}
-          isCompact={isCompact}
-          variant={BUTTON_VARIANTS[action]}
-          label={t(`sessions.actions.${action}`)}
-          isBusy={isBusy && index === 0}
-          disabled={isBusy || isCoolingDown}
-          onPress={() => (action === 'offer' ? setIsOfferOpen(true) : performAction(action))}
-        />
+        <View key={index} style={styles.cell}>
+          <Button
+            isCompact={isCompact}
+            variant={BUTTON_VARIANTS[action]}
+            label={t(`sessions.actions.${action}`)}
+            isBusy={isBusy && index === 0}
+            disabled={isBusy || isCoolingDown || disabledActions.includes(action)}
+            onPress={() => (action === 'offer' ? setIsOfferOpen(true) : performAction(action))}
+          />
+        </View>
       ))}
       {isOfferOpen && (
         <OfferSheet
@@ -80,4 +86,7 @@ export function PlaceButtons<Action extends PlayerAction>({
   );
 }
 
-const styles = StyleSheet.create({ hint: { minWidth: 110 } });
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, flexBasis: 120 },
+  line: { width: '100%' },
+});

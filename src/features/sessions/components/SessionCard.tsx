@@ -9,12 +9,13 @@ import {
 } from '@arba/domain';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Card, Column, Row, Text, Touchable } from '@/components/ui';
+import { Card, Column, Row, Text, Touchable } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { useSessionWithPending } from '@/hooks/useSession';
 import { useTranslation, type Translator } from '@/i18n';
 import { formatCutoffCountdown, formatOrganiser, formatSessionTitle } from '../sessionText';
+import { CardShortcut } from './CardShortcut';
 import { OwnPlaceButtons } from './OwnPlaceButtons';
 import { PlacesOverview } from './PlacesOverview';
 import { SessionStatus } from './SessionStatus';
@@ -56,9 +57,9 @@ export function SessionCard({ session: snapshot }: { session: Session }): ReactN
   const session = useSessionWithPending(snapshot);
   const hint = formatHint(translator, session, useAccount().id, now);
   return (
-    <Card gap="md">
+    <Card>
       <Touchable onPress={() => router.push(`/sessions/${session.id}`)}>
-        <Column gap="md">
+        <Column>
           <Column gap="none">
             <Row wrap justify="space-between" gap="xs">
               <Text variant="heading">{formatSessionTitle(translator, session, now)}</Text>
@@ -75,13 +76,7 @@ export function SessionCard({ session: snapshot }: { session: Session }): ReactN
         </Column>
       </Touchable>
       <OwnPlaceButtons session={session} hint={hint} isCompact />
-      {session.isRollCallDue && session.role === 'admin' && (
-        <Button
-          isCompact
-          label={translator.t('sessions.admin.rollCall')}
-          onPress={() => router.push(`/sessions/${session.id}/roll-call`)}
-        />
-      )}
+      <CardShortcut session={session} />
     </Card>
   );
 }
