@@ -35,7 +35,11 @@ export function createFakeLocator({
   };
 }
 
-export function createFakeScheduler(options: PermissionOptions = {}) {
+/** `launchPath` is the route of the notification that launched the app. */
+export function createFakeScheduler({
+  launchPath,
+  ...options
+}: PermissionOptions & { launchPath?: string } = {}) {
   const openHandlers = new Set<(path: string) => void>();
   const scheduler = {
     ...createPermissionGate(options),
@@ -47,6 +51,7 @@ export function createFakeScheduler(options: PermissionOptions = {}) {
     },
     showNow: async (notification: DeviceNotification) => void scheduler.shown.push(notification),
     onOpen(handler: (path: string) => void) {
+      if (launchPath) handler(launchPath);
       openHandlers.add(handler);
       return () => void openHandlers.delete(handler);
     },

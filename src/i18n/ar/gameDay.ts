@@ -4,7 +4,7 @@ import type { Translation } from '@/i18n/types';
 export const gameDay: Translation<typeof source> = {
   title: 'يوم اللعب',
   subtitle: '%{when} · %{clubName}',
-  arrived: 'وصلت الساعة %{time}',
+  arrived: 'وصلت في %{time}',
   notConfirmed: 'سترى موعد انطلاقك عندما يتأكد مكانك.',
   finished: 'انتهت هذه الجلسة.',
   cancelled: 'أُلغيت هذه الجلسة، فلا داعي للذهاب.',

@@ -14,7 +14,7 @@ export const gameDay = {
     title: 'Leave by %{time}',
     countdown: 'In %{duration}',
     now: 'Leave now',
-    estimate: 'An estimate from your location, %{distance} away. It knows nothing of traffic.',
+    estimate: 'An estimate from your location, %{distance} away. Traffic is not included.',
     ownTime: 'From the travel time you set for this club.',
     arriveBy: 'Arrive by %{time}',
     prompt: "That's %{minutes} minutes early. Add your travel time to see when to leave.",

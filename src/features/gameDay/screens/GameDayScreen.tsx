@@ -1,6 +1,8 @@
 import {
+  findSignup,
   getTripOpening,
   hasEnded,
+  isActive,
   isAtOrAfter,
   isExpectedAtClub,
   type Session,
@@ -37,14 +39,16 @@ function TravelCards({ session }: { session: Session }): ReactNode {
 function GameDay({ session }: { session: Session }): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
-  const isExpected = isExpectedAtClub(session, useAccount().id);
+  const { id: userId } = useAccount();
+  const isExpected = isExpectedAtClub(session, userId);
+  const hasActions = isActive(session) && !findSignup(session, userId)?.isCheckedIn;
   const when = formatSessionTitle(translator, session, useNow());
   return (
     <Screen
       title={t('gameDay.title')}
       subtitle={t('gameDay.subtitle', { when, clubName: session.club.name })}
       parentHref={`/sessions/${session.id}`}
-      footer={<GameDayActions session={session} />}
+      footer={hasActions && <GameDayActions session={session} />}
     >
       {isExpected ? <TravelCards session={session} /> : <ArrivalCard session={session} />}
       <OwnCourtCard session={session} />
