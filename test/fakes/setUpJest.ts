@@ -14,3 +14,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The date picker's helper only stubs its dialogs, and on Android the import needs the native module.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
