@@ -23,6 +23,8 @@ export const preferencesStateSchema = z.object({
   locale: z.enum(LOCALES).nullable(),
   /** The server's clock minus the device's, as last measured. */
   clockOffsetMs: z.int(),
+  /** The club whose workspace this device opens, for someone who works at several. */
+  workplaceId: idSchema.optional(),
   /** The player's own travel times, which replace the estimate. */
   travelMinByClubId: z.record(z.string(), z.int().optional()).default({}),
   /** Whether the app has shown the notification prompt without the user asking for it. */

@@ -9,33 +9,39 @@ export interface TextFieldProps
   ref?: Ref<TextInput>;
 }
 
-export function TextField({
+/** A text input whose `label` is for screen readers only, such as a chat's composer. */
+export function TextBox({
   label,
-  hint,
   error,
   onChange,
   ...inputProps
-}: TextFieldProps): ReactNode {
+}: Omit<TextFieldProps, 'hint'>): ReactNode {
   const inputStyles = useInputStyles();
   const palette = usePalette();
   const { isRtl } = useTranslation();
   return (
-    <Field label={label} hint={hint} error={error}>
-      <TextInput
-        {...inputProps}
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        onChangeText={onChange}
-        placeholderTextColor={palette.quiet}
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-        style={[
-          inputStyles.box,
-          inputStyles.text,
-          isRtl ? styles.rtl : styles.ltr,
-          inputProps.multiline && styles.multiline,
-          Boolean(error) && inputStyles.invalid,
-        ]}
-      />
+    <TextInput
+      {...inputProps}
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      onChangeText={onChange}
+      placeholderTextColor={palette.quiet}
+      keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+      style={[
+        inputStyles.box,
+        inputStyles.text,
+        isRtl ? styles.rtl : styles.ltr,
+        inputProps.multiline && styles.multiline,
+        Boolean(error) && inputStyles.invalid,
+      ]}
+    />
+  );
+}
+
+export function TextField({ hint, ...props }: TextFieldProps): ReactNode {
+  return (
+    <Field label={props.label} hint={hint} error={props.error}>
+      <TextBox {...props} />
     </Field>
   );
 }
