@@ -21,6 +21,15 @@ export const signInHandlers: Handlers = {
     state.signInCodesByEmail.delete(body.email);
     return signIn(state, body.email);
   },
+  getServerInfo: () => ({ operatorEmail: 'arba@example.com', identityProviderName: 'Example ID' }),
+  startExternalSignIn: () => ({
+    authorizationEndpoint: 'https://id.example/auth',
+    tokenEndpoint: 'https://id.example/token',
+    clientId: 'arba',
+    nonce: 'nonce',
+  }),
+  /** The fake's ID token is the verified address itself. */
+  finishExternalSignIn: (state, { body }) => signIn(state, body.idToken),
 };
 
 export const accountHandlers: Handlers = {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createFakeDevice } from '@test/fakes/fakeDevice';
 import { createFakeServer } from '@test/fakes/fakeServer';
 import { renderApp } from '@test/fakes/renderApp';
@@ -10,7 +10,7 @@ it('opens the linked screen after sign-in and profile creation', async () => {
   await userEvent.paste(screen.getByLabelText('E-mail'), 'noor@example.com');
   await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
   const codeField = await screen.findByLabelText('Sign-in code');
-  await userEvent.paste(codeField, server.state.signInCodesByEmail.get('noor@example.com'));
+  fireEvent.changeText(codeField, server.state.signInCodesByEmail.get('noor@example.com'));
   await userEvent.paste(await screen.findByLabelText('Your name'), 'Noor');
   await userEvent.press(screen.getByRole('button', { name: 'Get started' }));
 
