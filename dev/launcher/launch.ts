@@ -1,5 +1,6 @@
 import getPort from 'get-port';
 import { bootstrap } from '@arba/server/bootstrap';
+import { startIdentityProvider } from '../identity/identityProvider';
 import { startMailbox } from '../mailbox/mailbox';
 import { DEV_DATABASE_NAME, ensureDevDatabase } from './devDatabase';
 import { addDevRoutes } from './devRoutes';
@@ -11,7 +12,9 @@ async function launchDevelopment(): Promise<void> {
   const serverPort = await getPort({ port: Number(process.env.PORT ?? 3000) });
   const expoPort = await getPort({ port: 8081 });
   const mailbox = await startMailbox();
+  const identityProvider = await startIdentityProvider(await getPort({ port: 3001 }));
   const variables = {
+    ...identityProvider.variables,
     SMTP_URL: mailbox.smtpUrl,
     PUBLIC_URL: process.env.PUBLIC_URL ?? `http://localhost:${serverPort}`,
     PORT: String(serverPort),

@@ -1,9 +1,36 @@
-import type { RunningServer } from '@arba/server/bootstrap';
-import { TEST_LOGINS } from '../logins/accounts';
-import { issueCredentials } from '../logins/issueCredentials';
-import type { SeedClock } from './seedClock';
+import {
+  seedFriendGame,
+  seedFullSession,
+  seedImminentSession,
+  seedOpenSession,
+  seedSessionWithOffer,
+} from './comingSessions';
+import { getInstantOnDay, seedGroup, type SeededGroup } from './group';
+import { seedPastSessions } from './pastSessions';
+import { seedPeople } from './people';
+import type { SeedServer } from './seedServer';
 
-export async function seedDatabase({ app }: RunningServer, clock: SeedClock): Promise<void> {
-  clock.setNow(new Date().toISOString());
-  for (const { email } of TEST_LOGINS) await issueCredentials(app, email);
+export interface SeededData extends SeededGroup {
+  requestId: string;
+  sessionIds: Record<'finished' | 'imminent' | 'withOffer' | 'full' | 'friendGame', string>;
+}
+
+/** A group with a month of history and a week ahead, in which every feature has something to show. */
+export async function seedDatabase(server: SeedServer): Promise<SeededData> {
+  await server.advanceTo(getInstantOnDay(server, -30, '12:00'));
+  const group = await seedGroup(server, await seedPeople(server));
+  const finished = await seedPastSessions(group);
+
+  await server.advanceTo(server.now);
+  const { sessionId: imminent, requestId } = await seedImminentSession(group);
+  const withOffer = await seedSessionWithOffer(group);
+  const full = await seedFullSession(group);
+  await seedOpenSession(group);
+  const friendGame = await seedFriendGame(group);
+  await group.people.lina.call('createGroupAnnouncement', {
+    params: { id: group.groupId },
+    body: { text: 'Welcome, Mei and Farah! Warm-up starts ten minutes before every session.' },
+  });
+
+  return { ...group, requestId, sessionIds: { finished, imminent, withOffer, full, friendGame } };
 }
