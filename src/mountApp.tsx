@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 import { ServicesContext, type Services } from '@/core/services';
 
 const routes = require.context('../app', true, /\.tsx$/);
@@ -15,6 +16,8 @@ export function mountApp(services: Services): void {
       </ServicesContext>
     );
   }
+  // zod otherwise compiles validators with `new Function`, which the web app's CSP forbids.
+  z.config({ jitless: true });
   void preventAutoHideAsync();
   registerRootComponent(App);
 }

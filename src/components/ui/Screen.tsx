@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { SPACING } from '@/theme';
 import { KeyboardAwareScrollView } from './keyboard';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -13,6 +13,8 @@ export function Screen({ children, ...frame }: ScreenFrameProps): ReactNode {
   return (
     <ScreenFrame {...frame}>
       <KeyboardAwareScrollView
+        // Lets a browser's keyboard scroll a screen whose content has no control.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[getScrollContentStyle(frame), styles.content]}

@@ -18,6 +18,7 @@ export * from './OverlayHost';
 export * from './Pill';
 export * from './QueryView';
 export * from './RemoteImage';
+export * from './RoleGate';
 export * from './Screen';
 export * from './ScreenFrame';
 export * from './Section';

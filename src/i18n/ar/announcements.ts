@@ -13,5 +13,5 @@ export const announcements: Translation<typeof source> = {
   text: 'الرسالة',
   send: 'إرسال',
   sent: 'أُرسل الإعلان',
-  byline: '%{name} · %{createdAt}',
+  byline: 'من %{name} · %{createdAt}',
 };

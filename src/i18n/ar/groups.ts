@@ -12,11 +12,12 @@ export const groups: Translation<typeof source> = {
     many: '%{count} عضوًا',
     other: '%{count} عضو',
   },
+  nextSession: 'القادمة: %{startAt}',
   emptyTitle: 'لا مجموعات بعد',
   emptyMessage: 'أنشئ مجموعة لمبارياتك المعتادة، أو انضم برابط دعوة.',
   newTitle: 'مجموعة جديدة',
   name: 'اسم المجموعة',
-  nameExample: 'بادل الثلاثاء',
+  nameExample: 'مثلًا: بادل الثلاثاء',
   templateHint: 'هذه نقطة بداية، ويمكنك تغيير أي قاعدة لاحقًا.',
   rulesPreview: 'ما سيقرؤه الأعضاء',
   loadingTitle: 'المجموعة',
@@ -36,7 +37,7 @@ export const groups: Translation<typeof source> = {
   newSession: 'جلسة جديدة',
   noSessionsTitle: 'لا جلسات قادمة',
   noSessionsMessage: {
-    admin: 'أنشئ جلسة لينضم إليها الأعضاء بلمسة واحدة.',
+    admin: 'أنشئ جلسة لينضم إليها الأعضاء.',
     player: 'عندما ينشئ مشرف جلسة، تظهر هنا وفي الرئيسية.',
   },
   menu: {

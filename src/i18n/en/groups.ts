@@ -3,11 +3,12 @@ export const groups = {
   pasteInvite: 'Paste invite link',
   admin: 'Admin',
   memberCount: { one: '1 member', other: '%{count} members' },
+  nextSession: 'Next: %{startAt}',
   emptyTitle: 'No groups yet',
   emptyMessage: 'Start one for your regular game, or join with an invite link.',
   newTitle: 'New group',
   name: 'Group name',
-  nameExample: 'Tuesday Padel',
+  nameExample: 'For example, Tuesday Padel',
   templateHint: 'A starting point. You can change every rule later.',
   rulesPreview: 'What members will read',
   loadingTitle: 'Group',
@@ -27,7 +28,7 @@ export const groups = {
   newSession: 'New session',
   noSessionsTitle: 'Nothing planned yet',
   noSessionsMessage: {
-    admin: 'Create a session, and members can join with one tap.',
+    admin: 'Create a session for members to join.',
     player: 'When an admin creates a session, it appears here and on Home.',
   },
   menu: {

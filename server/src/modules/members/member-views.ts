@@ -1,16 +1,12 @@
 import type { Member, Page } from '@arba/domain';
 import { MembershipEntity } from '#modules/groups/membership.entity';
 import { loadReliability } from '#modules/history/load-reliability';
+import { buildFoldedNameSql, buildNameSearchSql } from '#modules/users/name-search';
 import { toPerson } from '#modules/users/user-views';
 import { createPage, decodeCursor, mapPage } from '#platform/database/pagination';
 import type { RequestContext } from '#platform/http/route';
 
-/** Lowers the case of `expression` and removes Latin accents, Arabic vowel marks and hamzas. */
-function foldNameSql(expression: string): string {
-  return `lower(regexp_replace(normalize(${expression}, NFD), '[\u0300-\u036f\u064b-\u065f]', '', 'g'))`;
-}
-
-const FOLDED_NAME_SQL = foldNameSql('"person"."displayName"');
+const FOLDED_NAME_SQL = buildFoldedNameSql('"person"."displayName"');
 
 async function loadMemberships({
   db,
@@ -27,13 +23,11 @@ async function loadMemberships({
     .addOrderBy('membership.userId')
     .limit(limit + 1);
   if (kind) builder.andWhere('person.kind = :kind', { kind });
-  if (search) {
-    builder.andWhere(`strpos(${FOLDED_NAME_SQL}, ${foldNameSql(':search')}) > 0`, { search });
-  }
+  if (search) builder.andWhere(buildNameSearchSql('person.displayName'), { search });
   if (cursor) {
     const [role, name, userId] = decodeCursor(cursor, 3);
     builder.andWhere(
-      `(membership.role, ${FOLDED_NAME_SQL}, membership.userId) > (:role, ${foldNameSql(':name')}, :userId)`,
+      `(membership.role, ${FOLDED_NAME_SQL}, membership.userId) > (:role, ${buildFoldedNameSql(':name')}, :userId)`,
       { role, name, userId },
     );
   }

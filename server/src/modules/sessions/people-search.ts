@@ -1,5 +1,6 @@
 import type { Page, PageQuery, Person } from '@arba/domain';
 import type { SelectQueryBuilder } from 'typeorm';
+import { buildNameSearchSql } from '#modules/users/name-search';
 import { toPerson } from '#modules/users/user-views';
 import type { UserEntity } from '#modules/users/user.entity';
 import { loadPage, mapPage } from '#platform/database/pagination';
@@ -9,8 +10,6 @@ export async function searchPeople(
   builder: SelectQueryBuilder<UserEntity>,
   query: PageQuery & { search: string },
 ): Promise<Page<Person>> {
-  builder.andWhere(`strpos(lower(${builder.alias}.displayName), lower(:search)) > 0`, {
-    search: query.search,
-  });
+  builder.andWhere(buildNameSearchSql(`${builder.alias}.displayName`), { search: query.search });
   return mapPage(await loadPage(builder, query, ['displayName', 'id']), toPerson);
 }

@@ -36,10 +36,11 @@ function RevokeButton({ code }: { code: string }): ReactNode {
 
 interface InviteListProps {
   query: PagedQuery<Invite>;
+  selectedCode: string;
   onSelect: (code: string) => void;
 }
 
-export function InviteList({ query, onSelect }: InviteListProps): ReactNode {
+export function InviteList({ query, selectedCode, onSelect }: InviteListProps): ReactNode {
   const { t } = useTranslation();
   const invites = query.data ?? [];
   return (
@@ -48,6 +49,7 @@ export function InviteList({ query, onSelect }: InviteListProps): ReactNode {
         {invites.map(({ code, expiresAt }) => (
           <ListItem
             key={code}
+            icon={code === selectedCode ? 'check-circle' : 'circle'}
             title={code}
             subtitle={expiresAt ? t('invites.expires', { expiresAt }) : t('invites.noExpiry')}
             onPress={invites.length > 1 ? () => onSelect(code) : undefined}

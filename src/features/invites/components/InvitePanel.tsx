@@ -28,7 +28,7 @@ export function InvitePanel({ target }: { target: InviteTarget }): ReactNode {
         return (
           <Column gap="md">
             <InviteShareCard invite={selected} targetType={target.type} />
-            <InviteList query={invites} onSelect={showInvite} />
+            <InviteList query={invites} selectedCode={selected.code} onSelect={showInvite} />
             <Button
               variant="plain"
               icon="plus"

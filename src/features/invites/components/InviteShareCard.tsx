@@ -18,7 +18,10 @@ interface InviteShareCardProps {
   targetType: InviteTarget['type'];
 }
 
-export function InviteShareCard({ invite: { url }, targetType }: InviteShareCardProps): ReactNode {
+export function InviteShareCard({
+  invite: { code, url },
+  targetType,
+}: InviteShareCardProps): ReactNode {
   const { t } = useTranslation();
   const { shareText, copyText } = useShare();
   // The link has a line of its own, so that no direction mark becomes part of it in a chat.
@@ -33,12 +36,12 @@ export function InviteShareCard({ invite: { url }, targetType }: InviteShareCard
           backgroundColor={QR_PALETTE.card}
         />
       </View>
-      <Column gap="xs">
-        <Text selectable variant="label" align="center">
-          {url}
+      <Column gap="none">
+        <Text selectable variant="title" align="center">
+          {code}
         </Text>
-        <Text variant="caption" color="quiet" align="center">
-          {t(`invites.purpose.${targetType}`)}
+        <Text selectable variant="caption" color="quiet" align="center">
+          {url}
         </Text>
       </Column>
       <Row wrap>
@@ -51,6 +54,9 @@ export function InviteShareCard({ invite: { url }, targetType }: InviteShareCard
           onPress={() => copyText(url)}
         />
       </Row>
+      <Text variant="caption" color="quiet" align="center">
+        {t(`invites.purpose.${targetType}`)}
+      </Text>
     </Card>
   );
 }

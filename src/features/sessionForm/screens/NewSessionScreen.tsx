@@ -1,7 +1,7 @@
 import type { Session } from '@arba/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RoleGate } from '@/features/sessions/components/SessionLoader';
+import { RoleGate } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/i18n';
