@@ -1,4 +1,5 @@
 import {
+  addDaysTo,
   addMinutesTo,
   getMinutesBetween,
   getWeekday,
@@ -17,6 +18,16 @@ export type BlockTiming = Pick<
 
 export function getBlockedCourts(block: Pick<CourtBlockInput, 'court' | 'extraCourts'>): number[] {
   return [...new Set([block.court, ...block.extraCourts])].sort((left, right) => left - right);
+}
+
+/** The first date on or after `date` that falls on `weekday`. */
+export function getNextWeekdayDate(date: GstDate, weekday: number): GstDate {
+  return addDaysTo(date, (weekday - getWeekday(date) + 7) % 7);
+}
+
+export function getFirstBlockDate({ start, recurringWeekday }: BlockTiming): GstDate {
+  const date = toGstDate(start);
+  return recurringWeekday === null ? date : getNextWeekdayDate(date, recurringWeekday);
 }
 
 function shiftToDate({ start, end }: Interval, date: GstDate): Interval {

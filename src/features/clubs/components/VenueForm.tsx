@@ -1,10 +1,10 @@
 import type { Club } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { FormField, MapPointField, SubmitButton, TextField } from '@/components/inputs';
-import { useApiCommand } from '@/hooks/useApiCommand';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useTranslation } from '@/i18n';
-import { toCoordinates, toVenueFormValues, venueFormSchema } from '../clubFormSchemas';
+import { toVenueFormValues, venueFormSchema } from '../clubFormSchemas';
+import { useSaveClub } from '../hooks/useSaveClub';
 
 interface VenueFormProps {
   /** The venue to edit; without it the form adds one. */
@@ -15,19 +15,12 @@ interface VenueFormProps {
 
 export function VenueForm({ venue, initialName = '', onSaved }: VenueFormProps): ReactNode {
   const { t } = useTranslation();
-  const createClub = useApiCommand('createClub');
-  const updateClub = useApiCommand('updateClub');
   const form = useApiForm({
     schema: venueFormSchema,
     defaultValues: venue
       ? toVenueFormValues(venue)
       : { name: initialName, phone: '', mapPoint: '' },
-    send: ({ mapPoint, ...details }) => {
-      const body = { ...details, ...toCoordinates(mapPoint) };
-      return venue
-        ? updateClub.send({ params: { id: venue.id }, body })
-        : createClub.send({ body: { ...body, bookingMode: 'message' } });
-    },
+    send: useSaveClub('message', venue),
     onSuccess: (club) => onSaved(club.id),
   });
   return (

@@ -1,0 +1,1 @@
+export { ClubWorkspace as default } from '@/features/clubs/screens/ClubWorkspace';

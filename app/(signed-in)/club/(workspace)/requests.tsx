@@ -1,0 +1,1 @@
+export { RequestInboxScreen as default } from '@/features/bookings/screens/RequestInboxScreen';

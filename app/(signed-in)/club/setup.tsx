@@ -1,0 +1,1 @@
+export { ClubSetupScreen as default } from '@/features/clubs/screens/ClubSetupScreen';

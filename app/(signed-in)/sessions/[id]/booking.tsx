@@ -1,0 +1,1 @@
+export { SessionBookingScreen as default } from '@/features/bookings/screens/SessionBookingScreen';

@@ -1,0 +1,38 @@
+import type { blocks as source } from '@/i18n/en/blocks';
+import type { Translation } from '@/i18n/types';
+
+export const blocks: Translation<typeof source> = {
+  title: 'الإغلاقات',
+  subtitle: 'ملاعب مغلقة أو مخصصة لمجموعة.',
+  detailTitle: 'ملاعب مغلقة',
+  emptyTitle: 'لا إغلاقات',
+  emptyMessage: 'أغلق ملاعب للدروس أو الصيانة، أو خصّص موعدًا أسبوعيًا لمجموعة دائمة.',
+  add: 'إغلاق ملاعب',
+  edit: 'تعديل الإغلاق',
+  save: 'حفظ الإغلاق',
+  remove: 'إزالة الإغلاق',
+  removeMessage: 'تصبح ملاعبه متاحة للحجز في كل التواريخ التي يشملها.',
+  label: 'الغرض (اختياري)',
+  labelExample: 'أكاديمية الناشئين',
+  firstDate: 'أول تاريخ',
+  lastDate: 'آخر تاريخ',
+  repeatWeekly: 'التكرار كل أسبوع',
+  hasLastDate: 'التوقف في تاريخ محدد',
+  spansDays: 'يمتد عدة أيام',
+  skippedDates: 'تخطّي هذه التواريخ',
+  skipDate: 'تخطّي %{day}',
+  skipCollisions: {
+    one: 'تخطّي ذلك التاريخ والحفظ',
+    two: 'تخطّي التاريخين والحفظ',
+    other: 'تخطّي تلك التواريخ والحفظ',
+  },
+  keepFor: 'تخصيص لمجموعة',
+  nobody: 'بلا مجموعة',
+  rateHint: 'اتركه فارغًا لتطبيق سعر المجموعة المعتاد.',
+  every: '%{day} من كل أسبوع',
+  span: 'من %{startAt} إلى %{endAt}',
+  since: 'من %{day}',
+  until: 'حتى %{day}',
+  skips: 'عدا %{days}',
+  keptFor: 'مخصص لمجموعة %{name}',
+};

@@ -1,0 +1,37 @@
+import type { bookings as source } from '@/i18n/en/bookings';
+import type { Translation } from '@/i18n/types';
+
+export const bookings: Translation<typeof source> = {
+  title: 'حجز الملاعب',
+  cardTitle: 'الحجز ومحادثة النادي',
+  book: 'حجز ملاعب',
+  bookHints: { app: 'أرسل طلبًا إلى النادي', message: 'جهّز رسالة لإرسالها إلى النادي' },
+  statuses: {
+    pending: 'بانتظار الرد',
+    suggested: 'موعد مقترح',
+    confirmed: 'محجوز',
+    moved: 'منقول',
+    declined: 'مرفوض',
+    cancelled: 'ملغى',
+    withdrawn: 'مسحوب',
+  },
+  terms: '%{courts} · %{priceFils}',
+  suggestedStart: 'يقترح النادي %{startAt}',
+  hold: 'بدلًا من %{startAt}. محجوز مؤقتًا حتى %{holdExpiresAt}.',
+  request: 'طلب الملاعب',
+  requestHint: 'يؤكد النادي الطلب أو يقترح موعدًا آخر، ثم تُعتمد أرقام ملاعبه وسعره للجلسة.',
+  declinedHint: 'رفض هذا النادي طلبك الأخير. قائمتك محفوظة: اطلب مجددًا أو اختر ناديًا آخر.',
+  changeClub: 'اختيار نادٍ آخر',
+  changeClubTitle: 'نقل الجلسة إلى ذلك النادي؟',
+  changeClubMessage: 'سيُبلَّغ كل من في القائمة، ويمكنهم الانسحاب مجانًا.',
+  changeClubConfirm: 'نقل الجلسة',
+  accept: 'قبول',
+  refuse: 'رفض',
+  withdraw: 'سحب الطلب',
+  release: 'التخلي عن الملاعب',
+  withdrawTitle: 'لم تعد تحتاج إلى هذه الملاعب؟',
+  withdrawMessage: 'سيُبلَّغ النادي وقد يمنحها لغيركم. تبقى الجلسة وقائمتها.',
+  findCourts: 'البحث عن ملاعب أخرى',
+  cancelledTitle: 'أُلغي الحجز',
+  cancelledMessage: 'أُلغيت جلسة %{startAt}، ولا رسوم على أحد.',
+};

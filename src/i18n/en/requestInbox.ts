@@ -1,0 +1,66 @@
+export const requestInbox = {
+  title: 'Requests',
+  show: 'Show',
+  filters: {
+    unanswered: {
+      label: 'Open',
+      emptyTitle: 'No requests waiting',
+      emptyMessage: 'New requests from organisers appear here at once.',
+    },
+    booked: {
+      label: 'Booked',
+      emptyTitle: 'No coming bookings',
+      emptyMessage: 'Confirm a request and it is listed here.',
+    },
+    recent: {
+      label: 'Chats',
+      emptyTitle: 'No chats yet',
+      emptyMessage: 'Each request opens a chat with its players.',
+    },
+  },
+  noSelectionTitle: 'Choose a request',
+  noSelectionMessage: 'Its details and chat open here.',
+  fits: 'Fits: %{terms}',
+  closed: 'Outside opening hours',
+  full: {
+    zero: 'No court is free',
+    one: 'Only 1 court is free',
+    other: 'Only %{count} courts are free',
+  },
+  ownRequest: 'This is your own request, so a colleague must answer it.',
+  confirm: 'Confirm',
+  confirmed: 'Booked for %{name}',
+  suggest: 'Suggest time',
+  decline: 'Decline',
+  move: 'Move',
+  cancel: 'Cancel booking',
+  nearest: 'Nearest free times',
+  noneNear: 'Nothing is free within a day. Try another date.',
+  start: 'Start',
+  freeCourts: 'Free courts',
+  suggestHint: 'The courts are held until the organiser answers, for 24 hours at most.',
+  moveHint: 'The session moves with it, at the same price.',
+  suggestAt: 'Suggest %{time}',
+  moveTo: 'Move to %{time}',
+  reason: 'Reason (optional)',
+  commonReasons: 'Common reasons',
+  reasons: {
+    full: 'Fully booked',
+    maintenance: 'Maintenance',
+    event: 'Tournament',
+    weather: 'Weather',
+  },
+  actions: {
+    declineRequest: {
+      title: 'Decline this request?',
+      message: '%{name} asked for %{startAt}. They keep their list and can ask another club.',
+      confirm: 'Decline request',
+    },
+    cancelBooking: {
+      title: 'Cancel this booking?',
+      message:
+        "This cancels the session of %{name} on %{startAt} and tells its players. It can't be undone.",
+      confirm: 'Cancel booking and session',
+    },
+  },
+};
