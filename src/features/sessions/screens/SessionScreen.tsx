@@ -5,6 +5,8 @@ import { LatestAnnouncement } from '@/features/announcements/components/LatestAn
 import { DrawCard } from '@/features/draws/components/DrawCard';
 import { InviteFriendsButton } from '@/features/friendGames/components/InviteFriendsButton';
 import { SessionMoneyCard } from '@/features/ledger/components/SessionMoneyCard';
+import { UnseenPromotions } from '@/features/inbox/components/UnseenPromotions';
+import { useMarkPromotionSeen } from '@/features/inbox/hooks/useMarkPromotionSeen';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { AdminBanners } from '../components/AdminBanners';
@@ -25,6 +27,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
   const translator = useTranslation();
   const now = useNow();
   const hasActions = useOwnActions(session).length > 0;
+  useMarkPromotionSeen(session.id);
   return (
     <Screen
       title={formatSessionTitle(translator, session, now)}
@@ -43,6 +46,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
       {session.role === 'admin' && <AdminBanners session={session} />}
       <LatestAnnouncement audience={{ type: 'session', id: session.id }} />
       <SessionMoneyCard session={session} />
+      <UnseenPromotions session={session} />
       <SessionSummary session={session} />
       <InviteFriendsButton session={session} />
       <DrawCard session={session} />
