@@ -1,4 +1,5 @@
 import type { Credentials } from '@arba/domain';
+import { Image } from 'expo-image';
 import type { Stores } from './createStores';
 import { getUnsentEntries } from './outbox';
 
@@ -18,4 +19,5 @@ export function clearAccount(stores: Stores, userId: string): void {
   stores.auth.setState({ token: null, user: null });
   stores.snapshots.setState({ userId: null, snapshots: [] });
   for (const entry of getUnsentEntries(stores, userId)) stores.outbox.removeEntry(entry.id);
+  void Image.clearDiskCache();
 }

@@ -66,6 +66,19 @@ it('starts telling a connected user of a group once they join it', async () => {
   expect(await client.readChangedIds()).toContain(session.id);
 });
 
+it('stops telling a user of a group once they are removed from it', async () => {
+  const fixture = await createGroup(server, { playerCount: 1 });
+  const [player] = fixture.players;
+  const client = await connectClient(player);
+
+  await fixture.admin.call('removeMember', { params: { id: fixture.group.id, userId: player.id } });
+  await createSession(server, fixture);
+  await client.waitForConnectionCount(2);
+  await createSession(server, fixture);
+
+  expect(await client.readChangedIds()).toEqual([]);
+});
+
 it('sends nothing for a transaction that rolls back', async () => {
   const user = await server.createUser();
   const client = await connectClient(user);

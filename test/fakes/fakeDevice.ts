@@ -49,6 +49,8 @@ export function createFakeDevice(server: FakeServer, overrides: Partial<Services
     clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn(async () => {}) },
     sharing: { shareText: jest.fn(async () => 'shared'), shareFile: jest.fn(async () => {}) },
     haptics: { signalSuccess: jest.fn() },
+    imagePicker: { pickImage: jest.fn(async () => null) },
+    identityBrowser: { requestIdToken: jest.fn(async () => null) },
     createUuid: randomUUID,
     ...createFakePhoneServices(storage),
     ...overrides,

@@ -10,6 +10,9 @@ import {
 } from '@arba/domain';
 import { TestClock } from '../support/testClock';
 import { accountHandlers, signInHandlers } from './server/authHandlers';
+import { chargeHandlers } from './server/chargeHandlers';
+import { drawHandlers } from './server/drawHandlers';
+import { messageHandlers } from './server/messageHandlers';
 import { createRequestPipeline } from './server/requestPipeline';
 import { sessionHandlers } from './server/sessionHandlers';
 import {
@@ -42,7 +45,14 @@ interface SessionOptions extends Partial<Omit<StoredSession, 'rules'>> {
 export function createFakeServer() {
   const clock = new TestClock();
   const state = createState(() => clock.getNow());
-  const handlers: Handlers = { ...signInHandlers, ...accountHandlers, ...sessionHandlers };
+  const handlers: Handlers = {
+    ...signInHandlers,
+    ...accountHandlers,
+    ...sessionHandlers,
+    ...drawHandlers,
+    ...chargeHandlers,
+    ...messageHandlers,
+  };
   const handleRequest = createRequestPipeline(state, handlers);
   const groupId = randomUUID();
   const club = {

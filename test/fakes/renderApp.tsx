@@ -1,24 +1,14 @@
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { ServicesContext } from '@/core/services';
-import { storeCredentials } from '@/store/account';
-import { createStores } from '@/store/createStores';
-import { hydrateStores } from '@/store/hydration';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { createFakeServer, type FakeUser } from './fakeServer';
+import { loadStores } from './loadStores';
 
 interface RenderOptions {
   device?: FakeDevice;
   /** Signs the device in first. Without it the app starts with whatever the device has stored. */
   user?: FakeUser;
-}
-
-/** Loads the stores from `device`, as a start of the app does, and signs `user` in. */
-export async function loadStores(device: FakeDevice, user?: FakeUser) {
-  const stores = createStores(device.services);
-  await hydrateStores(stores);
-  if (user) storeCredentials(stores, { token: user.token, user: user.request('getMe').value });
-  return stores;
 }
 
 /** Lets `durationMs` of Jest's fake time pass, with the requests and renders that fall due in it. */

@@ -3,7 +3,7 @@ import type { TestEnvironment } from './testEnvironment';
 /** Terminates the servers' connections to the test's own database, and returns how many there were. */
 export async function cutDatabaseConnections({ database }: Pick<TestEnvironment, 'database'>) {
   const { rowCount } = await database.query(
-    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
     WHERE datname = current_database() AND application_name = 'arba'`,
   );
   return rowCount;

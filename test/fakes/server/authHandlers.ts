@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { parseEmail } from '@arba/domain';
 import { RefusalError, insertUser, issueToken, type FakeState, type Handlers } from './state';
 
 function signIn(state: FakeState, email: string) {
@@ -29,7 +30,11 @@ export const signInHandlers: Handlers = {
     nonce: 'nonce',
   }),
   /** The fake's ID token is the verified address itself. */
-  finishExternalSignIn: (state, { body }) => signIn(state, body.idToken),
+  finishExternalSignIn(state, { body }) {
+    const email = parseEmail(body.idToken);
+    if (!email.ok) throw new RefusalError('id_token_rejected');
+    return signIn(state, email.value);
+  },
 };
 
 export const accountHandlers: Handlers = {

@@ -12,6 +12,8 @@ import {
 import {
   RefusalError,
   publishChange,
+  toPage,
+  unwrapDecision,
   type FakeState,
   type Handlers,
   type StoredSession,
@@ -50,8 +52,7 @@ export function applyCommands(
   commands: SessionCommand[],
 ) {
   const decision = applySessionCommands(session, commands, state.getNow());
-  if (!decision.ok) throw new RefusalError(decision.error.code, decision.error.params);
-  return Object.assign(session, decision.value.session);
+  return Object.assign(session, unwrapDecision(decision).session);
 }
 
 export function getPerson(state: FakeState, userId: string) {
@@ -87,7 +88,7 @@ function createPlaceHandler(type: 'drop' | 'offer' | 'acceptOffer' | 'checkIn') 
 }
 
 export const sessionHandlers: Handlers = {
-  listSessions(state, { userId, query: { from, groupId, cursor, limit } }) {
+  listSessions(state, { userId, query: { from, groupId, ...pageQuery } }) {
     const isInRange = ({ start, durationMin }: StoredSession) =>
       from
         ? !isBefore(start, from)
@@ -96,14 +97,10 @@ export const sessionHandlers: Handlers = {
       .filter((session) => userId in session.roles && isInRange(session))
       .filter((session) => !groupId || session.groupId === groupId)
       .sort((left, right) => compareInstants(left.start, right.start));
-    const startIndex = Number(cursor ?? 0);
-    const endIndex = startIndex + limit;
-    return {
-      items: sessions
-        .slice(startIndex, endIndex)
-        .map((session) => toSessionView(state, applyCommands(state, session, []), userId)),
-      nextCursor: endIndex < sessions.length ? String(endIndex) : null,
-    };
+    const views = sessions.map((session) =>
+      toSessionView(state, applyCommands(state, session, []), userId),
+    );
+    return toPage(views, pageQuery);
   },
   getSession: (state, request) =>
     toSessionView(state, requireSession(state, request), request.userId),
@@ -119,4 +116,6 @@ export const sessionHandlers: Handlers = {
   offerPlace: createPlaceHandler('offer'),
   acceptOffer: createPlaceHandler('acceptOffer'),
   checkIn: createPlaceHandler('checkIn'),
+  finishSession: (state, request) =>
+    runCommand(state, request, { type: 'finish', ...request.body }),
 };

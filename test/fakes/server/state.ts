@@ -2,11 +2,17 @@ import { randomUUID } from 'node:crypto';
 import {
   errors,
   type Account,
+  type BookingMessage,
+  type ChargeState,
+  type CourtRequest,
+  type Decision,
+  type Draw,
   type EndpointName,
   type ErrorCode,
   type Instant,
   type LiveChange,
   type MessageParams,
+  type PageQuery,
   type ParsedInputOf,
   type ResponseOf,
   type Session,
@@ -25,6 +31,11 @@ export function createState(getNow: () => Instant) {
     userIdsByToken: new Map<string, string>(),
     signInCodesByEmail: new Map<string, string>(),
     sessions: new Map<string, StoredSession>(),
+    drawsBySessionId: new Map<string, Draw[]>(),
+    charges: new Map<string, ChargeState>(),
+    courtRequests: new Map<string, Omit<CourtRequest, 'role'>>(),
+    /** Newest first. */
+    messages: [] as BookingMessage[],
     changeListeners: new Set<(change: LiveChange) => void>(),
   };
 }
@@ -46,6 +57,20 @@ export class RefusalError extends Error {
     super(errors[code].message);
     this.failure = { status: errors[code].status, code, params };
   }
+}
+
+export function unwrapDecision<Value>(decision: Decision<Value>) {
+  if (!decision.ok) throw new RefusalError(decision.error.code, decision.error.params);
+  return decision.value;
+}
+
+export function toPage<Item>(items: Item[], { cursor, limit }: PageQuery) {
+  const startIndex = Number(cursor ?? 0);
+  const endIndex = startIndex + limit;
+  return {
+    items: items.slice(startIndex, endIndex),
+    nextCursor: endIndex < items.length ? String(endIndex) : null,
+  };
 }
 
 export function publishChange(state: FakeState, change: LiveChange) {

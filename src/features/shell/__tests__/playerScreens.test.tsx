@@ -1,0 +1,84 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createFakeScenario } from '@test/fakes/fakeScenario';
+import { advanceTime, renderApp } from '@test/fakes/renderApp';
+
+function pressButton(name: string | RegExp) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+/** Opens Home, cuts the network and taps Join. */
+async function joinOffline() {
+  const scenario = createFakeScenario();
+  await renderApp('/', { device: scenario.device, user: scenario.player });
+  act(() => scenario.device.setOnline(false));
+  await pressButton('Join');
+  return scenario;
+}
+
+describe('Home', () => {
+  it('tags an offline join as pending until the network returns', async () => {
+    const { device, player, readSignup } = await joinOffline();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+
+    act(() => device.setOnline(true));
+    await advanceTime(1_000);
+
+    expect(screen.queryByText('Pending')).toBeNull();
+    expect(readSignup(player.id).status).toBe('confirmed');
+  });
+
+  it("shows another player's join without a refresh", async () => {
+    const { device, admin, player, params } = createFakeScenario();
+    await renderApp('/', { device, user: player });
+
+    admin.request('joinSession', { params });
+
+    expect(await screen.findByText('1/4 places')).toBeOnTheScreen();
+  });
+});
+
+describe('session', () => {
+  it('lists the confirmed players and standby', async () => {
+    const { device, admin, params } = createFakeScenario({ joinerCount: 5 });
+
+    await renderApp(`/sessions/${params.id}`, { device, user: admin });
+
+    for (const text of ['Omar', 'Mei', 'Standby', 'Tom'])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('opens from the stored schedule, with its age, after a cold start without a network', async () => {
+    const { device, params } = await joinOffline();
+    screen.unmount();
+    jest.setSystemTime(Date.now() + 30 * 60_000);
+
+    await renderApp(`/sessions/${params.id}`, { device });
+
+    expect(screen.getByText('Last updated 30 min ago')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+});
+
+it('shows a player their court as soon as the draw is made', async () => {
+  const { device, admin, player, params } = createFakeScenario({ joinerCount: 4 });
+  await renderApp(`/sessions/${params.id}/draw`, { device, user: player });
+  expect(screen.getByText('No draw yet')).toBeOnTheScreen();
+
+  admin.request('createDraw', { params });
+
+  expect(await screen.findByText("You're on court 1")).toBeOnTheScreen();
+});
+
+it('shows a player their share of the split', async () => {
+  const { device, admin, players, params } = createFakeScenario({
+    joinerCount: 4,
+    startsInMin: -5,
+  });
+  const marks = players.slice(0, 4).map(({ id }) => ({ userId: id, attendance: 'present' }));
+  admin.request('finishSession', { params, body: { marks } });
+
+  await renderApp(`/sessions/${params.id}/split`, { device, user: players[0] });
+
+  expect(screen.getByText('You owe')).toBeOnTheScreen();
+  expect(screen.getAllByText(/AED\s75\.00/)[0]).toBeOnTheScreen();
+});
