@@ -1,25 +1,24 @@
-import { requireNativeModule } from 'expo-modules-core';
 import { Platform } from 'react-native';
-import { notificationScheduler as scheduler } from '../notificationScheduler';
 
 // Only the native modules are mocks, so the library's own JavaScript validates each call.
-jest.mock('expo-modules-core', () => {
-  const actual = jest.requireActual('expo-modules-core');
-  const modules = {};
-  const requireNativeModule = (name) =>
-    (modules[name] ??= {
-      addListener: () => ({ remove() {} }),
-      removeListeners() {},
-      getRegistrationInfoAsync: async () => null,
-    });
-  return { ...actual, requireNativeModule };
-});
+const expoCore = jest.requireMock('expo-modules-core');
+const nativeScheduler = {};
+const nativePermissions = {};
+const nativeChannels = {};
+const nativeEmitter = { addListener: jest.fn(), removeListeners: jest.fn() };
+const nativeModules = {
+  ExpoNotificationScheduler: nativeScheduler,
+  ExpoNotificationPermissionsModule: nativePermissions,
+  ExpoNotificationChannelManager: nativeChannels,
+  ExpoNotificationsEmitter: nativeEmitter,
+};
+jest
+  .spyOn(expoCore, 'requireNativeModule')
+  .mockImplementation(
+    (name) => nativeModules[name] ?? expoCore.requireOptionalNativeModule(name) ?? {},
+  );
 
-const nativeScheduler = requireNativeModule('ExpoNotificationScheduler');
-const nativePermissions = requireNativeModule('ExpoNotificationPermissionsModule');
-const nativeChannels = requireNativeModule('ExpoNotificationChannelManager');
-const nativeEmitter = requireNativeModule('ExpoNotificationsEmitter');
-
+const scheduler = jest.requireActual('../notificationScheduler').notificationScheduler;
 const pending = new Map();
 
 function createNotification(id, overrides = {}) {
