@@ -1,5 +1,5 @@
 import { getLineupPlayers, mapLineup } from '@arba/domain';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createDrawSession } from '../support/drawFactories';
 import { setUpServer } from './setUpServer';
 
@@ -78,4 +78,44 @@ it('keeps only the confirmed players when a court is released', async () => {
       .map(({ id }) => id)
       .sort(),
   );
+});
+
+it('discards the draw when the rules change from doubles to singles', async () => {
+  const { admin, group, session, drawRound, listDraws } = await createDrawSession(server);
+  await drawRound(1);
+  const params = { id: group.id };
+  await admin.call('updateGroupRules', { params, body: { ...session.rules, maxPerCourt: 2 } });
+
+  await admin.call('applyGroupRules', { params });
+
+  expect(await listDraws()).toEqual([]);
+});
+
+describe('a name-only player', () => {
+  async function drawWithNameOnlyPlayer() {
+    const fixture = await createDrawSession(server, { levels: [5, 4, 3], startsInMin: 30 });
+    const { admin, params } = fixture;
+    const body = { displayName: 'Hamad', level: 2 };
+    const nameOnly = await admin.call('createSessionNameOnlyPlayer', { params, body });
+    await admin.call('addSessionPlayer', { params, body: { userId: nameOnly.id } });
+    return { ...fixture, nameOnly, draw: await fixture.drawRound(1) };
+  }
+
+  it('counts as present in round 2 without a check-in', async () => {
+    const { players, params, nameOnly, drawRound } = await drawWithNameOnlyPlayer();
+    for (const player of players) await player.call('checkIn', { params });
+
+    expect(getLineupPlayers(await drawRound(2))).toContain(nameOnly.id);
+  });
+
+  it('passes their slot to the account that they are merged into', async () => {
+    const { admin, nameOnly, draw, listDraws } = await drawWithNameOnlyPlayer();
+
+    await admin.call('mergeNameOnlyPlayer', {
+      params: { id: nameOnly.id },
+      body: { userId: admin.id },
+    });
+
+    expect(await listDraws()).toMatchObject([replacePlayer(draw, nameOnly, admin)]);
+  });
 });

@@ -133,6 +133,23 @@ test('a player sees their court on the session as soon as it is drawn', async ({
   await expect(getButton(page, /You're on court 2.*Partner Nadia Against Raj Yusuf/)).toBeVisible();
 });
 
+test("the session's courts follow the draw instead of sign-up order", async ({
+  server,
+  openApp,
+}) => {
+  const { admin, session, drawRound } = await createDrawSession(server);
+  await drawRound(1);
+
+  const page = await openApp(admin, `/sessions/${session.id}`);
+
+  await expect(getVisibleText(page, /^(Court \d|Sara|Dan)$/)).toHaveText([
+    'Court 1',
+    'Dan',
+    'Court 2',
+    'Sara',
+  ]);
+});
+
 test('the draw is shared as text', async ({ server, openApp }) => {
   const { page } = await openDrawAsAdmin({ server, openApp });
 

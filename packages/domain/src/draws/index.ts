@@ -1,4 +1,5 @@
 export * from './adjustLineup';
+export * from './arrangeCourtPlaces';
 export * from './assessLineup';
 export * from './drawCourts';
 export * from './drawRoster';
