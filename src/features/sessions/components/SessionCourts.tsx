@@ -1,4 +1,5 @@
 import {
+  arrangeCourtPlaces,
   findSignup,
   getCapacity,
   getCourtPlaces,
@@ -8,6 +9,7 @@ import {
 } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { Button, Column, Section, Text } from '@/components/ui';
+import { useLatestDraw } from '@/features/draws/hooks/useLatestDraw';
 import { useAccount } from '@/hooks/useAccount';
 import { useTranslation } from '@/i18n';
 import { SignupCourt } from './SignupCourt';
@@ -18,10 +20,11 @@ const MAX_EXPANDED_COURTS = 3;
 export function SessionCourts({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const { id: userId } = useAccount();
+  const draw = useLatestDraw(session.id);
   const [isExpanded, setIsExpanded] = useState(false);
   if (session.state === 'cancelled') return null;
 
-  const courts = getCourtPlaces(session);
+  const courts = draw ? arrangeCourtPlaces(session, draw) : getCourtPlaces(session);
   const nextToFill = courts.find((court) => court.freeCount > 0);
   const shownCourts =
     isExpanded || courts.length <= MAX_EXPANDED_COURTS

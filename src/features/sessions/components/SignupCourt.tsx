@@ -17,7 +17,7 @@ interface SignupCourtProps {
   isCompact?: boolean;
 }
 
-/** One court, filled in sign-up order. */
+/** One court with its players and free places. */
 export function SignupCourt({ court, isCompact }: SignupCourtProps): ReactNode {
   const translator = useTranslation();
   const { id: userId } = useAccount();
