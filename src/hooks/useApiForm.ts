@@ -1,5 +1,6 @@
 import { describeIssue, type Result } from '@arba/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -24,6 +25,8 @@ export interface ApiForm<Input extends FieldValues, Output = Input> extends UseF
   Output
 > {
   submit: () => void;
+  /** The inputs that show text which they could not turn into a value. Any one blocks `submit`. */
+  invalidDraftIds: Set<string>;
 }
 
 /** Validates with a domain schema, and shows the server's refusal beside its field or the button. */
@@ -39,6 +42,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     resolver: zodResolver(schema, { error: (issue) => describeError(describeIssue(issue)) }),
   });
   const { isSubmitting } = form.formState;
+  const [invalidDraftIds] = useState(() => new Set<string>());
 
   function showFailure(failure: ApiFailure): void {
     const fieldRefusals = Object.entries(failure.fields ?? {}).filter(
@@ -57,7 +61,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
   }
 
   function submit(): void {
-    if (!isSubmitting) void form.handleSubmit(sendValues)();
+    if (!isSubmitting && invalidDraftIds.size === 0) void form.handleSubmit(sendValues)();
   }
-  return { ...form, submit };
+  return { ...form, submit, invalidDraftIds };
 }

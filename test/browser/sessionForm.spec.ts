@@ -67,3 +67,24 @@ test('repeating a session for next week takes two taps', async ({ server, openAp
     signups: [],
   });
 });
+
+test('an unreadable start time is kept, and nothing is saved in its place', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, params, path } = await createJoinedSession(server, { joinerCount: 0 });
+  const page = await openApp(admin, `${path}/edit`);
+  const startField = getVisibleField(page, 'Start (GST)');
+
+  await startField.clear();
+  await startField.pressSequentially('25:00');
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Enter a 24-hour time')).toBeVisible();
+  await expect(startField).toHaveValue('25:00');
+  await startField.fill('21:00');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Thu 4 Mar, 21:00' })).toBeVisible();
+  const entries = (await admin.call('listSessionAudit', { params })).items;
+  expect(entries.map((entry) => entry.action)).toEqual(['session.updated', 'session.created']);
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useId, type ReactNode } from 'react';
 import {
   useController,
   useFormState,
@@ -9,6 +9,18 @@ import {
 } from 'react-hook-form';
 import { Banner, Button, Column, type ButtonProps } from '@/components/ui';
 import type { ApiForm } from '@/hooks/useApiForm';
+
+const InvalidDraftContext = createContext<Set<string> | null>(null);
+
+/** While `isInvalid`, keeps the surrounding form from submitting the input's last valid value. */
+export function useReportInvalidDraft(isInvalid: boolean): void {
+  const invalidDraftIds = use(InvalidDraftContext);
+  const inputId = useId();
+  useEffect(() => {
+    if (isInvalid) invalidDraftIds?.add(inputId);
+    return () => void invalidDraftIds?.delete(inputId);
+  }, [invalidDraftIds, inputId, isInvalid]);
+}
 
 interface FieldBinding<Value> {
   value: Value;
@@ -32,7 +44,11 @@ export function FormField<Input extends FieldValues, Output, Name extends FieldP
 }: FormFieldProps<Input, Output, Name>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   const { value, onChange, ref } = field;
-  return children({ value, onChange, ref, error: fieldState.error?.message });
+  return (
+    <InvalidDraftContext value={form.invalidDraftIds}>
+      {children({ value, onChange, ref, error: fieldState.error?.message })}
+    </InvalidDraftContext>
+  );
 }
 
 interface SubmitButtonProps<Input extends FieldValues, Output> extends Omit<

@@ -2,6 +2,7 @@ import { parseTime } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
 import type { InputProps } from './Field';
+import { useReportInvalidDraft } from './FormField';
 import { TextField } from './TextField';
 
 /** A typed 24-hour time. `onChange` only ever receives a valid `GstTime`. */
@@ -15,6 +16,8 @@ export function TimeTextField({
   const { describeError } = useTranslation();
   const [draft, setDraft] = useState<string | null>(null);
   const [wasRejected, setWasRejected] = useState(false);
+  const isInvalid = draft !== null && !parseTime(draft).ok;
+  useReportInvalidDraft(isInvalid);
 
   function updateDraft(text: string): void {
     setDraft(text);
@@ -24,8 +27,8 @@ export function TimeTextField({
   }
 
   function closeDraft(): void {
-    setWasRejected(draft !== null && !parseTime(draft).ok);
-    setDraft(null);
+    setWasRejected(isInvalid);
+    if (!isInvalid) setDraft(null);
   }
 
   return (
