@@ -20,9 +20,16 @@ const i18n = new I18n({ en: { ...en }, ar: { ...ar } });
 i18n.pluralization.register('en', (_, count) => [getEnglishPluralForm(count), 'other']);
 i18n.pluralization.register('ar', (_, count) => [getArabicPluralForm(count), 'other']);
 
+const DIRECTION_MARKS: Record<Locale, string> = { en: '\u200e', ar: '\u200f' };
+
+/** A browser takes a text's direction from its first letter, even from one in an isolated param. */
+function anchorDirection(text: string, locale: Locale): string {
+  return text.startsWith('\u2068') ? DIRECTION_MARKS[locale] + text : text;
+}
+
 function createTranslator(locale: Locale): Translator {
   const t = (key: string, params: MessageParams = {}): string =>
-    i18n.t(key, { ...formatMessageParams(params, locale), locale });
+    anchorDirection(i18n.t(key, { ...formatMessageParams(params, locale), locale }), locale);
   return {
     locale,
     isRtl: locale === 'ar',
