@@ -283,3 +283,49 @@ describe('a reported payment', () => {
     await expect(players[3].call('claimPayment', { params })).rejects.toThrow('nothing_owed');
   });
 });
+
+describe('a friend game', () => {
+  async function setUpFriendGame() {
+    const {
+      admin: host,
+      club,
+      players: [friend],
+    } = await createGroup(server, { playerCount: 1 });
+    const { id } = await host.call('createSession', {
+      body: {
+        clubId: club.id,
+        start: server.clock.getNow(),
+        durationMin: 60,
+        courts: 1,
+        courtCostFils: 20_000,
+      },
+    });
+    const { code } = await host.call('createGameInvite', { params: { id } });
+    await friend.call('acceptInvite', { params: { code } });
+    const marks = [host, friend].map((user) => ({
+      userId: user.id,
+      attendance: 'present' as const,
+    }));
+    await host.call('finishSession', { params: { id }, body: { marks } });
+    return { host, friend, params: { id, userId: friend.id } };
+  }
+
+  it('is a ledger of its own, which the host settles and audits', async () => {
+    const { host, friend, params } = await setUpFriendGame();
+
+    await host.call('settleBalance', { params });
+
+    const { items } = await host.call('listSessionAudit', { params });
+    expect(items[0]).toMatchObject({
+      action: 'charge.settled',
+      subjectId: friend.id,
+      groupId: null,
+    });
+  });
+
+  it('refuses an invited player who tries to settle', async () => {
+    const { friend, params } = await setUpFriendGame();
+
+    expect((await friend.request('settleBalance', { params })).status).toBe(403);
+  });
+});

@@ -13,13 +13,16 @@ export function formatAuditName(
 export function describeAuditEntry(translator: Translator, entry: AuditEntry): string {
   const { t } = translator;
   const getName = (id: string | null | undefined): string => formatAuditName(translator, entry, id);
-  const { kind = 'share', playerId, amountFils = 0 } = entry.after ?? entry.before ?? {};
+  const values = entry.after ?? entry.before ?? {};
+  const { kind = 'share', playerId, amountFils = 0, outstandingFils = 0 } = values;
   return t(`audit.actions.${entry.action}`, {
     actor: entry.actorId ? getName(entry.actorId) : t('common.appName'),
     subject: getName(entry.subjectId),
     previousName: getName(entry.before?.userId),
     charge: t(`audit.charges.${kind}`, { name: getName(playerId) }),
+    kind: t(`ledger.kinds.${kind}`),
     amountFils,
+    outstandingFils,
   });
 }
 

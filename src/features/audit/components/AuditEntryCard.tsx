@@ -57,11 +57,16 @@ export function AuditEntryCard({ entry, showsSession }: AuditEntryCardProps): Re
           </View>
         )}
         <Column grow gap="none">
+          <Text variant="micro" color="quiet">
+            {time}
+          </Text>
           <Text>{describeAuditEntry(translator, entry)}</Text>
           {reason ? <Text color="quiet">{t('audit.reason', { reason })}</Text> : null}
-          <Text variant="caption" color="quiet">
-            {startAt ? t('audit.timeAndSession', { time, startAt }) : time}
-          </Text>
+          {startAt ? (
+            <Text variant="caption" color="quiet">
+              {t('audit.session', { startAt })}
+            </Text>
+          ) : null}
         </Column>
       </Row>
       {changes.length > 0 && (

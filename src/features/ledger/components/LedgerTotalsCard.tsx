@@ -7,19 +7,13 @@ import { AmountLine } from './AmountLine';
 
 type TotalName = keyof LedgerTotals;
 
-const HEADLINE_TOTALS: Record<LedgerFilter['status'], TotalName> = {
-  open: 'owedFils',
-  settled: 'paidFils',
-  waived: 'waivedFils',
-  all: 'amountFils',
+/** The headline total for each status filter, then the ones listed under it unless they are 0. */
+const TOTAL_NAMES: Record<LedgerFilter['status'], [TotalName, ...TotalName[]]> = {
+  open: ['owedFils', 'pendingDeskFils', 'refundFils'],
+  settled: ['paidFils', 'waivedFils'],
+  waived: ['waivedFils', 'paidFils'],
+  all: ['amountFils', 'paidFils', 'waivedFils', 'pendingDeskFils', 'owedFils', 'refundFils'],
 };
-const DETAIL_TOTALS: TotalName[] = [
-  'paidFils',
-  'waivedFils',
-  'pendingDeskFils',
-  'owedFils',
-  'refundFils',
-];
 
 interface LedgerTotalsCardProps {
   totals: LedgerTotals;
@@ -28,13 +22,15 @@ interface LedgerTotalsCardProps {
 
 export function LedgerTotalsCard({ totals, status }: LedgerTotalsCardProps): ReactNode {
   const { t } = useTranslation();
-  const headline = HEADLINE_TOTALS[status];
+  const [headline, ...details] = TOTAL_NAMES[status];
   return (
     <Card gap="xs">
       <AmountHeadline label={t(`ledger.totals.${headline}`)} amountFils={totals[headline]} />
-      {DETAIL_TOTALS.filter((name) => name !== headline && totals[name] > 0).map((name) => (
-        <AmountLine key={name} label={t(`ledger.totals.${name}`)} amountFils={totals[name]} />
-      ))}
+      {details
+        .filter((name) => totals[name] > 0)
+        .map((name) => (
+          <AmountLine key={name} label={t(`ledger.totals.${name}`)} amountFils={totals[name]} />
+        ))}
     </Card>
   );
 }

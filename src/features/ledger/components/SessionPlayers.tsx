@@ -1,8 +1,16 @@
-import { getLedgerId, sumBilledTo, sumBy, summarizePayment, getDueFils } from '@arba/domain';
+import {
+  findSignup,
+  getDueFils,
+  getLedgerId,
+  sumBilledTo,
+  sumBy,
+  summarizePayment,
+  type Charge,
+} from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { Avatar, Section, Text } from '@/components/ui';
+import { formatRecord, joinDetails } from '@/features/attendance/attendanceText';
 import { formatPersonName, useTranslation } from '@/i18n';
-import { describeFeeTimes } from '../describeFeeTimes';
 import { formatChargeTitle } from '../ledgerText';
 import { ChargeCard } from './ChargeCard';
 import { MoneyRow } from './MoneyRow';
@@ -28,6 +36,11 @@ export function SessionPlayers({ session, charges }: SessionChargesProps): React
   const selected = players.find(({ user }) => user.id === selectedId);
   const owedFils = sumBy(players, ({ sums }) => Math.max(0, getDueFils(sums)));
 
+  function formatFeeTimes({ kind, playerId }: Charge): string | undefined {
+    const signup = findSignup(session, playerId);
+    return signup && kind !== 'share' ? formatRecord(translator, session, signup) : undefined;
+  }
+
   return (
     <Section
       title={t('split.players')}
@@ -42,9 +55,9 @@ export function SessionPlayers({ session, charges }: SessionChargesProps): React
           key={player.user.id}
           leading={<Avatar person={player.user} />}
           title={formatPersonName(translator, player.user)}
-          subtitle={player.charges
-            .map((charge) => formatChargeTitle(translator, charge, people))
-            .join(' · ')}
+          subtitle={joinDetails(
+            player.charges.map((charge) => formatChargeTitle(translator, charge, people)),
+          )}
           summary={summarizePayment(player.sums)}
           onPress={() => setSelectedId(player.user.id)}
         />
@@ -63,7 +76,7 @@ export function SessionPlayers({ session, charges }: SessionChargesProps): React
               ledgerId={getLedgerId(session)}
               charge={charge}
               title={formatChargeTitle(translator, charge, people)}
-              note={describeFeeTimes(translator, session, charge)}
+              note={formatFeeTimes(charge)}
             />
           ))}
         </PlayerChargesSheet>

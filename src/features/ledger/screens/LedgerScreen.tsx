@@ -1,6 +1,7 @@
 import {
   resolveLedgerMonth,
   sumCharges,
+  type Group,
   type LedgerFilter,
   type Person,
   type PlayerSums,
@@ -8,10 +9,10 @@ import {
 } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { SegmentedTabs } from '@/components/inputs';
-import { EmptyState, ListScreen, getUsableData } from '@/components/ui';
+import { EmptyState, ListScreen } from '@/components/ui';
+import { GroupLoader } from '@/features/groups/components/GroupLoader';
 import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
-import { useRouteId } from '@/hooks/useRouteId';
 import { useTranslation } from '@/i18n';
 import { LedgerChargeList } from '../components/LedgerChargeList';
 import { LedgerExportButton } from '../components/LedgerExportButton';
@@ -22,49 +23,45 @@ import { PlayerChargesSheet } from '../components/PlayerChargesSheet';
 
 const VIEWS = ['players', 'sessions'] as const;
 
-export function LedgerScreen(): ReactNode {
+function GroupLedger({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
-  const params = { id: useRouteId() };
+  const params = { id: group.id };
   const [view, setView] = useState<(typeof VIEWS)[number]>('players');
   const [chosenFilter, setChosenFilter] = useState<LedgerFilter>({ status: 'open' });
   const [selectedUser, setSelectedUser] = useState<Person | null>(null);
 
   const filter = { ...chosenFilter, month: resolveLedgerMonth(chosenFilter, useNow()) };
   const input = { params, query: filter };
-  const group = getUsableData(useApiQuery('getGroup', { params }));
   const totals = useApiQuery('getLedgerTotals', input);
   const players = usePagedQuery('listLedgerPlayers', input, { enabled: view === 'players' });
   const sessions = usePagedQuery('listLedgerSessions', input, { enabled: view === 'sessions' });
-  const isAdmin = group?.role === 'admin';
   const emptyKey = filter.month ? 'noMatches' : 'allSettled';
 
   return (
     <>
       <ListScreen<PlayerSums | SessionSums>
         title={t('ledger.title')}
-        subtitle={group?.name}
-        parentHref={`/groups/${params.id}`}
-        actions={isAdmin && <LedgerExportButton group={group} filter={filter} />}
+        subtitle={group.name}
+        parentHref={`/groups/${group.id}`}
+        actions={<LedgerExportButton group={group} filter={filter} />}
         query={view === 'players' ? players : sessions}
         getKey={(sums) => ('session' in sums ? sums.session.id : sums.user.id)}
         renderItem={(sums) => <LedgerRow sums={sums} onSelectUser={setSelectedUser} />}
         listHeader={
-          isAdmin && (
-            <>
-              <LedgerFilters
-                group={group}
-                filter={filter}
-                onChange={(changes) => setChosenFilter({ ...chosenFilter, ...changes })}
-              />
-              {totals.data && <LedgerTotalsCard totals={totals.data} status={filter.status} />}
-              <SegmentedTabs
-                label={t('ledger.viewLabel')}
-                options={VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }))}
-                value={view}
-                onChange={setView}
-              />
-            </>
-          )
+          <>
+            <LedgerFilters
+              group={group}
+              filter={filter}
+              onChange={(changes) => setChosenFilter({ ...chosenFilter, ...changes })}
+            />
+            {totals.data && <LedgerTotalsCard totals={totals.data} status={filter.status} />}
+            <SegmentedTabs
+              label={t('ledger.viewLabel')}
+              options={VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+          </>
         }
         emptyState={
           <EmptyState
@@ -76,15 +73,24 @@ export function LedgerScreen(): ReactNode {
       />
       {selectedUser && (
         <PlayerChargesSheet
-          ledgerId={params.id}
+          ledgerId={group.id}
           scope={{ month: filter.month }}
           user={selectedUser}
           sums={players.data?.find(({ user }) => user.id === selectedUser.id) ?? sumCharges([])}
           onClose={() => setSelectedUser(null)}
         >
-          <LedgerChargeList ledgerId={params.id} userId={selectedUser.id} filter={filter} />
+          <LedgerChargeList ledgerId={group.id} userId={selectedUser.id} filter={filter} />
         </PlayerChargesSheet>
       )}
     </>
+  );
+}
+
+export function LedgerScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <GroupLoader isAdminOnly title={t('ledger.title')}>
+      {(group) => <GroupLedger group={group} />}
+    </GroupLoader>
   );
 }
