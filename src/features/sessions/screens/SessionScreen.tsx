@@ -2,6 +2,7 @@ import { isFinished, type Session } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui';
 import { LatestAnnouncement } from '@/features/announcements/components/LatestAnnouncement';
+import { BookingCard } from '@/features/bookings/components/BookingCard';
 import { DrawCard } from '@/features/draws/components/DrawCard';
 import { InviteFriendsButton } from '@/features/friendGames/components/InviteFriendsButton';
 import { SessionMoneyCard } from '@/features/ledger/components/SessionMoneyCard';
@@ -48,6 +49,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
       <SessionMoneyCard session={session} />
       <UnseenPromotions session={session} />
       <SessionSummary session={session} />
+      <BookingCard session={session} />
       <InviteFriendsButton session={session} />
       <DrawCard session={session} />
       <SessionCourts session={session} />
