@@ -1,5 +1,8 @@
 import { Platform } from 'react-native';
 
+// jest-expo presents itself as Expo Go.
+jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
+
 // Only the native modules are mocks, so the library's own JavaScript validates each call.
 const expoCore = jest.requireMock('expo-modules-core');
 const nativeScheduler = {};
@@ -11,6 +14,7 @@ const nativeModules = {
   ExpoNotificationPermissionsModule: nativePermissions,
   ExpoNotificationChannelManager: nativeChannels,
   ExpoNotificationsEmitter: nativeEmitter,
+  NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
 };
 jest
   .spyOn(expoCore, 'requireNativeModule')
