@@ -44,6 +44,14 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Arba uses the photo you choose as your profile picture or a court map.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     [
       'expo-location',
