@@ -3,7 +3,7 @@ export const INVITE_TARGETS = {
   group: { list: 'listGroupInvites', create: 'createGroupInvite', defaultLifetimeDays: null },
   game: { list: 'listGameInvites', create: 'createGameInvite', defaultLifetimeDays: null },
   club: { list: 'listClubInvites', create: 'createClubInvite', defaultLifetimeDays: 7 },
-  player: { list: 'listPersonalInvites', create: 'createPersonalInvite', defaultLifetimeDays: 30 },
+  player: { list: 'listPersonalInvites', create: 'createPersonalInvite', defaultLifetimeDays: 7 },
 } as const;
 
 /** A group, a friend game, a club's staff, or the record of a name-only player. */

@@ -7,7 +7,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { INVITE_TARGETS, type InviteTarget } from '../inviteTargets';
 
-const LIFETIME_DAYS_OPTIONS = [null, 1, 7, 30];
+const LIFETIME_DAYS_OPTIONS = [null, 1, 7];
 
 interface NewInviteFormProps {
   target: InviteTarget;
