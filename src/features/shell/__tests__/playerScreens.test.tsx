@@ -82,3 +82,34 @@ it('shows a player their share of the split', async () => {
   expect(screen.getByText('You owe')).toBeOnTheScreen();
   expect(screen.getAllByText(/AED\s75\.00/)[0]).toBeOnTheScreen();
 });
+
+it("sends a player's message to the club chat and shows it once", async () => {
+  const { server, device, admin, player, params } = createFakeScenario({ joinerCount: 1 });
+  const request = admin.request('requestCourts', { params }).value;
+  await renderApp(`/requests/${request.id}`, { device, user: player });
+
+  await userEvent.paste(screen.getByLabelText('Message'), 'Indoor, please');
+  await pressButton('Send');
+  await advanceTime(1_000);
+
+  expect(server.state.messages[0]).toMatchObject({ senderId: player.id, text: 'Indoor, please' });
+  expect(screen.getAllByText('Indoor, please')).toHaveLength(1);
+});
+
+it('shows the Inbox without a notice whose kind this version does not know', async () => {
+  const { server, device, player, params } = createFakeScenario();
+  const now = server.clock.getNow();
+  const items = ['promoted', 'unknownKind'].map((kind) => ({
+    id: kind,
+    kind,
+    params: { sessionId: params.id, startAt: now, clubName: 'Al Quoz Courts' },
+    createdAt: now,
+    readAt: null,
+  }));
+  server.handlers.listNotices = () => ({ items, nextCursor: null });
+
+  await renderApp('/inbox', { device, user: player });
+
+  expect(screen.getByText("You're in")).toBeOnTheScreen();
+  expect(screen.getAllByText('New')).toHaveLength(1);
+});
