@@ -1,6 +1,7 @@
 import {
   findSignup,
   getCourtPlaces,
+  getFeeAtStakeFils,
   getMinutesBetween,
   isPastCutoff,
   toGstTime,
@@ -51,6 +52,15 @@ export function formatCourtNeeds({ t }: Translator, session: Session): string[] 
     .map((court) => t('sessions.courtNeeds', { court: court.courtNumber, count: court.freeCount }));
   if (needs.length <= MAX_NAMED_COURTS) return needs;
   return [...needs.slice(0, 1), t('sessions.moreEmptyCourts', { count: needs.length - 1 })];
+}
+
+/** What an offer costs, depending on whether someone takes it. */
+export function formatOfferTerms({ t }: Translator, session: Session): string {
+  const params = { feeFils: getFeeAtStakeFils(session) };
+  if (params.feeFils === 0) return t('sessions.offer.noFee');
+  return session.rules.offerWaivesFee
+    ? t('sessions.offer.feeIfUntaken', params)
+    : t('sessions.offer.feeAlways', params);
 }
 
 /** Who brought a guest; undefined for a member. */

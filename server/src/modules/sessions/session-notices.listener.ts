@@ -107,7 +107,7 @@ async function toNotice(
         event.audience === 'standby'
           ? getContactIds(getStandbyQueue(session))
           : await findMemberIdsExcept(work, session, getPlaceHolders(session));
-      return { kind: 'offered', userIds };
+      return { kind: 'offered', userIds: excludeActor(userIds) };
     }
     case 'offerWidened':
       return {

@@ -1,16 +1,10 @@
-import {
-  isValidCheckInTime,
-  resolveArrivalTime,
-  toGstTime,
-  type AttendanceMark,
-  type Session,
-} from '@arba/domain';
+import { toSuccess, type AttendanceMark, type Instant, type Session } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
-import { DateTimeField, RadioField } from '@/components/inputs';
+import { RadioField } from '@/components/inputs';
 import { Button, Sheet } from '@/components/ui';
-import { useNow } from '@/hooks/useNow';
 import { formatPersonName, useTranslation } from '@/i18n';
 import type { RollCallEntry } from '../hooks/useRollCall';
+import { ArrivalTimeForm } from './ArrivalTimeForm';
 
 const ATTENDANCE_OPTIONS = ['present', 'noShow', 'excused'] as const;
 
@@ -24,13 +18,8 @@ interface MarkSheetProps {
 /** Marks one person in a roll-call, with their arrival time. */
 export function MarkSheet({ session, entry, onMark, onClose }: MarkSheetProps): ReactNode {
   const translator = useTranslation();
-  const { t, describeError } = translator;
-  const now = useNow();
+  const { t } = translator;
   const [attendance, setAttendance] = useState(entry.attendance);
-  const [checkInAt, setCheckInAt] = useState(entry.checkInAt);
-  const isPresent = attendance === 'present';
-  const isTimeInvalid =
-    isPresent && checkInAt !== entry.checkInAt && !isValidCheckInTime(session, checkInAt, now);
   const options = ATTENDANCE_OPTIONS.filter((value) => entry.isExpected || value !== 'noShow').map(
     (value) => ({
       value,
@@ -39,8 +28,8 @@ export function MarkSheet({ session, entry, onMark, onClose }: MarkSheetProps): 
     }),
   );
 
-  function applyMark(): void {
-    onMark({ userId: entry.person.id, attendance, ...(isPresent && { checkInAt }) });
+  function applyMark(checkInAt?: Instant): void {
+    onMark({ userId: entry.person.id, attendance, checkInAt });
     onClose();
   }
 
@@ -52,16 +41,17 @@ export function MarkSheet({ session, entry, onMark, onClose }: MarkSheetProps): 
         value={attendance}
         onChange={setAttendance}
       />
-      {isPresent && (
-        <DateTimeField
-          mode="time"
-          label={t('attendance.arrivalTime')}
-          error={isTimeInvalid ? describeError({ code: 'check_in_time_invalid' }) : undefined}
-          value={toGstTime(checkInAt)}
-          onChange={(time) => setCheckInAt(resolveArrivalTime(session, time))}
+      {attendance === 'present' ? (
+        <ArrivalTimeForm
+          session={session}
+          initialCheckInAt={entry.checkInAt}
+          submitLabel={t('common.done')}
+          send={async (checkInAt) => toSuccess(checkInAt)}
+          onSuccess={applyMark}
         />
+      ) : (
+        <Button label={t('common.done')} onPress={applyMark} />
       )}
-      <Button label={t('common.done')} disabled={isTimeInvalid} onPress={applyMark} />
     </Sheet>
   );
 }

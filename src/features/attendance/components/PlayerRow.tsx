@@ -2,7 +2,6 @@ import { isInCheckInWindow, type Session, type Signup } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { Button, Icon } from '@/components/ui';
 import { PersonItem } from '@/features/sessions/components/PersonItem';
-import { SignupPill } from '@/features/sessions/components/SessionStatus';
 import { formatSponsor } from '@/features/sessions/sessionText';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useNow } from '@/hooks/useNow';
@@ -24,18 +23,13 @@ export function PlayerRow({ session, signup }: { session: Session; signup: Signu
       <PersonItem
         person={user}
         subtitle={joinDetails([
+          signup.status === 'offered' && t('sessions.status.offered'),
           formatSponsor(translator, session, signup),
           user.kind === 'nameOnly' && t('attendance.nameOnly'),
           signup.isRunningLate && t('sessions.seat.runningLate'),
           formatRecord(translator, session, signup),
         ])}
-        detail={
-          signup.isCheckedIn ? (
-            <Icon name="check-circle" color="success" />
-          ) : (
-            signup.status === 'offered' && <SignupPill signup={signup} />
-          )
-        }
+        detail={signup.isCheckedIn && <Icon name="check-circle" color="success" />}
         action={
           canCheckIn && (
             <Button

@@ -15,7 +15,7 @@ import { useNow } from '@/hooks/useNow';
 import { formatPersonName, useTranslation } from '@/i18n';
 import { formatRecord } from '../attendanceText';
 import { useAddPlayer } from '../hooks/useAddPlayer';
-import { ArrivalForm } from './ArrivalForm';
+import { CheckInEditor } from './CheckInEditor';
 
 interface PlayerSheetProps {
   session: Session;
@@ -73,7 +73,7 @@ export function PlayerSheet({ session, signup, onClose }: PlayerSheetProps): Rea
     <Sheet title={name} onClose={onClose}>
       {record ? <Text color="quiet">{record}</Text> : null}
       {signup.status === 'confirmed' && isAtOrAfter(now, getCheckInOpening(session)) && (
-        <ArrivalForm session={session} signup={signup} onSaved={onClose} />
+        <CheckInEditor session={session} signup={signup} onSaved={onClose} />
       )}
       {signup.status === 'standby' && hasOpenPlace && (
         <Button label={t('attendance.givePlace')} onPress={() => addPlayer(signup.user)} />

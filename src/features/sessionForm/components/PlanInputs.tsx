@@ -12,7 +12,7 @@ type UnlabelledProps<Value> = Omit<InputProps<Value>, 'label'>;
 /** Fields side by side, or stacked where the screen is too narrow. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row wrap align="flex-start">
+    <Row wrap gap="md" align="flex-start">
       {Children.map(children, (child) => (
         <View style={styles.cell}>{child}</View>
       ))}
@@ -58,4 +58,4 @@ export function CourtCostField({ courts, rules, ...field }: CourtCostFieldProps)
   return <AmountField {...field} label={t('sessionForm.cost')} hint={hint} />;
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: 150 } });

@@ -1,16 +1,8 @@
-import { getFeeAtStakeFils, getStandbyQueue, type OfferAudience, type Session } from '@arba/domain';
+import { getStandbyQueue, type OfferAudience, type Session } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Banner, Button, Column, Sheet, Text } from '@/components/ui';
-import { useTranslation, type Translator } from '@/i18n';
-
-/** What an offer costs, depending on whether someone takes it. */
-export function formatOfferTerms({ t }: Translator, session: Session): string {
-  const params = { feeFils: getFeeAtStakeFils(session) };
-  if (params.feeFils === 0) return t('sessions.offer.noFee');
-  return session.rules.offerWaivesFee
-    ? t('sessions.offer.feeIfUntaken', params)
-    : t('sessions.offer.feeAlways', params);
-}
+import { useTranslation } from '@/i18n';
+import { formatOfferTerms } from '../sessionText';
 
 interface OfferSheetProps {
   session: Session;

@@ -13,7 +13,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { useOwnActions } from '../hooks/useOwnActions';
-import { formatOfferTerms } from './OfferSheet';
+import { formatOfferTerms } from '../sessionText';
 
 /** The one thing, if any, that the caller should know before acting on a session. */
 export function PlayerBanner({ session }: { session: Session }): ReactNode {

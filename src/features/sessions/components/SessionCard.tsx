@@ -3,6 +3,7 @@ import {
   getPlayerActions,
   hasStarted,
   isActive,
+  isPastCutoff,
   isSignupOpen,
   type Instant,
   type Session,
@@ -34,6 +35,7 @@ function formatHint(
   }
   switch (getPlayerActions(session, userId, now)[0]) {
     case 'join':
+      if (isPastCutoff(session, now)) return t('sessions.cutoffPassed');
       return t('sessions.shareWhenFull', { shareFils: estimateFullShareFils(session) });
     case 'joinStandby':
       return t('sessions.hints.joinStandby');
