@@ -1,10 +1,10 @@
 import { AuthRequest, Prompt, exchangeCodeAsync, makeRedirectUri } from 'expo-auth-session';
-import type { IdentityBrowser } from '@/core/identityBrowser';
+import { SIGN_IN_CALLBACK_PATH, type IdentityBrowser } from '@/core/identityBrowser';
 
 /** OpenID Connect's code flow with PKCE, in the system browser or, on the web, in a pop-up. */
 export const identityBrowser: IdentityBrowser = {
   async requestIdToken({ clientId, nonce, ...discovery }) {
-    const redirectUri = makeRedirectUri({ path: 'auth/callback' });
+    const redirectUri = makeRedirectUri({ path: SIGN_IN_CALLBACK_PATH });
     const request = new AuthRequest({
       clientId,
       redirectUri,

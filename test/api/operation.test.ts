@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { addMinutesTo } from '@arba/domain';
 import { bootstrap, readSettings } from '@arba/server/bootstrap';
+import { JobQueue } from '@arba/server/platform/jobs/job-queue';
 import { SMTPServer } from 'smtp-server';
 import { DataSource } from 'typeorm';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -157,6 +158,17 @@ describe('a sweep', () => {
   it('retries a job that a dead process has held for 3 minutes', async () => {
     const server = await startServerForTest();
     await insertJob(server, `locked_by = 'dead', locked_at = now() - interval '3 minutes'`);
+
+    await server.runSweeps();
+
+    await expect.poll(() => server.mailbox.messages).toHaveLength(1);
+  });
+
+  it('starts the job runner again after it has stopped', async () => {
+    const server = await startServerForTest();
+    const { runner } = server.app.get(JobQueue);
+    await Promise.all([runner.stop(), runner.promise]);
+    await insertJob(server, 'run_at = now()');
 
     await server.runSweeps();
 

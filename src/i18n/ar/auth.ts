@@ -7,7 +7,7 @@ export const auth: Translation<typeof source> = {
   emailHint: 'سنرسل لك رمزًا من 6 أرقام. لا حاجة إلى كلمة مرور.',
   sendCode: 'أرسل الرمز',
   code: 'رمز الدخول',
-  codeSent: 'أدخل الرمز الذي أرسلناه إلى %{email}.',
+  codeSent: 'أدخل الرمز الذي أرسلناه إلى %{email}',
   signIn: 'تسجيل الدخول',
   resendCode: 'أرسل رمزًا جديدًا',
   codeResent: 'رمز جديد في طريقه إليك.',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Field } from '@/components/inputs';
 import { Row, Text, Touchable } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { MIN_TARGET_SIZE, RADIUS, createStyles } from '@/theme';
+import { RADIUS, createStyles } from '@/theme';
 
 const LEVELS = [1, 2, 3, 4, 5, 6, 7] as const;
 
@@ -23,7 +23,7 @@ export function LevelField({ value, onChange }: LevelFieldProps): ReactNode {
   const hint = options.find((option) => option.isSelected)?.description;
   return (
     <Field label={t('profileForm.level')} hint={hint}>
-      <Row wrap gap="xs" role="radiogroup" aria-label={t('profileForm.level')}>
+      <Row gap="none" style={styles.scale} role="radiogroup" aria-label={t('profileForm.level')}>
         {options.map(({ level, description, isSelected }) => (
           <Touchable
             key={level}
@@ -44,17 +44,18 @@ export function LevelField({ value, onChange }: LevelFieldProps): ReactNode {
 }
 
 const useStyles = createStyles((palette) => ({
+  scale: {
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.inset,
+  },
   step: {
-    flexGrow: 1,
-    minWidth: MIN_TARGET_SIZE,
-    maxWidth: 56,
+    flex: 1,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.inset,
+    borderRadius: RADIUS.field - 1,
   },
-  selected: { borderColor: palette.accent, backgroundColor: palette.accent },
+  selected: { backgroundColor: palette.accent },
 }));

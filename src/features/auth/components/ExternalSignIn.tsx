@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Banner, Button, Row, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useTranslation } from '@/i18n';
+import { useStores } from '@/store/useStores';
 import { createStyles } from '@/theme';
 import { useExternalSignIn } from '../hooks/useExternalSignIn';
 
@@ -10,7 +12,10 @@ import { useExternalSignIn } from '../hooks/useExternalSignIn';
 export function ExternalSignIn(): ReactNode {
   const styles = useStyles();
   const { t, describeError } = useTranslation();
-  const provider = useApiQuery('getServerInfo', {}).data?.identityProviderName;
+  // No live connection refreshes queries before sign-in, so this one follows the network itself.
+  const isOnline = useStore(useStores().connection, (state) => state.isOnline);
+  const provider = useApiQuery('getServerInfo', {}, { enabled: isOnline }).data
+    ?.identityProviderName;
   const { startSignIn, isPending, failure } = useExternalSignIn();
   if (!provider) return null;
   return (

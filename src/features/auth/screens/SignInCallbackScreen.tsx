@@ -1,15 +1,12 @@
-import { useFocusEffect } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useEffect } from 'react';
 
-/**
- * Where the identity provider redirects. In a browser's pop-up it hands the result to the opener,
- * which closes the pop-up. On a phone the result has already arrived, so it only goes back.
- */
+/** Hands the provider's redirect from a browser's pop-up to the page that opened it. */
 export function SignInCallbackScreen(): null {
-  const goBack = useGoBack('/');
-  useFocusEffect(() => {
-    if (maybeCompleteAuthSession().type !== 'success') goBack();
-  });
+  const router = useRouter();
+  useEffect(() => {
+    if (maybeCompleteAuthSession().type !== 'success') router.replace('/');
+  }, [router]);
   return null;
 }
