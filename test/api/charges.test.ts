@@ -67,6 +67,26 @@ describe('finishing a session', () => {
     });
   });
 
+  it("bills a guest's share to the member who brought them", async () => {
+    const fixture = await createGroup(server, { playerCount: 1 });
+    const [sponsor] = fixture.players;
+    const params = { id: (await createSession(server, fixture, { startsInMin: -5 })).id };
+    const { signups } = await sponsor.call('addGuest', {
+      params,
+      body: { displayName: 'Noor', level: 3 },
+    });
+    const guestId = signups[0].userId;
+
+    await fixture.admin.call('finishSession', {
+      params,
+      body: { marks: [{ userId: guestId, attendance: 'present' }] },
+    });
+
+    expect((await sponsor.call('getSessionCharges', { params })).items).toMatchObject([
+      { userId: sponsor.id, playerId: guestId, amountFils: 30_000 },
+    ]);
+  });
+
   it('marks a free session as settled', async () => {
     const session = await createPlayedSession(server, await createGroup(server), {
       courtCostFils: 0,

@@ -5,9 +5,9 @@ import { createPlayedSession, findCharge } from '../support/ledgerFactories';
 import { createJoinedSession } from '../support/sessionFactories';
 import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
 
-/** A finished AED 305 session of Omar, who was late, Sara and Raj. */
+/** A finished AED 305 session of Omar, who was late, Sara and Raj. Mei did not join. */
 async function setUpSplit(server) {
-  const fixture = await createGroup(server, { playerCount: 3 });
+  const fixture = await createGroup(server, { playerCount: 4 });
   const session = await createPlayedSession(server, fixture, {
     courtCostFils: 30_500,
     minutesLate: [12, 0, 0],
@@ -143,6 +143,17 @@ test('a player sees at once that a member paid for the court', async ({ server, 
 
   await expect(getButton(adminPage, /^Sara.*Settled/)).toBeVisible();
   await expect(getVisibleText(playerPage, 'to Sara')).toBeVisible();
+});
+
+test('a member who did not play can be the one who is owed', async ({ server, openApp }) => {
+  const { admin, path } = await setUpSplit(server);
+  const page = await openApp(admin, path);
+
+  await getButton(page, /^Who is owed/).click();
+  await getButton(page, 'A member who is not playing').click();
+  await getButton(page, /^Mei/).click();
+
+  await expect(getButton(page, /^Who is owed.*Mei/)).toBeVisible();
 });
 
 test('a desk payment shows to the player, and an admin settles it in one tap', async ({

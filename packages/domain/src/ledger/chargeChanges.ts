@@ -34,17 +34,19 @@ export function settleCharges(
   chargeIds: string[],
   details: EntryDetails,
 ): ChargeState[] {
-  let { charges } = ledger;
-  for (const charge of ledger.charges.filter(({ id }) => chargeIds.includes(id))) {
+  const selectedIds = new Set(chargeIds);
+  const pendingReceipts = ledger.receipts
+    .filter((receipt) => receipt.pendingFils > 0)
+    .map((receipt) => ({ ...receipt }));
+
+  return ledger.charges.map((charge) => {
     const amountFils = getChargeBalance(charge).outstandingFils;
-    if (amountFils === 0) continue;
-    const receipt = ledger.receipts.find((candidate) => isSameSessionPlayer(candidate, charge));
-    const pendingFils = receipt ? getPendingFils(receipt, charges) : 0;
-    const deskFils = Math.max(0, Math.min(amountFils, pendingFils));
-    const entry: ChargeEntry = { type: 'payment', amountFils, deskFils, ...details };
-    charges = replaceCharge(charges, addEntry(charge, entry));
-  }
-  return charges;
+    if (!selectedIds.has(charge.id) || amountFils === 0) return charge;
+    const receipt = pendingReceipts.find((candidate) => isSameSessionPlayer(candidate, charge));
+    const deskFils = Math.max(0, Math.min(amountFils, receipt?.pendingFils ?? 0));
+    if (receipt) receipt.pendingFils -= deskFils;
+    return addEntry(charge, { type: 'payment', amountFils, deskFils, ...details });
+  });
 }
 
 /** Settling a settled charge changes nothing. */

@@ -6,6 +6,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { formatPersonName, useTranslation } from '@/i18n';
 import { formatPayee } from '../ledgerText';
+import { OtherPayeeItem } from './OtherPayeeItem';
 import type { SessionChargesProps } from './OwnChargesCard';
 
 /** For admins: shows and changes who is owed for the court. */
@@ -17,7 +18,10 @@ export function PayeeItem({ session, charges }: SessionChargesProps): ReactNode 
   const setPayee = useApiCommand('setSessionPayee');
   const { payeeId, people } = charges;
   const payee = people.find(({ id }) => id === payeeId);
-  const candidates: Person[] = [account, ...people.filter(({ id }) => id !== account.id)];
+  const candidates: Person[] = [
+    account,
+    ...people.filter(({ id, kind }) => id !== account.id && kind !== 'guest'),
+  ];
 
   async function choosePayee(id: string | null): Promise<void> {
     const input = { params: { id: session.id }, body: { payeeId: id } };
@@ -47,6 +51,7 @@ export function PayeeItem({ session, charges }: SessionChargesProps): ReactNode 
               })),
             ]}
           />
+          <OtherPayeeItem sessionId={session.id} onSelect={choosePayee} />
         </Sheet>
       )}
     </>
