@@ -13,7 +13,11 @@ export function arrangeCourtPlaces(session: Session, lineup: Lineup): CourtPlace
   return getCourtPlaces(session).map(({ courtNumber }, index) => {
     const { teamA = [], teamB = [] } = courts[index] ?? {};
     const extras = others.splice(0, maxPerCourt - teamA.length - teamB.length);
-    const signups = [...teamA, ...extras, ...teamB];
+    // Free places are shown last, so a team with a vacant slot goes last too.
+    const signups =
+      teamA.length < teamB.length
+        ? [...teamB, ...extras, ...teamA]
+        : [...teamA, ...extras, ...teamB];
     return { courtNumber, signups, freeCount: maxPerCourt - signups.length };
   });
 }
