@@ -13,7 +13,7 @@ import { Row } from '@/components/ui';
 import { useWorkplace } from '@/features/clubs/hooks/useWorkplace';
 import { useNow } from '@/hooks/useNow';
 import { RADIUS, createStyles } from '@/theme';
-import { DAY_HEIGHT, HOUR_HEIGHT, MIN_COURT_WIDTH, getOffsetY } from '../gridGeometry';
+import { DAY_HEIGHT, HOUR_HEIGHT, getCourtWidth, getOffsetY } from '../gridGeometry';
 import { CourtAxis, NowLine, TimeAxis } from './GridAxes';
 import { GridSurface, type FreeSlot } from './GridSurface';
 import { GridTiles } from './GridTiles';
@@ -48,13 +48,13 @@ export function CourtGrid({
   const [scrollY] = useState(() => new Animated.Value(0));
   const timeScroller = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
-  const courtWidth = Math.max(MIN_COURT_WIDTH, viewportWidth / club.courts);
+  const courtWidth = getCourtWidth(viewportWidth, club.courts);
 
   function scrollToInitialTime(): void {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
-    const y = getOffsetY(day, getInitialInstant(date, entries, now)) - HOUR_HEIGHT;
-    timeScroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
+    const hour = Math.floor(getOffsetY(day, getInitialInstant(date, entries, now)) / HOUR_HEIGHT);
+    timeScroller.current?.scrollTo({ y: Math.max(0, hour - 1) * HOUR_HEIGHT, animated: false });
   }
 
   return (

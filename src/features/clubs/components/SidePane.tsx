@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, createStyles } from '@/theme';
 
-const NARROW_WIDTH = 330;
+const NARROW_WIDTH = 360;
 
 /** The second pane of a wide workspace screen, at the end of a row. */
 export function SidePane({
