@@ -65,7 +65,7 @@ it('shows final amounts after the finish', async () => {
   await server.advanceTo(toInstant(BOOKING_DATE, '21:01'));
 
   expect((await readDesk()).bookings).toMatchObject([
-    { isProvisional: false, players: [{ arrival: 'arrived' }, { arrival: 'absent' }] },
+    { status: 'final', players: [{ arrival: 'arrived' }, { arrival: 'absent' }] },
   ]);
 });
 
@@ -83,4 +83,17 @@ it('refuses a check-in once the booking is withdrawn', async () => {
   await admin.call('withdrawRequest', { params });
 
   expect((await staff.request('checkInAtDesk', { params })).status).toBe(409);
+});
+
+it('keeps a cancelled booking on the list until its payments are returned', async () => {
+  const { staff, params, readDesk } = await setUpDesk();
+  await staff.call('recordDeskReceipt', { params, body: { amountFils: 15_000 } });
+
+  await staff.call('cancelBooking', { params });
+  expect((await readDesk()).bookings).toMatchObject([
+    { status: 'cancelled', players: [{ dueFils: -15_000 }] },
+  ]);
+
+  await staff.call('removeDeskReceipt', { params });
+  expect((await readDesk()).bookings).toEqual([]);
 });

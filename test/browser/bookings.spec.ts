@@ -1,4 +1,9 @@
-import { createBooking, createClubFixture, createRequest } from '../support/clubFactories';
+import {
+  createBooking,
+  createClubFixture,
+  createConnectedClub,
+  createRequest,
+} from '../support/clubFactories';
 import { createGroup, createSession } from '../support/factories';
 import { TABLET, expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
 
@@ -129,4 +134,24 @@ test('copies booking text from an edited template and records the booking', asyn
 
   await expect(getButton(page, /^Booked.*Court 7/)).toBeVisible();
   await expect(getVisibleText(page, /AED.275\.50/)).toBeVisible();
+});
+
+test('withdraws a request and asks another club', async ({ server, openApp }) => {
+  const fixture = await createClubFixture(server);
+  await createConnectedClub(server, { name: 'Saadiyat Padel' });
+  const { id } = await createRequest(server, fixture);
+  const page = await openApp(fixture.admin, `/requests/${id}`);
+
+  await getButton(page, 'Withdraw').click();
+  await getButton(page.getByRole('dialog'), 'Withdraw').click();
+  await getButton(page, 'Find other courts').click();
+  await getButton(page, 'Choose another club').click();
+  await page.getByLabel('Search by name').fill('saadi');
+  await expectAccessible(page);
+  await getButton(page, /^Saadiyat Padel/).click();
+  await getButton(page, 'Move the session').click();
+  await expect(page.getByRole('main')).toContainText('Saadiyat Padel');
+  await getButton(page, 'Request courts').click();
+
+  await expect(page.getByRole('heading', { name: 'Saadiyat Padel' })).toBeVisible();
 });

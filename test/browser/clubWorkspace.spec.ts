@@ -1,4 +1,4 @@
-import { toInstant } from '@arba/domain';
+import { getHoursInterval, toInstant } from '@arba/domain';
 import {
   BOOKING_DATE,
   createBooking,
@@ -6,7 +6,7 @@ import {
   createConnectedClub,
   createRequest,
 } from '../support/clubFactories';
-import { TABLET, expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import { TABLET, expect, expectAccessible, getButton, test } from './fixtures';
 
 function getTextbox(page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
@@ -92,7 +92,7 @@ test('finds a player at the desk, checks them in and ticks them paid', async ({
   await server.advanceTo(toInstant(BOOKING_DATE, '18:40'));
   const page = await openApp(fixture.staff, '/club/desk', { viewport: TABLET });
 
-  await getTextbox(page, 'Find a player or group').fill('sar');
+  await page.getByLabel('Find a player or group').fill('sar');
   await getButton(page, 'Check in Sara').click();
   await page.getByRole('checkbox', { name: 'Sara paid AED 150.00' }).click();
 
@@ -121,4 +121,39 @@ test('switches back to playing', async ({ server, openApp }) => {
   await getButton(page, 'Switch to playing').click();
 
   await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+});
+
+test('skips one date of a weekly block from another day of the grid', async ({
+  server,
+  openApp,
+}) => {
+  const { staff, club } = await createConnectedClub(server);
+  const params = { id: club.id };
+  const body = {
+    court: 1,
+    ...getHoursInterval(BOOKING_DATE, '17:00', '19:00'),
+    recurringWeekday: 4,
+  };
+  await staff.call('createCourtBlock', { params, body });
+  const page = await openApp(staff, '/club', { viewport: TABLET });
+
+  await page.getByRole('radio', { name: 'Thu 4 Mar' }).click();
+  await getButton(page, /^Blocked/).click();
+  await getButton(page, 'Skip Thu 4 Mar').click();
+
+  await expect(page.getByText('Blocked courts')).toBeHidden();
+  expect((await staff.call('listCourtBlocks', { params })).items[0].skippedDates).toEqual([
+    BOOKING_DATE,
+  ]);
+});
+
+test("adds a court in the club's details", async ({ server, openApp }) => {
+  const { staff } = await createConnectedClub(server);
+  const page = await openApp(staff, '/club/settings');
+
+  await getButton(page, 'Edit details').click();
+  await getButton(page, 'Increase Courts').click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('3 courts')).toBeVisible();
 });

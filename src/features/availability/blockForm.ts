@@ -52,8 +52,18 @@ export function toBlockInput(values: z.output<typeof blockValuesSchema>): CourtB
   return { ...timing, start, court, extraCourts, label, groupId, rateFils };
 }
 
+function isLastDateValid({
+  date,
+  lastDate,
+  times,
+  isWeekly,
+}: z.output<typeof blockValuesSchema>): boolean {
+  if (lastDate === date) return isWeekly || times.to > times.from;
+  return lastDate === null || lastDate > date;
+}
+
 export const blockFormSchema = blockValuesSchema.refine(
-  ({ date, lastDate }) => lastDate === null || lastDate >= date,
+  isLastDateValid,
   reportAs('block_ends_before_start', ['lastDate']),
 );
 

@@ -18,6 +18,9 @@ export const UNANSWERED_REQUEST_STATES: RequestState[] = ['pending', 'suggested'
 export const BOOKED_REQUEST_STATES: RequestState[] = ['confirmed', 'moved'];
 export const ACTIVE_REQUEST_STATES = [...UNANSWERED_REQUEST_STATES, ...BOOKED_REQUEST_STATES];
 
+/** Unlike a withdrawal, these end the session too. */
+export const CANCELLATION_EVENTS: BookingState['lastEvent'][] = ['cancelled', 'sessionCancelled'];
+
 const TRANSITIONS: Record<BookingChange['kind'], { from: RequestState[]; to: RequestState }> = {
   confirmed: { from: UNANSWERED_REQUEST_STATES, to: 'confirmed' },
   suggested: { from: UNANSWERED_REQUEST_STATES, to: 'suggested' },
@@ -46,6 +49,10 @@ export function isBooked({ state }: Pick<BookingState, 'state'>): boolean {
 
 export function isActiveRequest({ state }: Pick<BookingState, 'state'>): boolean {
   return ACTIVE_REQUEST_STATES.includes(state);
+}
+
+export function isCancelledBooking({ lastEvent }: Pick<BookingState, 'lastEvent'>): boolean {
+  return CANCELLATION_EVENTS.includes(lastEvent);
 }
 
 export function isHoldExpired({ holdExpiresAt }: BookingState, now: Instant): boolean {

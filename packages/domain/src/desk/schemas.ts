@@ -17,8 +17,8 @@ export const deskPlayerSchema = z.object({
 export const deskBookingSchema = courtRequestSchema
   .pick({ id: true, partyName: true, start: true, durationMin: true, courtNumbers: true })
   .extend({
-    /** True until the session finishes, while a late arrival can still change the amounts. */
-    isProvisional: z.boolean(),
+    /** `provisional` until the finish. A `cancelled` booking lists only who has money to get back. */
+    status: z.enum(['provisional', 'final', 'cancelled']),
     players: z.array(deskPlayerSchema),
   });
 

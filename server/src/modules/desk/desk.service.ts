@@ -1,10 +1,12 @@
 import {
   BOOKED_REQUEST_STATES,
+  CANCELLATION_EVENTS,
   CHECK_IN_OPENS_BEFORE_START_MIN,
   FINISH_AFTER_END_MIN,
   addMinutesTo,
   getDayInterval,
   isBooked,
+  isCancelledBooking,
   isFinished,
   summariseDeskDay,
   type DeskBooking,
@@ -47,22 +49,28 @@ function toDeskPlayers(signups: SignupEntity[], amounts: DeskAmount[]): DeskPlay
 }
 
 function toDeskBooking(
-  { id, sessionId, partyName, start, durationMin, courtNumbers }: CourtRequestEntity,
+  request: CourtRequestEntity,
   daySignups: SignupEntity[],
   dayAmounts: DeskAmount[],
 ): DeskBooking {
+  const { id, sessionId, partyName, start, durationMin, courtNumbers } = request;
+  const booking = { id, partyName, start, durationMin, courtNumbers };
   const signups = daySignups.filter((signup) => signup.sessionId === sessionId);
   const amounts = dayAmounts.filter((amount) => amount.sessionId === sessionId);
-  const isProvisional = !signups.some(({ session }) => isFinished(session));
   const players = toDeskPlayers(signups, amounts);
-  return { id, partyName, start, durationMin, courtNumbers, isProvisional, players };
+  if (isCancelledBooking(request)) {
+    const paidPlayers = players.filter((player) => player.receiptFils !== null);
+    return { ...booking, status: 'cancelled', players: paidPlayers };
+  }
+  const status = signups.some(({ session }) => isFinished(session)) ? 'final' : 'provisional';
+  return { ...booking, status, players };
 }
 
-/** The desk reaches a session only while it has a booking at the club. */
-async function lockBookedSessionId({ db }: UnitOfWork, requestId: string): Promise<string> {
+/** The desk cannot reach a session whose request is unanswered, declined or withdrawn. */
+async function lockDeskSessionId({ db }: UnitOfWork, requestId: string): Promise<string> {
   const request = await lockRequest(db, requestId);
-  if (!isBooked(request)) throw new ApiError('request_state_changed');
-  return request.sessionId;
+  if (isBooked(request) || isCancelledBooking(request)) return request.sessionId;
+  throw new ApiError('request_state_changed');
 }
 
 @Injectable()
@@ -82,7 +90,11 @@ export class DeskService {
     const earliestEnd = addMinutesTo(day.start, -FINISH_AFTER_END_MIN);
     const latestStart = addMinutesTo(day.end, CHECK_IN_OPENS_BEFORE_START_MIN);
     const requests = await selectRequestsEndingAfter(db, params.id, earliestEnd)
-      .andWhere({ state: In(BOOKED_REQUEST_STATES), start: LessThan(latestStart) })
+      .andWhere({ start: LessThan(latestStart) })
+      .andWhere('(request.state IN (:...states) OR request.lastEvent IN (:...events))', {
+        states: BOOKED_REQUEST_STATES,
+        events: CANCELLATION_EVENTS,
+      })
       .orderBy({ 'request.start': 'ASC', 'request.courtNumbers': 'ASC' })
       .getMany();
     const sessionIds = requests.map((request) => request.sessionId);
@@ -92,13 +104,15 @@ export class DeskService {
       order: { userId: 'ASC' },
     });
     const amounts = await this.receipts.loadDeskAmounts(db, sessionIds);
-    const bookings = requests.map((request) => toDeskBooking(request, signups, amounts));
+    const bookings = requests
+      .map((request) => toDeskBooking(request, signups, amounts))
+      .filter(({ status, players }) => status !== 'cancelled' || players.length > 0);
     return summariseDeskDay(bookings, query.date);
   }
 
   async checkInPlayer(context: RequestContext<'checkInAtDesk'>): Promise<void> {
     const { id, playerId: userId } = context.params;
-    const sessionId = await lockBookedSessionId(context, id);
+    const sessionId = await lockDeskSessionId(context, id);
     await this.commands.applyCommands(context, sessionId, {
       type: 'checkIn',
       userId,
@@ -108,13 +122,13 @@ export class DeskService {
 
   async recordReceipt(context: RequestContext<'recordDeskReceipt'>): Promise<void> {
     const { id, playerId } = context.params;
-    const sessionId = await lockBookedSessionId(context, id);
+    const sessionId = await lockDeskSessionId(context, id);
     await this.receipts.recordReceipt(context, { ...context.body, sessionId, playerId });
   }
 
   async removeReceipt(context: RequestContext<'removeDeskReceipt'>): Promise<void> {
     const { id, playerId } = context.params;
-    const sessionId = await lockBookedSessionId(context, id);
+    const sessionId = await lockDeskSessionId(context, id);
     await this.receipts.removeReceipt(context, { sessionId, playerId });
   }
 }

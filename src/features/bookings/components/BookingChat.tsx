@@ -56,7 +56,7 @@ export function BookingChat({ request }: { request: CourtRequest }): ReactNode {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.messages}
           />
-          <MessageComposer onSend={outgoing.sendMessage} />
+          <MessageComposer requestId={request.id} onSend={outgoing.sendMessage} />
           {selected?.senderId && (
             <ReportSheet
               person={{ id: selected.senderId, displayName: selected.senderName }}

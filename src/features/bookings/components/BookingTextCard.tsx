@@ -9,8 +9,8 @@ import {
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '@/components/inputs';
-import { Button, Card, ListItem, Row, Sheet } from '@/components/ui';
-import { VenueForm } from '@/features/clubs/components/VenueForm';
+import { Button, Card, ListItem, Row } from '@/components/ui';
+import { VenueSheet } from '@/features/clubs/components/VenueSheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useShare } from '@/hooks/useShare';
 import { useTranslation } from '@/i18n';
@@ -96,11 +96,7 @@ export function BookingTextCard({ session, venue }: { session: Session; venue: C
       {sheet === 'template' && (
         <TemplateSheet clubId={venue.id} template={template} onClose={closeSheet} />
       )}
-      {sheet === 'venue' && (
-        <Sheet title={t('messageBooking.editVenue')} onClose={closeSheet}>
-          <VenueForm venue={venue} onSaved={closeSheet} />
-        </Sheet>
-      )}
+      {sheet === 'venue' && <VenueSheet venue={venue} onSaved={closeSheet} onClose={closeSheet} />}
     </Card>
   );
 }

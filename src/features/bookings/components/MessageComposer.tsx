@@ -1,14 +1,20 @@
 import { LIMITS, normalizeText } from '@arba/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FieldError, TextBox } from '@/components/inputs';
 import { Column, IconButton, Row } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
+import { useMessageDraft } from '../hooks/useMessageDraft';
 
-export function MessageComposer({ onSend }: { onSend: (text: string) => void }): ReactNode {
+interface MessageComposerProps {
+  requestId: string;
+  onSend: (text: string) => void;
+}
+
+export function MessageComposer({ requestId, onSend }: MessageComposerProps): ReactNode {
   const { t, describeError } = useTranslation();
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useMessageDraft(requestId);
   const text = normalizeText(draft);
   const isTooLong = text.length > LIMITS.textLength;
   const canSend = text !== '' && !isTooLong;
@@ -35,6 +41,7 @@ export function MessageComposer({ onSend }: { onSend: (text: string) => void }):
             onChange={setDraft}
             enterKeyHint="send"
             submitBehavior="submit"
+            // react-native-web reads this instead of submitBehavior.
             blurOnSubmit={false}
             onSubmitEditing={sendDraft}
           />

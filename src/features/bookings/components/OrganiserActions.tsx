@@ -1,4 +1,10 @@
-import { hasEnded, isActiveRequest, isBooked, type CourtRequest } from '@arba/domain';
+import {
+  hasEnded,
+  isActiveRequest,
+  isBooked,
+  toBookingEvent,
+  type CourtRequest,
+} from '@arba/domain';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, Row } from '@/components/ui';
@@ -66,7 +72,7 @@ export function OrganiserActions({ request }: { request: CourtRequest }): ReactN
   const { t } = useTranslation();
   const router = useRouter();
   const now = useNow();
-  if (request.role !== 'organiser' || hasEnded(request, now)) return null;
+  if (request.role !== 'organiser' || hasEnded(toBookingEvent(request), now)) return null;
 
   if (request.lastEvent === 'declined' || request.lastEvent === 'withdrawn') {
     return (

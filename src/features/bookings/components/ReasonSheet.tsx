@@ -4,6 +4,7 @@ import { ChipGroup, FormField, SubmitButton, TextField } from '@/components/inpu
 import { Sheet, Text } from '@/components/ui';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useGuardedClose } from '@/hooks/useDiscardGuard';
 import { useTranslation } from '@/i18n';
 
 const COMMON_REASONS = ['full', 'maintenance', 'event', 'weather'] as const;
@@ -23,12 +24,13 @@ export function ReasonSheet({ request, action, onClose }: ReasonSheetProps): Rea
     send: (body) => command.send({ params: { id: request.id }, body }),
     onSuccess: onClose,
   });
+  const closeSheet = useGuardedClose(form, onClose);
   const options = COMMON_REASONS.map((key) => t(`requestInbox.reasons.${key}`)).map((label) => ({
     value: label,
     label,
   }));
   return (
-    <Sheet title={t(`requestInbox.actions.${action}.title`)} onClose={onClose}>
+    <Sheet title={t(`requestInbox.actions.${action}.title`)} onClose={closeSheet}>
       <Text color="quiet">
         {t(`requestInbox.actions.${action}.message`, {
           name: request.partyName,

@@ -1,4 +1,4 @@
-import type { CourtRequest } from '@arba/domain';
+import { isCancelledBooking, type CourtRequest } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner, Card, Column, KeyboardAvoidingView, QueryView } from '@/components/ui';
@@ -12,14 +12,13 @@ import { StaffActions } from './StaffActions';
 
 function RequestOverview({ request }: { request: CourtRequest }): ReactNode {
   const { t } = useTranslation();
-  const { lastEvent, start } = request;
-  if (lastEvent === 'cancelled' || lastEvent === 'sessionCancelled') {
+  if (isCancelledBooking(request)) {
     return (
       <Banner
         tone="danger"
         icon="x-circle"
         title={t('bookings.cancelledTitle')}
-        message={t('bookings.cancelledMessage', { startAt: start })}
+        message={t('bookings.cancelledMessage', { startAt: request.start })}
       />
     );
   }

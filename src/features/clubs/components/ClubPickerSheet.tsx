@@ -5,7 +5,7 @@ import { Button, ListItem, QueryView, Section, Sheet, ShowMoreButton, Text } fro
 import { usePagedQuery, type PagedQuery } from '@/hooks/useApiQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useTranslation } from '@/i18n';
-import { VenueForm } from './VenueForm';
+import { VenueSheet } from './VenueSheet';
 
 interface ClubPickerSheetProps {
   onSelect: (clubId: string) => void;
@@ -40,13 +40,6 @@ export function ClubPickerSheet({ onSelect, onClose }: ClubPickerSheetProps): Re
   const venues = usePagedQuery('listClubs', { query: { bookingMode: 'message', search } });
   const connectedClubs = usePagedQuery('listClubs', { query: { bookingMode: 'app', search } });
 
-  if (isAddingVenue) {
-    return (
-      <Sheet title={t('clubPicker.addVenue')} onClose={() => setIsAddingVenue(false)}>
-        <VenueForm initialName={searchText} onSaved={onSelect} />
-      </Sheet>
-    );
-  }
   return (
     <Sheet title={t('clubPicker.title')} onClose={onClose}>
       <TextField
@@ -79,6 +72,13 @@ export function ClubPickerSheet({ onSelect, onClose }: ClubPickerSheetProps): Re
           }
         </QueryView>
       </Section>
+      {isAddingVenue && (
+        <VenueSheet
+          initialName={searchText}
+          onSaved={onSelect}
+          onClose={() => setIsAddingVenue(false)}
+        />
+      )}
     </Sheet>
   );
 }

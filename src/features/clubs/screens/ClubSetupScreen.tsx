@@ -2,8 +2,9 @@ import type { Club } from '@arba/domain';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { SubmitButton } from '@/components/inputs';
-import { Banner, Button, Card, ListItem, Screen } from '@/components/ui';
+import { Banner, Button, Card, IconButton, ListItem, Screen } from '@/components/ui';
 import { InvitePanel } from '@/features/invites/components/InvitePanel';
+import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTranslation } from '@/i18n';
 import { useStores } from '@/store/useStores';
@@ -15,13 +16,23 @@ function DetailsStep({ onCreated }: { onCreated: (club: Club) => void }): ReactN
   const { t } = useTranslation();
   const router = useRouter();
   const switchRole = useSwitchRole();
+  const hasClub = Boolean(usePagedQuery('listWorkplaces', {}).data?.length);
   const form = useClubForm(undefined, onCreated);
   useDiscardGuard(form);
   return (
     <Screen
       title={t('clubs.setup.title')}
       subtitle={t('clubs.setup.subtitle')}
-      parentHref={router.canGoBack() ? '/' : undefined}
+      parentHref={hasClub ? '/club' : undefined}
+      actions={
+        !hasClub && (
+          <IconButton
+            icon="x"
+            label={t('clubs.switchToPlaying')}
+            onPress={() => switchRole('player')}
+          />
+        )
+      }
       footer={<SubmitButton form={form} label={t('clubs.setup.save')} />}
     >
       <ClubFields form={form} />
@@ -31,11 +42,6 @@ function DetailsStep({ onCreated }: { onCreated: (club: Club) => void }): ReactN
           title={t('clubs.setup.join')}
           subtitle={t('clubs.setup.joinHint')}
           onPress={() => router.push('/join')}
-        />
-        <ListItem
-          icon="repeat"
-          title={t('clubs.switchToPlaying')}
-          onPress={() => switchRole('player')}
         />
       </Card>
     </Screen>

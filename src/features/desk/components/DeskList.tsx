@@ -20,6 +20,7 @@ function BookingHeading({ booking }: { booking: DeskBooking }): ReactNode {
   const { t } = translator;
   const now = useNow();
   const opensAt = getCheckInOpening(booking);
+  const isCancelled = booking.status === 'cancelled';
   const hasPlayers = booking.players.length > 0;
   return (
     <Column gap="none" style={styles.heading}>
@@ -28,13 +29,13 @@ function BookingHeading({ booking }: { booking: DeskBooking }): ReactNode {
       </Text>
       <Text variant="caption" color="quiet">
         {joinDetails(
-          formatCourts(translator, booking.courtNumbers),
+          !isCancelled && formatCourts(translator, booking.courtNumbers),
           formatTimeRange(translator, toInterval(booking)),
           !hasPlayers && t('desk.noPlayers'),
-          hasPlayers &&
+          !isCancelled &&
             isBefore(now, opensAt) &&
             t('desk.checkInOpens', { time: toGstTime(opensAt) }),
-          hasPlayers && t(booking.isProvisional ? 'desk.provisional' : 'desk.final'),
+          hasPlayers && t(`desk.statuses.${booking.status}`),
         )}
       </Text>
     </Column>
@@ -58,7 +59,7 @@ export function DeskList({ bookings, header, emptyState }: DeskListProps): React
         <DeskPlayerRow
           requestId={booking.id}
           player={item}
-          isCheckInOpen={isInCheckInWindow(booking, now)}
+          isCheckInOpen={booking.status === 'provisional' && isInCheckInWindow(booking, now)}
         />
       )}
       ListHeaderComponent={header}

@@ -62,9 +62,14 @@ function PaidTick({ requestId, player }: DeskPlayerProps): ReactNode {
       style={[styles.amount, styles.tick, isPaid && styles.paidTick]}
     >
       <Icon name={isPaid ? 'check-square' : 'square'} color={isPaid ? 'success' : 'quiet'} />
-      <Text variant="label" color={isPaid ? 'success' : 'text'}>
-        {formatFils(amountFils)}
-      </Text>
+      <Column gap="none" align="flex-end">
+        <Text variant="micro" color={isPaid ? 'success' : 'quiet'}>
+          {translator.t(isPaid ? 'desk.paid' : 'desk.unpaid')}
+        </Text>
+        <Text variant="label" color={isPaid ? 'success' : 'text'}>
+          {formatFils(amountFils)}
+        </Text>
+      </Column>
     </Touchable>
   );
 }

@@ -1,19 +1,27 @@
 import type { Club } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { FormField, MapPointField, SubmitButton, TextField } from '@/components/inputs';
+import { Sheet } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useGuardedClose } from '@/hooks/useDiscardGuard';
 import { useTranslation } from '@/i18n';
 import { toVenueFormValues, venueFormSchema } from '../clubFormSchemas';
 import { useSaveClub } from '../hooks/useSaveClub';
 
-interface VenueFormProps {
+interface VenueSheetProps {
   /** The venue to edit; without it the form adds one. */
   venue?: Club;
   initialName?: string;
   onSaved: (clubId: string) => void;
+  onClose: () => void;
 }
 
-export function VenueForm({ venue, initialName = '', onSaved }: VenueFormProps): ReactNode {
+export function VenueSheet({
+  venue,
+  initialName = '',
+  onSaved,
+  onClose,
+}: VenueSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useApiForm({
     schema: venueFormSchema,
@@ -23,8 +31,12 @@ export function VenueForm({ venue, initialName = '', onSaved }: VenueFormProps):
     send: useSaveClub('message', venue),
     onSuccess: (club) => onSaved(club.id),
   });
+  const closeSheet = useGuardedClose(form, onClose);
   return (
-    <>
+    <Sheet
+      title={t(venue ? 'messageBooking.editVenue' : 'clubPicker.addVenue')}
+      onClose={closeSheet}
+    >
       <FormField form={form} name="name">
         {(field) => (
           <TextField {...field} label={t('clubPicker.venueName')} autoCapitalize="words" />
@@ -37,6 +49,6 @@ export function VenueForm({ venue, initialName = '', onSaved }: VenueFormProps):
         {(field) => <TextField {...field} label={t('clubPicker.phone')} inputMode="tel" />}
       </FormField>
       <SubmitButton form={form} label={t('clubPicker.saveVenue')} />
-    </>
+    </Sheet>
   );
 }
