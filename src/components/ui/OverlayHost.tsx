@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -44,8 +44,7 @@ function ConfirmationSheet({
  * Shows the current toast and confirmation. A native modal covers everything outside it, so the
  * root and each open sheet mount a host, and only the topmost one renders.
  */
-export function OverlayHost(): ReactNode {
-  const hostId = useId();
+export function OverlayHost({ hostId = 'root' }: { hostId?: string }): ReactNode {
   const insets = useSafeAreaInsets();
   const { overlays } = useStores();
   const { toast, confirmation, hostIds } = useStore(overlays);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { COLUMN_WIDTH, RADIUS, SPACING, createStyles } from '@/theme';
@@ -21,7 +21,8 @@ export function SheetFrame({
   onClose,
   children,
   overlay,
-}: SheetProps & { overlay?: ReactNode }): ReactNode {
+  isCovered = false,
+}: SheetProps & { overlay?: ReactNode; isCovered?: boolean }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -32,6 +33,8 @@ export function SheetFrame({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // A phone hides a covered modal from screen readers by itself; a browser does not.
+      aria-hidden={isCovered && Platform.OS === 'web'}
       animationType={animationType}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}

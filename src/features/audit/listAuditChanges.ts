@@ -3,7 +3,6 @@ import {
   formatGstDayAndTime,
   rulesSchema,
   toGstTime,
-  type AuditAction,
   type AuditEntry,
   type AuditValues,
   type Instant,
