@@ -32,7 +32,7 @@ export const split = {
     message:
       "If a member paid for the court, the others owe them, and that member's own charges are settled.",
     label: 'Players pay',
-    other: 'A member who is not playing',
+    otherMember: 'A member who is not playing',
     noOthers: 'Every member is on the list.',
   },
 };

@@ -23,7 +23,11 @@ export function OtherPayeeItem({ sessionId, onSelect }: OtherPayeeItemProps): Re
   );
   if (!isExpanded) {
     return (
-      <ListItem icon="search" title={t('split.payee.other')} onPress={() => setIsExpanded(true)} />
+      <ListItem
+        icon="search"
+        title={t('split.payee.otherMember')}
+        onPress={() => setIsExpanded(true)}
+      />
     );
   }
   return (
