@@ -6,6 +6,11 @@ import type { TestEnvironment } from './testEnvironment';
 
 const STARTUP_TIMEOUT_MS = 90_000;
 
+interface ProcessOptions {
+  nodeArguments?: string[];
+  stdout?: 'inherit' | 'ignore';
+}
+
 async function isHealthy(origin: string) {
   const response = await fetch(`${origin}/api/health`).catch(() => null);
   return response?.ok ?? false;
@@ -15,6 +20,7 @@ async function isHealthy(origin: string) {
 export async function startServerProcess(
   environment: Pick<TestEnvironment, 'getVariables'>,
   variables: Record<string, string> = {},
+  { nodeArguments = ['dist/server/main.mjs'], stdout = 'inherit' }: ProcessOptions = {},
 ) {
   const env = {
     ...process.env,
@@ -22,7 +28,10 @@ export async function startServerProcess(
     ...variables,
   };
   const origin = `http://127.0.0.1:${env.PORT}`;
-  const child = spawn(process.execPath, ['dist/server/main.mjs'], { env, stdio: 'inherit' });
+  const child = spawn(process.execPath, nodeArguments, {
+    env,
+    stdio: ['ignore', stdout, 'inherit'],
+  });
   const exit = once(child, 'exit');
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
