@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import '@/infrastructure/configureZod';
 import { Platform } from 'react-native';
 import { getApiBaseUrl } from '@/infrastructure/apiBaseUrl';
 import { createServices } from '@/infrastructure/createServices';
