@@ -53,6 +53,11 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
+  {
+    files: ['test/browser/**'],
+    // Playwright requires `{}` as the parameter of a fixture that depends on no other.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports(['index.ts'], []),
   restrictImports(['server/src/**'], ['../../*']),
   restrictImports(['app/**', 'src/**'], ['@/infrastructure/*', '../../*']),

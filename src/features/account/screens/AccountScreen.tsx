@@ -1,18 +1,19 @@
+import { ACCOUNT_EXPORT_FILE_NAME } from '@arba/domain';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Card, ListItem, Screen, Section } from '@/components/ui';
 import { BlockedPeopleSheet } from '@/features/moderation/components/BlockedPeopleSheet';
 import { useAccount } from '@/hooks/useAccount';
+import { useFileExport } from '@/hooks/useFileExport';
 import { useTranslation } from '@/i18n';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
 import { SignOutSection } from '../components/SignOutSection';
-import { useExportAccount } from '../hooks/useExportAccount';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { email } = useAccount();
-  const { exportAccount, isPending: isExporting } = useExportAccount();
+  const { exportFile, isPending: isExporting } = useFileExport('exportMyData');
   const [openSheet, setOpenSheet] = useState<'blockedPeople' | 'deletion' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
@@ -34,7 +35,7 @@ export function AccountScreen(): ReactNode {
             icon="download"
             title={t('account.export')}
             subtitle={t(isExporting ? 'account.exporting' : 'account.exportHint')}
-            onPress={exportAccount}
+            onPress={() => exportFile(ACCOUNT_EXPORT_FILE_NAME, {})}
           />
         </Card>
       </Section>
