@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Card, ListItem, Section } from '@/components/ui';
-import { useApiCommand } from '@/hooks/useApiCommand';
+import { useSwitchRole } from '@/features/clubs/hooks/useSwitchRole';
 import { useTranslation } from '@/i18n';
 
 const SETTINGS = [
@@ -15,12 +15,7 @@ const SETTINGS = [
 export function SettingsLinks(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const updateMe = useApiCommand('updateMe');
-
-  async function switchToClub(): Promise<void> {
-    const result = await updateMe.sendWithToast({ body: { role: 'club' } });
-    if (result.ok) router.replace('/club');
-  }
+  const switchRole = useSwitchRole();
 
   return (
     <Section title={t('profile.settingsTitle')}>
@@ -39,7 +34,7 @@ export function SettingsLinks(): ReactNode {
           icon="grid"
           title={t('profile.switchToClub')}
           subtitle={t('profile.switchToClubHint')}
-          onPress={switchToClub}
+          onPress={() => switchRole('club')}
         />
       </Card>
     </Section>
