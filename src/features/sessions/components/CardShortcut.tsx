@@ -1,10 +1,20 @@
-import { addMinutesTo, findSignup, hasEnded, isActive, isBefore, type Session } from '@arba/domain';
+import {
+  addMinutesTo,
+  findSignup,
+  hasEnded,
+  isActive,
+  isBefore,
+  isExpectedToAttend,
+  isFinished,
+  type Session,
+} from '@arba/domain';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
+import { SplitButton } from './SplitButton';
 
 /** Long enough to plan a dawn session's trip on the evening before. */
 const GAME_DAY_LEAD_MIN = 12 * 60;
@@ -15,6 +25,9 @@ export function CardShortcut({ session }: { session: Session }): ReactNode {
   const router = useRouter();
   const now = useNow();
   const signup = findSignup(session, useAccount().id);
+  if (isFinished(session) && signup && isExpectedToAttend(signup)) {
+    return <SplitButton session={session} isCompact />;
+  }
   if (!isActive(session)) return null;
 
   if (hasEnded(session, now)) {

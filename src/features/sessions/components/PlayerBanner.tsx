@@ -44,7 +44,7 @@ export function PlayerBanner({ session }: { session: Session }): ReactNode {
   }
   const [mainAction] = actions;
   if (mainAction === 'acceptOffer' || mainAction === 'takeFreePlace') {
-    return <Banner tone="accent" icon="zap" message={t(`sessions.banners.${mainAction}`)} />;
+    return <Banner tone="info" icon="zap" message={t(`sessions.banners.${mainAction}`)} />;
   }
   if (mainAction === 'joinStandby' && !signup?.isReplaced) {
     const position = formatOrdinal(getStandbyQueue(session).length + 1, locale);

@@ -51,7 +51,7 @@ export function SessionCourts({ session }: { session: Session }): ReactNode {
                 ? t('sessions.courtNeeds', { court: court.courtNumber, count: court.freeCount })
                 : t('sessions.court', { court: court.courtNumber })}
             </Text>
-            <SignupCourt court={court} />
+            <SignupCourt court={isActive(session) ? court : { ...court, freeCount: 0 }} />
           </Column>
         );
       })}

@@ -4,11 +4,17 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 
-export function SplitButton({ session }: { session: Session }): ReactNode {
+interface SplitButtonProps {
+  session: Session;
+  isCompact?: boolean;
+}
+
+export function SplitButton({ session, isCompact }: SplitButtonProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   return (
     <Button
+      isCompact={isCompact}
       label={t('sessions.seeSplit')}
       onPress={() => router.push(`/sessions/${session.id}/split`)}
     />
