@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import type { PagedQuery } from '@/hooks/useApiQuery';
 import { SPACING } from '@/theme';
 import { Column } from './Layout';
@@ -61,6 +61,8 @@ export function ListScreen<Item>({
         onEndReached={query.loadNextPage}
         refreshing={isRefreshing}
         onRefresh={refreshItems}
+        // Lets a keyboard scroll a list that holds no control.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={[getScrollContentStyle(frame), styles.content]}
