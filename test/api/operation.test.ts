@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { addMinutesTo } from '@arba/domain';
 import { bootstrap, readSettings } from '@arba/server/bootstrap';
-import { JobQueue } from '@arba/server/platform/jobs/job-queue';
 import { SMTPServer } from 'smtp-server';
 import { DataSource } from 'typeorm';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -164,15 +163,21 @@ describe('a sweep', () => {
     await expect.poll(() => server.mailbox.messages).toHaveLength(1);
   });
 
-  it('starts the job runner again after it has stopped', async () => {
+  it("starts the job runner again after it failed to record a job's outcome", async () => {
     const server = await startServerForTest();
-    const { runner } = server.app.get(JobQueue);
-    await Promise.all([runner.stop(), runner.promise]);
+    await server.database.query(`
+      CREATE FUNCTION inject_fault() RETURNS trigger LANGUAGE plpgsql
+        AS $$ BEGIN RAISE 'injected fault'; END $$;
+      CREATE TRIGGER fault BEFORE DELETE ON graphile_worker._private_jobs
+        FOR EACH ROW EXECUTE FUNCTION inject_fault()`);
+    await insertJob(server, 'run_at = now()');
+    await expect.poll(() => server.logLines.join()).toContain('injected fault');
+    await server.database.query('DROP FUNCTION inject_fault CASCADE');
     await insertJob(server, 'run_at = now()');
 
     await server.runSweeps();
 
-    await expect.poll(() => server.mailbox.messages).toHaveLength(1);
+    await expect.poll(() => server.mailbox.messages).toHaveLength(2);
   });
 
   it('leaves a job with the process that has just taken it', async () => {

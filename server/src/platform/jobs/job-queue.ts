@@ -71,7 +71,7 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
     await this.pool.end();
   }
 
-  /** graphile-worker stops for good when a database outage outlasts its retries. */
+  /** graphile-worker stops for good when it cannot record a job's outcome. */
   private async startRunnerIfStopped(): Promise<void> {
     if (this.runner) return;
     this.runner = await run({
@@ -80,11 +80,14 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
       concurrency: WORKER_CONCURRENCY,
       noHandleSignals: true,
       parsedCronItems: [],
+      // Unbatched, the write of a job's outcome is not awaited at shutdown, and its failure is an
+      // unhandled rejection that ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       logger: new WorkerLogger(
         () => (level, message) => this.logger[level === 'error' ? 'warn' : 'debug'](message),
       ),
     });
-    void Promise.allSettled([this.runner.promise]).then(() => {
+    this.runner.events.once('pool:gracefulShutdown', () => {
       this.runner = undefined;
     });
   }
