@@ -9,6 +9,8 @@ export { CourtBlockEntity } from '#modules/availability/court-block.entity';
 export { BookingMessageEntity } from '#modules/bookings/booking-message.entity';
 export { CourtRequestEntity } from '#modules/bookings/court-request.entity';
 export { ReadMarkerEntity } from '#modules/bookings/read-marker.entity';
+export { CalendarFeedEntity } from '#modules/calendar/calendar-feed.entity';
+export { CalendarRevisionEntity } from '#modules/calendar/calendar-revision.entity';
 export { ClubStaffEntity } from '#modules/clubs/club-staff.entity';
 export { ClubEntity } from '#modules/clubs/club.entity';
 export { DrawEntity } from '#modules/draws/draw.entity';
@@ -29,6 +31,8 @@ export { DeviceRemindersEntity } from '#modules/reminders/device-reminders.entit
 export { ReminderSettingsEntity } from '#modules/reminders/reminder-settings.entity';
 export { SentReminderEntity } from '#modules/reminders/sent-reminder.entity';
 export { RulesEntity } from '#modules/rules/rules.entity';
+export { SeriesOccurrenceEntity } from '#modules/series/series-occurrence.entity';
+export { SeriesEntity } from '#modules/series/series.entity';
 export { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
 export { SessionEntity } from '#modules/sessions/session.entity';
 export { SignupEntity } from '#modules/sessions/signup.entity';

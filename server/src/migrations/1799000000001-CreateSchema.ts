@@ -373,6 +373,21 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "calendar_feeds" (
+                "userId" uuid NOT NULL,
+                "feedId" uuid NOT NULL,
+                CONSTRAINT "UQ_4196d4cc686b0581a78c669cfa9" UNIQUE ("feedId"),
+                CONSTRAINT "PK_cf31466b7789c6df501598bed0f" PRIMARY KEY ("userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "calendar_revisions" (
+                "sessionId" uuid NOT NULL,
+                "sequence" integer NOT NULL,
+                CONSTRAINT "PK_edf7a08609260c5cd85d565aea9" PRIMARY KEY ("sessionId")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "club_staff" (
                 "clubId" uuid NOT NULL,
                 "userId" uuid NOT NULL,
@@ -638,6 +653,47 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_f776cc3b8b8246e24b16468856" ON "sent_reminders" ("expiresAt")
         `);
     await queryRunner.query(`
+            CREATE TABLE "series" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "groupId" uuid NOT NULL,
+                "clubId" uuid NOT NULL,
+                "weekdays" smallint array NOT NULL,
+                "time" text NOT NULL,
+                "durationMin" smallint NOT NULL,
+                "courts" smallint NOT NULL,
+                "courtCostFils" integer NOT NULL,
+                "opensDaysBefore" smallint NOT NULL,
+                "opensTime" text NOT NULL,
+                "firstDate" date NOT NULL,
+                "plannedUntil" date NOT NULL,
+                "isEnded" boolean NOT NULL DEFAULT false,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "CHK_1e3dd792aa423a1b5202435688" CHECK (
+                    cardinality(weekdays) > 0
+                    AND weekdays <@ '{1,2,3,4,5,6,7}'
+                ),
+                CONSTRAINT "PK_e725676647382eb54540d7128ba" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_3880b620a4ff20dde91890e8e5" ON "series" ("plannedUntil")
+            WHERE NOT "isEnded"
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_6f0ba4b989e9100202f5c08e1d" ON "series" ("groupId", "createdAt", "id")
+            WHERE NOT "isEnded"
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "series_occurrences" (
+                "seriesId" uuid NOT NULL,
+                "date" date NOT NULL,
+                "sessionId" uuid NOT NULL,
+                "plan" jsonb NOT NULL,
+                CONSTRAINT "UQ_66eb6a9411b3d361831dd458862" UNIQUE ("sessionId"),
+                CONSTRAINT "PK_bdd6676e8cf09b1782668faf44e" PRIMARY KEY ("seriesId", "date")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "game_memberships" (
                 "sessionId" uuid NOT NULL,
                 "userId" uuid NOT NULL,
@@ -798,6 +854,14 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_cf8bae58ad879f77137928e550a" FOREIGN KEY ("requestId") REFERENCES "court_requests"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "calendar_feeds"
+            ADD CONSTRAINT "FK_cf31466b7789c6df501598bed0f" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_revisions"
+            ADD CONSTRAINT "FK_edf7a08609260c5cd85d565aea9" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "club_staff"
             ADD CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -938,6 +1002,22 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_987585a22f46cf85d3ae3348717" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "series"
+            ADD CONSTRAINT "FK_544ae1251f0476bf79c4f772652" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "series"
+            ADD CONSTRAINT "FK_59be844a40109a572e0f36c1025" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "series_occurrences"
+            ADD CONSTRAINT "FK_66eb6a9411b3d361831dd458862" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "series_occurrences"
+            ADD CONSTRAINT "FK_210f4c51c6d1576fdb5293b5c98" FOREIGN KEY ("seriesId") REFERENCES "series"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "game_memberships"
             ADD CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -974,6 +1054,18 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "game_memberships" DROP CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "series_occurrences" DROP CONSTRAINT "FK_210f4c51c6d1576fdb5293b5c98"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "series_occurrences" DROP CONSTRAINT "FK_66eb6a9411b3d361831dd458862"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "series" DROP CONSTRAINT "FK_59be844a40109a572e0f36c1025"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "series" DROP CONSTRAINT "FK_544ae1251f0476bf79c4f772652"
         `);
     await queryRunner.query(`
             ALTER TABLE "sent_reminders" DROP CONSTRAINT "FK_987585a22f46cf85d3ae3348717"
@@ -1081,6 +1173,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "club_staff" DROP CONSTRAINT "FK_449bad8ddd395cac51d6b8c3ba8"
         `);
     await queryRunner.query(`
+            ALTER TABLE "calendar_revisions" DROP CONSTRAINT "FK_edf7a08609260c5cd85d565aea9"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_feeds" DROP CONSTRAINT "FK_cf31466b7789c6df501598bed0f"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "booking_read_markers" DROP CONSTRAINT "FK_cf8bae58ad879f77137928e550a"
         `);
     await queryRunner.query(`
@@ -1175,6 +1273,18 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "game_memberships"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "series_occurrences"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_6f0ba4b989e9100202f5c08e1d"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_3880b620a4ff20dde91890e8e5"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "series"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_f776cc3b8b8246e24b16468856"
@@ -1286,6 +1396,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "club_staff"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "calendar_revisions"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "calendar_feeds"
         `);
     await queryRunner.query(`
             DROP TABLE "booking_read_markers"

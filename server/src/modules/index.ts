@@ -4,6 +4,7 @@ export { AuditModule } from './audit/audit.module';
 export { AuthModule } from './auth/auth.module';
 export { AvailabilityModule } from './availability/availability.module';
 export { BookingsModule } from './bookings/bookings.module';
+export { CalendarModule } from './calendar/calendar.module';
 export { ClubsModule } from './clubs/clubs.module';
 export { DeskModule } from './desk/desk.module';
 export { DrawsModule } from './draws/draws.module';
@@ -21,6 +22,8 @@ export { NameOnlyPlayersModule } from './name-only-players/name-only-players.mod
 export { NoticesModule } from './notices/notices.module';
 export { PlayerMergesModule } from './player-merges/player-merges.module';
 export { RemindersModule } from './reminders/reminders.module';
+export { RostersModule } from './rosters/rosters.module';
 export { RulesModule } from './rules/rules.module';
+export { SeriesModule } from './series/series.module';
 export { SessionsModule } from './sessions/sessions.module';
 export { UsersModule } from './users/users.module';

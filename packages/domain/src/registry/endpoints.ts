@@ -4,6 +4,7 @@ import { auditEndpoints } from '../audit/endpoints';
 import { authEndpoints } from '../auth/endpoints';
 import { availabilityEndpoints } from '../availability/endpoints';
 import { bookingEndpoints } from '../bookings/endpoints';
+import { calendarEndpoints } from '../calendar/endpoints';
 import { clubEndpoints } from '../clubs/endpoints';
 import { deskEndpoints } from '../desk/endpoints';
 import { drawEndpoints } from '../draws/endpoints';
@@ -19,7 +20,9 @@ import { moderationEndpoints } from '../moderation/endpoints';
 import { nameOnlyPlayerEndpoints } from '../nameOnlyPlayers/endpoints';
 import { noticeEndpoints } from '../notices/endpoints';
 import { reminderEndpoints } from '../reminders/endpoints';
+import { rosterEndpoints } from '../rosters/endpoints';
 import { rulesEndpoints } from '../rules/endpoints';
+import { seriesEndpoints } from '../series/endpoints';
 import { sessionEndpoints } from '../sessions/endpoints';
 import { sessionPlayerEndpoints } from '../sessions/playerEndpoints';
 import { userEndpoints } from '../users/endpoints';
@@ -31,6 +34,7 @@ export const endpoints = {
   ...authEndpoints,
   ...availabilityEndpoints,
   ...bookingEndpoints,
+  ...calendarEndpoints,
   ...clubEndpoints,
   ...deskEndpoints,
   ...drawEndpoints,
@@ -46,7 +50,9 @@ export const endpoints = {
   ...nameOnlyPlayerEndpoints,
   ...noticeEndpoints,
   ...reminderEndpoints,
+  ...rosterEndpoints,
   ...rulesEndpoints,
+  ...seriesEndpoints,
   ...sessionEndpoints,
   ...sessionPlayerEndpoints,
   ...userEndpoints,

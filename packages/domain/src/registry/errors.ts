@@ -12,7 +12,9 @@ import { inviteErrors } from '../invites/errors';
 import { ledgerErrors } from '../ledger/errors';
 import { memberErrors } from '../members/errors';
 import { nameOnlyPlayerErrors } from '../nameOnlyPlayers/errors';
+import { rosterErrors } from '../rosters/errors';
 import { rulesErrors } from '../rules/errors';
+import { seriesErrors } from '../series/errors';
 import { sessionErrors } from '../sessions/errors';
 import { travelErrors } from '../travel/errors';
 
@@ -31,7 +33,9 @@ export const errors = {
   ...ledgerErrors,
   ...memberErrors,
   ...nameOnlyPlayerErrors,
+  ...rosterErrors,
   ...rulesErrors,
+  ...seriesErrors,
   ...sessionErrors,
   ...travelErrors,
 };

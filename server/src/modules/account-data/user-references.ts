@@ -5,6 +5,7 @@ import { ExternalIdentityEntity } from '#modules/auth/external-identity.entity';
 import { BookingMessageEntity } from '#modules/bookings/booking-message.entity';
 import { CourtRequestEntity } from '#modules/bookings/court-request.entity';
 import { ReadMarkerEntity } from '#modules/bookings/read-marker.entity';
+import { CalendarFeedEntity } from '#modules/calendar/calendar-feed.entity';
 import { ClubStaffEntity } from '#modules/clubs/club-staff.entity';
 import { ClubEntity } from '#modules/clubs/club.entity';
 import { GroupEntity } from '#modules/groups/group.entity';
@@ -79,6 +80,7 @@ export const USER_REFERENCES: UserReference[] = [
 
   defineReference(AuthTokenEntity, 'userId', 'delete'),
   defineReference(BlockedPersonEntity, 'blockedId', 'delete'),
+  defineReference(CalendarFeedEntity, 'userId', 'delete'),
   defineReference(IdempotencyKeyEntity, 'userId', 'delete'),
   defineReference(NoticeEntity, 'actorId', 'delete'),
   defineReference(PaymentReminderEntity, 'userId', 'delete'),

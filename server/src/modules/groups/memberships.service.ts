@@ -1,6 +1,6 @@
 import { LIMITS, type GroupRole } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
-import { recordAudit } from '#modules/audit/record-audit';
+import { recordAudit, type NewAuditEntry } from '#modules/audit/record-audit';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import { LiveUpdates } from '#platform/live/live-updates';
@@ -24,24 +24,36 @@ export class MembershipsService {
     userId: string,
     role: GroupRole,
   ): Promise<void> {
+    const group = await lockGroup(work.db, groupId);
+    if (await work.db.existsBy(MembershipEntity, { groupId, userId })) return;
+    await this.insertMemberships(work, group, [userId], role);
+    this.live.reconnectUser(work, userId);
+  }
+
+  /** The caller has locked `group`, and none of `userIds` is a member of it. */
+  async insertMemberships(
+    work: UnitOfWork,
+    { id: groupId, memberCount }: GroupEntity,
+    userIds: string[],
+    role: GroupRole,
+  ): Promise<void> {
     const { db, now } = work;
-    const group = await lockGroup(db, groupId);
-    if (await db.existsBy(MembershipEntity, { groupId, userId })) return;
-    if (group.memberCount >= LIMITS.groupMembers)
+    if (memberCount + userIds.length > LIMITS.groupMembers)
       throw new ApiError('group_full', { limit: LIMITS.groupMembers });
 
-    await db.insert(MembershipEntity, { groupId, userId, role, joinedAt: now });
-    await db.increment(GroupEntity, { id: groupId }, 'memberCount', 1);
-    const action = work.actorId === userId ? 'member.joined' : 'member.added';
-    await recordAudit(work, {
-      groupId,
-      action,
-      targetId: userId,
-      subjectId: userId,
-      after: { role },
-    });
+    await db.insert(
+      MembershipEntity,
+      userIds.map((userId) => ({ groupId, userId, role, joinedAt: now })),
+    );
+    await db.increment(GroupEntity, { id: groupId }, 'memberCount', userIds.length);
+    await recordAudit(
+      work,
+      ...userIds.map((userId): NewAuditEntry => {
+        const action = work.actorId === userId ? 'member.joined' : 'member.added';
+        return { groupId, action, targetId: userId, subjectId: userId, after: { role } };
+      }),
+    );
     this.publishGroup(work, groupId);
-    this.live.reconnectUser(work, userId);
   }
 
   /** The caller holds the group's lock and writes the audit entry. */

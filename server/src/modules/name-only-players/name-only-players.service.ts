@@ -1,5 +1,6 @@
 import type { NameOnlyPlayerDetails, Person, PlayerScope } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
+import { lockGroup } from '#modules/groups/lock-group';
 import { MembershipsService } from '#modules/groups/memberships.service';
 import { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
 import { findSessionRoomIds } from '#modules/sessions/session-members';
@@ -11,6 +12,10 @@ import type { RequestContext } from '#platform/http/route';
 import { LiveUpdates } from '#platform/live/live-updates';
 import { findPlayerScope } from './name-only-player-access';
 
+function buildPlayer({ db, now }: UnitOfWork, details: NameOnlyPlayerDetails): UserEntity {
+  return db.create(UserEntity, { ...details, kind: 'nameOnly', createdAt: now });
+}
+
 @Injectable()
 export class NameOnlyPlayersService {
   constructor(
@@ -18,17 +23,29 @@ export class NameOnlyPlayersService {
     private readonly memberships: MembershipsService,
   ) {}
 
-  /** Gives the player no place. It can lock a group, so call it before locking a session. */
   async createPlayer(
     work: UnitOfWork,
     { displayName, level, ...scope }: PlayerScope & NameOnlyPlayerDetails,
   ): Promise<Person> {
-    const { db, now } = work;
-    const player = await db.save(
-      db.create(UserEntity, { kind: 'nameOnly', displayName, level, createdAt: now }),
-    );
-    await this.addToScope(work, scope, player.id);
+    const player = await work.db.save(buildPlayer(work, { displayName, level }));
+    await this.addToScope(work, scope, [player.id]);
     return toPerson(player);
+  }
+
+  /** Gives the players no place. It can lock a group, which must not follow a session's lock. */
+  async createPlayers(
+    work: UnitOfWork,
+    scope: PlayerScope,
+    detailsList: NameOnlyPlayerDetails[],
+  ): Promise<Person[]> {
+    if (detailsList.length === 0) return [];
+    const players = await work.db.save(detailsList.map((details) => buildPlayer(work, details)));
+    await this.addToScope(
+      work,
+      scope,
+      players.map((player) => player.id),
+    );
+    return players.map(toPerson);
   }
 
   async updatePlayer(context: RequestContext<'updateNameOnlyPlayer'>): Promise<Person> {
@@ -39,12 +56,18 @@ export class NameOnlyPlayersService {
     return toPerson(await db.findOneByOrFail(UserEntity, params));
   }
 
-  private async addToScope(work: UnitOfWork, scope: PlayerScope, userId: string): Promise<void> {
-    if ('groupId' in scope)
-      return this.memberships.addMember(work, scope.groupId, userId, 'player');
-    const { groupId } = await work.db.findOneByOrFail(SessionEntity, { id: scope.sessionId });
-    if (groupId) return this.memberships.addMember(work, groupId, userId, 'player');
-    await work.db.insert(GameMembershipEntity, { ...scope, userId, role: 'player' });
+  private async addToScope(work: UnitOfWork, scope: PlayerScope, userIds: string[]): Promise<void> {
+    const { db } = work;
+    if ('groupId' in scope) {
+      const group = await lockGroup(db, scope.groupId);
+      return this.memberships.insertMemberships(work, group, userIds, 'player');
+    }
+    const { groupId } = await db.findOneByOrFail(SessionEntity, { id: scope.sessionId });
+    if (groupId) return this.addToScope(work, { groupId }, userIds);
+    await db.insert(
+      GameMembershipEntity,
+      userIds.map((userId) => ({ ...scope, userId, role: 'player' as const })),
+    );
   }
 
   private async publishScope(work: UnitOfWork, scope: PlayerScope): Promise<void> {

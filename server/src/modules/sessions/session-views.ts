@@ -13,6 +13,19 @@ const GET_SESSION_SQL = `
   SELECT ${SESSION_COLUMNS_SQL}
   FROM (SELECT *, ${SESSION_ROLE_SQL} AS role FROM sessions AS session WHERE id = $3 LIMIT 1) AS session`;
 
+/**
+ * A series creates its sessions weeks ahead. Of those whose sign-up has not opened, a schedule
+ * shows each group's next one, and any on whose list an admin has put the caller.
+ */
+const IS_ON_SCHEDULE_SQL = `(
+  "opensAt" IS NULL
+  OR (SELECT position > 0 FROM signups WHERE "sessionId" = visible.id AND "userId" = $1)
+  OR state <> 'cancelled' AND ("opensAt" <= $2 OR NOT EXISTS (
+    SELECT FROM sessions AS earlier
+    WHERE earlier."groupId" = visible."groupId" AND earlier.start > $2
+      AND earlier.start < visible.start AND earlier."opensAt" > $2
+      AND earlier.state <> 'cancelled')))`;
+
 const LIST_SESSIONS_SQL = `
   SELECT ${SESSION_COLUMNS_SQL}
   FROM (
@@ -24,7 +37,8 @@ const LIST_SESSIONS_SQL = `
     WHERE start >= $3 AND (start, id) > ($3, $4)
       AND ($5::uuid IS NULL OR "groupId" = $5)
       AND ($6 OR ("isRollCallDue" AND role = 'admin')
-        OR start + make_interval(mins => "durationMin" + ${FINISH_AFTER_END_MIN}) > $2)
+        OR start + make_interval(mins => "durationMin" + ${FINISH_AFTER_END_MIN}) > $2
+          AND ${IS_ON_SCHEDULE_SQL})
     ORDER BY start, id
     LIMIT $7
   ) AS session

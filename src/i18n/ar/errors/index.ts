@@ -7,6 +7,8 @@ import { groupErrors } from './groups';
 import { guidesErrors } from './guides';
 import { imageErrors } from './images';
 import { ledgerErrors } from './ledger';
+import { rosterErrors } from './rosters';
+import { seriesErrors } from './series';
 import { sessionErrors } from './sessions';
 import { travelErrors } from './travel';
 
@@ -20,6 +22,8 @@ export const errors = {
   ...guidesErrors,
   ...imageErrors,
   ...ledgerErrors,
+  ...rosterErrors,
+  ...seriesErrors,
   ...sessionErrors,
   ...travelErrors,
 };

@@ -5,6 +5,7 @@ import { hasEnded, isActive, isFinished } from '../timing';
 import { checkInPlayer, correctCheckIn, reportRunningLate } from './arrivalCommands';
 import { applyDueTransitions } from './dueTransitions';
 import { correctSession, finishSession } from './finishCommands';
+import { replaceList } from './listCommands';
 import {
   acceptOffer,
   addGuest,
@@ -47,6 +48,8 @@ function applyCommand(draft: SessionDraft, command: SessionCommand): HandlerResu
       return addPlayer(draft, command);
     case 'removePlayer':
       return removePlayer(draft, command);
+    case 'replaceList':
+      return replaceList(draft, command);
     case 'correctCheckIn':
       return correctCheckIn(draft, command);
     case 'update':

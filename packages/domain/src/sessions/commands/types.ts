@@ -13,6 +13,14 @@ export type SessionChanges = Partial<
   SessionPlan & Pick<SessionState, 'courtNumbers' | 'rules' | 'opensAt'>
 >;
 
+/** One entry of the list that `replaceList` sets. `sponsorId` is given for a new guest. */
+export interface ListedPlayer {
+  userId: string;
+  isStandby: boolean;
+  needsRollCall: boolean;
+  sponsorId?: string;
+}
+
 export type SessionCommand =
   | { type: 'join'; userId: string }
   | { type: 'addGuest'; userId: string; sponsorId: string }
@@ -24,6 +32,7 @@ export type SessionCommand =
   | { type: 'reportRunningLate'; userId: string }
   | { type: 'addPlayer'; userId: string; needsRollCall: boolean; sponsorId?: string }
   | { type: 'removePlayer'; userId: string }
+  | { type: 'replaceList'; players: ListedPlayer[] }
   | { type: 'correctCheckIn'; userId: string; checkInAt: Instant | null }
   | { type: 'update'; changes: SessionChanges }
   | { type: 'cancel' }

@@ -1,0 +1,5 @@
+export * from './endpoints';
+export * from './errors';
+export * from './nameMatching';
+export * from './rosterCommand';
+export * from './schemas';

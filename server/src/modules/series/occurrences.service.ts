@@ -1,0 +1,139 @@
+import {
+  getOccurrenceChanges,
+  getSeriesHorizon,
+  hasStarted,
+  isActive,
+  isBooked,
+  isSeriesDay,
+  isSignupOpen,
+  listSeriesDates,
+  planOccurrence,
+  type GstDate,
+} from '@arba/domain';
+import { Injectable } from '@nestjs/common';
+import { In, type EntityManager } from 'typeorm';
+
+import { BookingsService } from '#modules/bookings/bookings.service';
+import { findActiveRequest } from '#modules/bookings/request-queries';
+import { selectConnectedClubs } from '#modules/clubs/club-visibility';
+import { SessionCommandsService } from '#modules/sessions/session-commands.service';
+import { lockSession } from '#modules/sessions/session-storage';
+import { SessionsService } from '#modules/sessions/sessions.service';
+import type { UnitOfWork } from '#platform/database/unit-of-work';
+
+import { SeriesOccurrenceEntity } from './series-occurrence.entity';
+import { findComingOccurrences } from './series-queries';
+import { SeriesEntity } from './series.entity';
+
+async function isCostFixedByClub(db: EntityManager, sessionId: string): Promise<boolean> {
+  const request = await findActiveRequest(db, sessionId);
+  return request !== null && isBooked(request) && request.priceFils !== null;
+}
+
+/** Keeps the sessions of a series in line with it. The caller has called `lockSeries`. */
+@Injectable()
+export class OccurrencesService {
+  constructor(
+    private readonly sessions: SessionsService,
+    private readonly commands: SessionCommandsService,
+    private readonly bookings: BookingsService,
+  ) {}
+
+  /** Creates a session for each day from `fromDate` to the horizon that has never had one. */
+  async createOccurrences(
+    work: UnitOfWork,
+    series: SeriesEntity,
+    fromDate: GstDate,
+  ): Promise<void> {
+    const { db, now } = work;
+    const dates = listSeriesDates(series, fromDate, now).filter((date) => date >= series.firstDate);
+    const existing = await db.findBy(SeriesOccurrenceEntity, {
+      seriesId: series.id,
+      date: In(dates),
+    });
+    const existingDates = new Set(existing.map((occurrence) => occurrence.date));
+
+    for (const date of dates.filter((candidate) => !existingDates.has(candidate))) {
+      const columns = await this.insertSession(work, series, date);
+      await db.insert(SeriesOccurrenceEntity, { ...columns, seriesId: series.id, date });
+    }
+    await db.update(SeriesEntity, series.id, { plannedUntil: getSeriesHorizon(now) });
+  }
+
+  /** Applies the series' plan to its coming sessions from `fromDate` on. */
+  async updateOccurrences(
+    work: UnitOfWork,
+    series: SeriesEntity,
+    fromDate: GstDate,
+  ): Promise<void> {
+    for (const occurrence of await findComingOccurrences(work, series)) {
+      if (occurrence.date >= fromDate) await this.updateOccurrence(work, series, occurrence);
+    }
+    await this.createOccurrences(work, series, fromDate);
+  }
+
+  async replaceSession(work: UnitOfWork, series: SeriesEntity, date: GstDate): Promise<void> {
+    const columns = await this.insertSession(work, series, date);
+    await work.db.update(SeriesOccurrenceEntity, { seriesId: series.id, date }, columns);
+  }
+
+  async cancelUnopenedSessions(work: UnitOfWork, series: SeriesEntity): Promise<void> {
+    for (const { sessionId } of await findComingOccurrences(work, series)) {
+      const session = await lockSession(work.db, sessionId);
+      if (isActive(session) && !isSignupOpen(session, work.now)) {
+        await this.commands.applyCommands(work, sessionId, { type: 'cancel' });
+      }
+    }
+  }
+
+  private async insertSession(
+    work: UnitOfWork,
+    series: SeriesEntity,
+    date: GstDate,
+  ): Promise<Pick<SeriesOccurrenceEntity, 'sessionId' | 'plan'>> {
+    const plan = planOccurrence(series, date);
+    const sessionId = await this.sessions.insertSession(work, { ...plan, groupId: series.groupId });
+    await this.requestCourtsIfConnected(work, sessionId, plan.clubId);
+    return { sessionId, plan };
+  }
+
+  private async updateOccurrence(
+    work: UnitOfWork,
+    series: SeriesEntity,
+    { sessionId, date, plan: previousPlan }: SeriesOccurrenceEntity,
+  ): Promise<void> {
+    const { db, now } = work;
+    const session = await lockSession(db, sessionId);
+    if (!isActive(session)) return;
+
+    if (!isSeriesDay(series, date)) {
+      await this.commands.applyCommands(work, sessionId, { type: 'cancel' });
+      await db.delete(SeriesOccurrenceEntity, { sessionId });
+      return;
+    }
+
+    const plan = planOccurrence(series, date);
+    if (hasStarted(plan, now)) return;
+    const changes = getOccurrenceChanges(session, previousPlan, plan, now);
+    const keepsBooking = !(
+      changes.clubId ||
+      changes.start ||
+      changes.durationMin ||
+      changes.courts
+    );
+    if (keepsBooking && (await isCostFixedByClub(db, sessionId))) delete changes.courtCostFils;
+
+    await this.commands.applyCommands(work, sessionId, { type: 'update', changes });
+    await db.update(SeriesOccurrenceEntity, { sessionId }, { plan });
+    if (changes.clubId) await this.requestCourtsIfConnected(work, sessionId, changes.clubId);
+  }
+
+  private async requestCourtsIfConnected(
+    work: UnitOfWork,
+    sessionId: string,
+    clubId: string,
+  ): Promise<void> {
+    const isConnected = await selectConnectedClubs(work.db).andWhere({ id: clubId }).getExists();
+    if (isConnected) await this.bookings.requestCourts(work, sessionId);
+  }
+}
