@@ -2,8 +2,10 @@ import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { DestinationStream } from 'pino';
+import { serveInvitePages } from '#modules/invites/invite-page';
 import { TokenService } from '#platform/auth/token.service';
 import { systemClock, type Clock } from '#platform/clock';
+import { serveAppLinkFiles } from '#platform/http/app-links';
 import { createHttpAdapter } from '#platform/http/http-adapter';
 import { serveOpenApi } from '#platform/http/openapi';
 import { addSecurityHeaders } from '#platform/http/security-headers';
@@ -48,7 +50,11 @@ export async function bootstrap(options: BootstrapOptions): Promise<RunningServe
   await addSecurityHeaders(app, { hasWebApp: webDirectory !== undefined });
   acceptUploads(app.getHttpAdapter().getInstance(), app.get(TokenService));
   serveOpenApi(app);
-  if (webDirectory) await serveWebApp(app, webDirectory);
+  if (webDirectory) {
+    await serveWebApp(app, webDirectory);
+    await serveInvitePages(app, webDirectory);
+    serveAppLinkFiles(app.getHttpAdapter().getInstance(), settings);
+  }
   await configure?.(app);
   await app.listen(settings.port, settings.host);
   return { app, runSweeps: () => app.get(Sweeper).runAll() };

@@ -26,6 +26,8 @@ export abstract class Settings {
   /** The addresses and CIDR ranges whose X-Forwarded-For header is believed. */
   abstract trustedProxies: string[];
   abstract identityProvider: IdentityProviderSettings | null;
+  /** The signed phone apps that may open this server's links. */
+  abstract phoneApps: { appId: string; appleTeamId?: string; androidFingerprints: string[] };
   abstract logLevel: string;
 }
 
@@ -37,16 +39,29 @@ const httpUrlSchema = z.url({
 
 const mailboxSchema = z.string().regex(/\S+@\S+/, 'must hold an e-mail address');
 
-const proxyListSchema = z
+const commaListSchema = z
   .string()
-  .transform((list) => list.split(',').map((entry) => entry.trim()))
-  .pipe(
-    z.array(
-      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
-        error: 'must be IP addresses or CIDR ranges, separated by commas',
-      }),
-    ),
-  );
+  .transform((list) => list.split(',').map((entry) => entry.trim()));
+
+const fingerprintListSchema = commaListSchema.pipe(
+  z.array(
+    z
+      .string()
+      .toUpperCase()
+      .regex(
+        /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+        'must be SHA-256 fingerprints, separated by commas',
+      ),
+  ),
+);
+
+const proxyListSchema = commaListSchema.pipe(
+  z.array(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+      error: 'must be IP addresses or CIDR ranges, separated by commas',
+    }),
+  ),
+);
 
 const environmentSchema = z
   .object({
@@ -71,6 +86,9 @@ const environmentSchema = z
     OIDC_ISSUER: httpUrlSchema.optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_NAME: z.string().optional(),
+    APP_ID: z.string().default('app.arba.padel'),
+    APPLE_TEAM_ID: z.string().length(10, 'must have 10 characters').optional(),
+    ANDROID_FINGERPRINTS: fingerprintListSchema.default([]),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine((values) => values.OIDC_CLIENT_ID || !values.OIDC_ISSUER, { path: ['OIDC_CLIENT_ID'] })
@@ -115,6 +133,11 @@ export function readSettings(
     port: values.PORT,
     trustedProxies: values.TRUSTED_PROXIES,
     identityProvider: toIdentityProvider(values),
+    phoneApps: {
+      appId: values.APP_ID,
+      appleTeamId: values.APPLE_TEAM_ID,
+      androidFingerprints: values.ANDROID_FINGERPRINTS,
+    },
     logLevel: values.LOG_LEVEL,
   });
 }

@@ -1,4 +1,4 @@
-import { toSuccess, type Decision, type InvitePreview } from '@arba/domain';
+import type { InvitePreview } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { ClubEntity } from '#modules/clubs/club.entity';
@@ -7,7 +7,6 @@ import { SessionEntity } from '#modules/sessions/session.entity';
 import { UserEntity } from '#modules/users/user.entity';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { unwrapDecision } from '#platform/http/api-error';
-import type { PublicContext } from '#platform/http/route';
 import { RateLimiter } from '#platform/rate-limits/rate-limiter';
 import { findValidInvite } from './invite-validity';
 import type { InviteEntity } from './invite.entity';
@@ -47,15 +46,8 @@ async function loadPreview(db: EntityManager, invite: InviteEntity): Promise<Inv
 export class InvitePreviewsService {
   constructor(private readonly rateLimiter: RateLimiter) {}
 
-  async previewInvite(context: PublicContext<'previewInvite'>): Promise<InvitePreview> {
-    const { networkAddress, params } = context;
+  async getPreview(work: UnitOfWork, code: string, networkAddress: string): Promise<InvitePreview> {
     await this.rateLimiter.consume('invite-preview', networkAddress, PREVIEWS_PER_ADDRESS_PER_HOUR);
-    return unwrapDecision(await this.findPreview(context, params.code));
-  }
-
-  /** `code` must be in its canonical form, as `parseInviteCode` returns it. */
-  async findPreview(work: UnitOfWork, code: string): Promise<Decision<InvitePreview>> {
-    const invite = await findValidInvite(work, code);
-    return invite.ok ? toSuccess(await loadPreview(work.db, invite.value)) : invite;
+    return loadPreview(work.db, unwrapDecision(await findValidInvite(work, code)));
   }
 }

@@ -14,7 +14,7 @@ export class InvitesController {
 
   @Route('previewInvite', 'public')
   previewInvite(@Context() context: PublicContext<'previewInvite'>): Promise<InvitePreview> {
-    return this.previews.previewInvite(context);
+    return this.previews.getPreview(context, context.params.code, context.networkAddress);
   }
 
   @Route('getInviteDestination', 'signedIn')

@@ -13,6 +13,5 @@ import { InvitesService } from './invites.service';
   imports: [ClubsModule, GroupsModule, PlayerMergesModule, SessionsModule],
   controllers: [InviteLinksController, InvitesController],
   providers: [InvitesService, InvitePreviewsService, InviteAcceptanceService],
-  exports: [InvitePreviewsService],
 })
 export class InvitesModule {}
