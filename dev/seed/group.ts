@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   addDaysTo,
   getWeekday,
@@ -7,7 +8,6 @@ import {
   type InputOf,
   type Instant,
 } from '@arba/domain';
-import { renderCourtMap } from './courtMap';
 import type { People } from './people';
 import type { SeedServer, SeedUser } from './seedServer';
 
@@ -68,7 +68,7 @@ async function seedGuide(admin: SeedUser, params: { id: string; clubId: string }
       notes: 'Park behind the warehouse and use the green side gate. Water is free at the desk.',
     },
   });
-  await admin.call('saveCourtMap', { params, body: await renderCourtMap() });
+  await admin.call('saveCourtMap', { params, body: await readFile('dev/seed/court-map.png') });
 }
 
 export async function seedGroup(server: SeedServer, people: People): Promise<SeededGroup> {
