@@ -8,6 +8,7 @@ import { useStores } from '@/store/useStores';
 import { SPACING } from '@/theme';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
+import { PortalHost } from './Portal';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 import { ToastView } from './ToastView';
@@ -65,7 +66,7 @@ export function OverlayHost({ hostId = 'root' }: { hostId?: string }): ReactNode
       >
         {toast && <ToastView toast={toast} />}
       </Row>
-      {confirmation && <ConfirmationSheet {...confirmation} />}
+      <PortalHost>{confirmation && <ConfirmationSheet {...confirmation} />}</PortalHost>
     </>
   );
 }

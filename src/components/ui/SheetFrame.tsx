@@ -1,66 +1,49 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { COLUMN_WIDTH, RADIUS, SPACING, createStyles } from '@/theme';
-import { DirectionRoot } from './DirectionRoot';
 import { IconButton } from './IconButton';
-import { KeyboardAvoidingView } from './keyboard';
+import { FocusKeepingScrollView, KeyboardAvoidingView } from './keyboard';
 import { Row } from './Layout';
+import { SheetContainer, type SheetContainerProps } from './SheetContainer';
 import { Text } from './Text';
-import { useReducedMotion } from './useReducedMotion';
-
-export interface SheetProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
 
 export function SheetFrame({
   title,
   onClose,
   children,
   overlay,
-  isCovered = false,
-}: SheetProps & { overlay?: ReactNode; isCovered?: boolean }): ReactNode {
+  isCovered,
+}: SheetContainerProps & { overlay?: ReactNode }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      // A phone hides a covered modal from screen readers by itself; a browser does not.
-      aria-hidden={isCovered && Platform.OS === 'web'}
-      animationType={animationType}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <DirectionRoot>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.scrim, { paddingTop: insets.top + SPACING.lg }]}
-        >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-            <View style={styles.handle} />
-            <Row style={styles.header}>
-              <Text grow variant="heading" role="heading" aria-level={2}>
-                {title}
-              </Text>
-              <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-            </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
-        {overlay}
-      </DirectionRoot>
-    </Modal>
+    <SheetContainer title={title} onClose={onClose} isCovered={isCovered}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + SPACING.lg }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={styles.handle} />
+          <Row style={styles.header}>
+            <Text grow variant="heading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <FocusKeepingScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </FocusKeepingScrollView>
+        </View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </SheetContainer>
   );
 }
 
