@@ -11,7 +11,7 @@ import {
 import { areOverlapping, listGstDates, type Interval } from './intervals';
 import type { CourtBlockInput } from './schemas';
 
-export type BlockTiming = Pick<
+type BlockTiming = Pick<
   CourtBlockInput,
   'start' | 'end' | 'recurringWeekday' | 'lastDate' | 'skippedDates'
 >;

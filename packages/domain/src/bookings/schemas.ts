@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../api/schemas';
 import { courtNumbersSchema, courtSlotSchema } from '../availability/schemas';
 
-export const bookingEventKindSchema = z.enum([
+const bookingEventKindSchema = z.enum([
   'requested',
   'confirmed',
   'suggested',
@@ -28,7 +28,7 @@ const bookingTermsSchema = z.object({
 });
 
 /** A court request as the rules see it. */
-export const bookingStateSchema = bookingTermsSchema.extend({
+const bookingStateSchema = bookingTermsSchema.extend({
   state: z.enum(['pending', 'confirmed', 'suggested', 'declined', 'moved', 'cancelled']),
   /** What led to `state`, for example who cancelled. */
   lastEvent: bookingEventKindSchema,
@@ -53,7 +53,7 @@ export const courtRequestSchema = bookingStateSchema.extend({
 });
 
 /** The data of a system message: what happened, and the terms that it left. */
-export const bookingEventSchema = bookingTermsSchema.extend({ kind: bookingEventKindSchema });
+const bookingEventSchema = bookingTermsSchema.extend({ kind: bookingEventKindSchema });
 
 export const bookingMessageSchema = z.object({
   id: idSchema,

@@ -3,7 +3,7 @@ import { idSchema, instantSchema } from '../api/schemas';
 import { courtRequestSchema } from '../bookings/schemas';
 
 /** All that a club's staff see of a player: the name, the arrival and the amount. */
-export const deskPlayerSchema = z.object({
+const deskPlayerSchema = z.object({
   id: idSchema,
   displayName: z.string(),
   arrival: z.enum(['expected', 'arrived', 'absent']),
@@ -14,7 +14,7 @@ export const deskPlayerSchema = z.object({
   receiptFils: z.int().nullable(),
 });
 
-export const deskBookingSchema = courtRequestSchema
+const deskBookingSchema = courtRequestSchema
   .pick({ id: true, partyName: true, start: true, durationMin: true, courtNumbers: true })
   .extend({
     /** `provisional` until the finish. A `cancelled` booking lists only who has money to get back. */

@@ -27,7 +27,7 @@ export function StaffActions({ request }: { request: CourtRequest }): ReactNode 
   }
 
   return (
-    <Row wrap>
+    <Row wrap gap="xs">
       {isFitting && (
         <Button
           grow
