@@ -2,6 +2,8 @@
 export interface ExternalApps {
   /** `destination` is "lat,lng" or the name of a place. */
   openDirections(destination: string): Promise<void>;
+  /** `url` has the `webcal:` scheme. */
+  openCalendarFeed(url: string): Promise<void>;
   /** Absent in a browser, where a page cannot open the settings. */
   openAppSettings?: () => Promise<void>;
   /** Present from Android 12, where alarms are inexact until the user allows exact ones. */

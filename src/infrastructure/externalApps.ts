@@ -13,6 +13,9 @@ export const externalApps: ExternalApps = {
   async openDirections(destination) {
     await openURL(DIRECTIONS_URL + encodeURIComponent(destination));
   },
+  async openCalendarFeed(url) {
+    await openURL(url);
+  },
   openAppSettings: openSettings,
   openExactAlarmSettings: hasExactAlarmSettings
     ? () => sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')

@@ -7,4 +7,7 @@ export const externalApps: ExternalApps = {
   async openDirections(destination) {
     window.open(DIRECTIONS_URL + encodeURIComponent(destination), '_blank', 'noreferrer');
   },
+  async openCalendarFeed(url) {
+    window.open(url, '_blank', 'noreferrer');
+  },
 };

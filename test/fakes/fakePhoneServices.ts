@@ -71,6 +71,7 @@ export function createFakePhoneServices(storage: KeyValueStorage) {
     tripTracker: { ...createTripTracker({ storage, updates, notifications }), updates },
     externalApps: {
       openDirections: jest.fn(async () => {}),
+      openCalendarFeed: jest.fn(async () => {}),
       openAppSettings: jest.fn(async () => {}),
     },
   };

@@ -53,14 +53,20 @@ export function formatWeekday({ locale }: Translator, weekday: number): string {
   return formatGst(instant, locale === 'ar' ? 'EEEE' : 'EEE', locale);
 }
 
+/** For example "Mon–Wed, Sat" or "Every day". */
+export function formatWeekdays(translator: Translator, weekdays: number[]): string {
+  return WEEKDAYS.every((weekday) => weekdays.includes(weekday))
+    ? translator.t('clubs.everyDay')
+    : formatRanges(translator, weekdays, (weekday) => formatWeekday(translator, weekday));
+}
+
 /** For example "Mon–Fri · 17:00–23:00". */
 export function formatWeeklyHours(translator: Translator, hours: WeeklyHours): string {
-  const { t } = translator;
   const { weekdays, from, to } = hours;
-  const days = WEEKDAYS.every((weekday) => weekdays.includes(weekday))
-    ? t('clubs.everyDay')
-    : formatRanges(translator, weekdays, (weekday) => formatWeekday(translator, weekday));
-  return joinDetails(days, t('clubs.timeRange', { from, to }));
+  return joinDetails(
+    formatWeekdays(translator, weekdays),
+    translator.t('clubs.timeRange', { from, to }),
+  );
 }
 
 /** One line for each set of hours. */

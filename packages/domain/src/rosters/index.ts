@@ -6,4 +6,5 @@ export * from './parseRoster';
 export * from './planRoster';
 export * from './reviewRows';
 export * from './rosterCommand';
+export * from './rosterText';
 export * from './schemas';

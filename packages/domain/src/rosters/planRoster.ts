@@ -53,7 +53,8 @@ function planRowPlayer(row: ReviewRow): PlannedPlayer {
   return { id: key, displayName: name, level, section, rowKey: key };
 }
 
-function canSponsor(row: ReviewRow): boolean {
+/** A guest cannot bring guests. */
+export function canSponsor(row: ReviewRow): boolean {
   return row.sponsorKey === undefined && getMatchedPerson(row)?.kind !== 'guest';
 }
 

@@ -26,6 +26,12 @@ export function getMatchedIds(rows: ReviewRow[]): Set<string> {
   return new Set(rows.flatMap((row) => getMatchedPerson(row)?.id ?? []));
 }
 
+/** The people who could be meant by `row` and whom none of `rows` has taken. */
+export function listRowOptions(rows: ReviewRow[], row: ReviewRow): Person[] {
+  const matchedIds = getMatchedIds(rows);
+  return row.candidates.map(({ person }) => person).filter(({ id }) => !matchedIds.has(id));
+}
+
 function findSponsorRow(
   rows: ReviewRow[],
   guest: ReviewRow,

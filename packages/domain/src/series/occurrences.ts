@@ -1,6 +1,8 @@
+import { WEEKDAYS } from '../clubs/schemas';
 import {
   addDaysTo,
   createRange,
+  getLater,
   getWeekday,
   isBefore,
   toGstDate,
@@ -36,12 +38,27 @@ export function isSeriesDay({ weekdays }: Pick<SeriesPlan, 'weekdays'>, date: Gs
   return weekdays.includes(getWeekday(date));
 }
 
+function hasComingStart(times: SeriesTimes, date: GstDate, now: Instant): boolean {
+  return isSeriesDay(times, date) && isBefore(now, toInstant(date, times.time));
+}
+
+/** The first day from `fromDate` on which a session starts after `now`, however far ahead. */
+export function findFirstSeriesDate(
+  times: SeriesTimes,
+  fromDate: GstDate,
+  now: Instant,
+): GstDate | undefined {
+  const firstDate = toGstDate(getLater(now, toInstant(fromDate)));
+  return createRange(0, WEEKDAYS.length)
+    .map((dayCount) => addDaysTo(firstDate, dayCount))
+    .find((date) => hasComingStart(times, date, now));
+}
+
 /** The days from `fromDate` to the horizon on which a session starts after `now`. */
 export function listSeriesDates(times: SeriesTimes, fromDate: GstDate, now: Instant): GstDate[] {
   return createRange(0, SERIES_HORIZON_DAYS)
     .map((dayCount) => addDaysTo(toGstDate(now), dayCount))
-    .filter((date) => date >= fromDate && isSeriesDay(times, date))
-    .filter((date) => isBefore(now, toInstant(date, times.time)));
+    .filter((date) => date >= fromDate && hasComingStart(times, date, now));
 }
 
 /**

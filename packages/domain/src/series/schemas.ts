@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { reportAs } from '../api/issues';
 import { gstDateSchema, gstTimeSchema, idSchema } from '../api/schemas';
 import { weeklyHoursSchema } from '../clubs/schemas';
+import { rulesSchema } from '../rules/schemas';
 import { sessionPlanSchema, sessionSchema } from '../sessions/schemas';
 
 /** How many days ahead a series has its sessions. */
@@ -46,6 +47,9 @@ export const seriesOccurrenceSchema = sessionSchema.pick({ start: true, opensAt:
 });
 
 export const seriesSchema = seriesSummarySchema.extend({
+  groupName: z.string(),
+  /** The group's rules, which each new session takes. */
+  rules: rulesSchema,
   role: z.enum(['admin', 'player']),
   /** Those that have not started, by start. */
   occurrences: z.array(seriesOccurrenceSchema),

@@ -9,6 +9,8 @@ import {
 } from '@arba/domain';
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 
+import { GroupEntity } from '#modules/groups/group.entity';
+import { RulesEntity } from '#modules/rules/rules.entity';
 import { loadPage, mapPage } from '#platform/database/pagination';
 import type { CallerContext, RequestContext } from '#platform/http/route';
 
@@ -40,12 +42,15 @@ function toOccurrence({ date, session }: SeriesOccurrenceEntity, now: Instant): 
 }
 
 export async function getSeriesView(context: CallerContext, id: string): Promise<Series> {
-  const series = await selectSeries(context.db).where({ id }).getOneOrFail();
+  const { db } = context;
+  const series = await selectSeries(db).where({ id }).getOneOrFail();
+  const group = await db.findOneByOrFail(GroupEntity, { id: series.groupId });
+  const rules = await db.findOneByOrFail(RulesEntity, { id: group.rulesId });
   const occurrences = (await findComingOccurrences(context, series))
     .map((occurrence) => toOccurrence(occurrence, context.now))
     .filter(({ isSkipped, date }) => !isSkipped || (!series.isEnded && isSeriesDay(series, date)));
   const role = context.role === 'admin' ? 'admin' : 'player';
-  return { ...toSeriesSummary(series), role, occurrences };
+  return { ...toSeriesSummary(series), groupName: group.name, rules, role, occurrences };
 }
 
 export async function listSeriesViews({

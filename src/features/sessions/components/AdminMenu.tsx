@@ -97,6 +97,12 @@ function AdminSheet({ session, onClose }: AdminSheetProps): ReactNode {
               onPress={() => openScreen('players')}
             />
             <ListItem
+              icon="clipboard"
+              title={t('rosters.paste.title')}
+              subtitle={t('rosters.paste.menuHint')}
+              onPress={() => openScreen('paste')}
+            />
+            <ListItem
               icon="edit-2"
               title={t('sessions.admin.edit')}
               subtitle={t('sessions.admin.editHint')}

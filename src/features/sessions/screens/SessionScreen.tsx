@@ -8,6 +8,7 @@ import { InviteFriendsButton } from '@/features/friendGames/components/InviteFri
 import { SessionMoneyCard } from '@/features/ledger/components/SessionMoneyCard';
 import { UnseenPromotions } from '@/features/inbox/components/UnseenPromotions';
 import { useMarkPromotionSeen } from '@/features/inbox/hooks/useMarkPromotionSeen';
+import { ChatButtons } from '@/features/rosters/components/ChatButtons';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { AdminBanners } from '../components/AdminBanners';
@@ -51,6 +52,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
       <SessionSummary session={session} />
       <BookingCard session={session} />
       <InviteFriendsButton session={session} />
+      <ChatButtons session={session} />
       <DrawCard session={session} />
       <SessionCourts session={session} />
       <StandbyList session={session} />

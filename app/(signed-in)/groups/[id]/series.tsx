@@ -1,0 +1,1 @@
+export { GroupSeriesScreen as default } from '@/features/series/screens/GroupSeriesScreen';
