@@ -24,11 +24,11 @@ export const guestNotices = {
     text: {
       en: {
         title: 'Your guest is on standby now',
-        body: 'A court was released for %{startAt} at %{clubName}. %{actorName} is at the front of standby.',
+        body: 'An admin changed the courts or the list for %{startAt} at %{clubName}. %{actorName} waits for a place.',
       },
       ar: {
         title: 'أصبح ضيفك في قائمة الانتظار',
-        body: 'أُلغي أحد ملاعب جلسة %{startAt} في %{clubName}. %{actorName} في مقدمة قائمة الانتظار.',
+        body: 'عدّل مشرف الملاعب أو القائمة في جلسة %{startAt} في %{clubName}. %{actorName} في قائمة الانتظار.',
       },
     },
   },

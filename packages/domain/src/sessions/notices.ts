@@ -47,11 +47,11 @@ export const sessionNotices = {
     text: {
       en: {
         title: "You're on standby now",
-        body: 'A court was released for %{startAt} at %{clubName}. You are at the front of standby.',
+        body: 'An admin changed the courts or the list for %{startAt} at %{clubName}. Open it to see your turn.',
       },
       ar: {
         title: 'أصبحت في قائمة الانتظار',
-        body: 'أُلغي أحد ملاعب جلسة %{startAt} في %{clubName}. أنت في مقدمة قائمة الانتظار.',
+        body: 'عدّل مشرف الملاعب أو القائمة في جلسة %{startAt} في %{clubName}. افتحها لتعرف دورك.',
       },
     },
   },

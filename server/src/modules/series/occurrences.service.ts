@@ -9,6 +9,7 @@ import {
   listSeriesDates,
   planOccurrence,
   type GstDate,
+  type OccurrencePlan,
 } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import { In, type EntityManager } from 'typeorm';
@@ -54,8 +55,9 @@ export class OccurrencesService {
     const existingDates = new Set(existing.map((occurrence) => occurrence.date));
 
     for (const date of dates.filter((candidate) => !existingDates.has(candidate))) {
-      const columns = await this.insertSession(work, series, date);
-      await db.insert(SeriesOccurrenceEntity, { ...columns, seriesId: series.id, date });
+      const plan = planOccurrence(series, date);
+      const sessionId = await this.insertSession(work, series.groupId, plan);
+      await db.insert(SeriesOccurrenceEntity, { seriesId: series.id, date, sessionId, plan });
     }
     await db.update(SeriesEntity, series.id, { plannedUntil: getSeriesHorizon(now) });
   }
@@ -72,9 +74,13 @@ export class OccurrencesService {
     await this.createOccurrences(work, series, fromDate);
   }
 
-  async replaceSession(work: UnitOfWork, series: SeriesEntity, date: GstDate): Promise<void> {
-    const columns = await this.insertSession(work, series, date);
-    await work.db.update(SeriesOccurrenceEntity, { seriesId: series.id, date }, columns);
+  async replaceSession(
+    work: UnitOfWork,
+    { groupId }: SeriesEntity,
+    { seriesId, date, plan }: SeriesOccurrenceEntity,
+  ): Promise<void> {
+    const sessionId = await this.insertSession(work, groupId, plan);
+    await work.db.update(SeriesOccurrenceEntity, { seriesId, date }, { sessionId });
   }
 
   async cancelUnopenedSessions(work: UnitOfWork, series: SeriesEntity): Promise<void> {
@@ -88,13 +94,12 @@ export class OccurrencesService {
 
   private async insertSession(
     work: UnitOfWork,
-    series: SeriesEntity,
-    date: GstDate,
-  ): Promise<Pick<SeriesOccurrenceEntity, 'sessionId' | 'plan'>> {
-    const plan = planOccurrence(series, date);
-    const sessionId = await this.sessions.insertSession(work, { ...plan, groupId: series.groupId });
+    groupId: string,
+    plan: OccurrencePlan,
+  ): Promise<string> {
+    const sessionId = await this.sessions.insertSession(work, { ...plan, groupId });
     await this.requestCourtsIfConnected(work, sessionId, plan.clubId);
-    return { sessionId, plan };
+    return sessionId;
   }
 
   private async updateOccurrence(
@@ -104,9 +109,7 @@ export class OccurrencesService {
   ): Promise<void> {
     const { db, now } = work;
     const session = await lockSession(db, sessionId);
-    if (!isActive(session)) return;
-
-    if (!isSeriesDay(series, date)) {
+    if (isActive(session) && !isSeriesDay(series, date)) {
       await this.commands.applyCommands(work, sessionId, { type: 'cancel' });
       await db.delete(SeriesOccurrenceEntity, { sessionId });
       return;
@@ -114,6 +117,10 @@ export class OccurrencesService {
 
     const plan = planOccurrence(series, date);
     if (hasStarted(plan, now)) return;
+    // A skipped occurrence takes the plan too, in case it is restored.
+    await db.update(SeriesOccurrenceEntity, { sessionId }, { plan });
+    if (!isActive(session)) return;
+
     const changes = getOccurrenceChanges(session, previousPlan, plan, now);
     const keepsBooking = !(
       changes.clubId ||
@@ -124,7 +131,6 @@ export class OccurrencesService {
     if (keepsBooking && (await isCostFixedByClub(db, sessionId))) delete changes.courtCostFils;
 
     await this.commands.applyCommands(work, sessionId, { type: 'update', changes });
-    await db.update(SeriesOccurrenceEntity, { sessionId }, { plan });
     if (changes.clubId) await this.requestCourtsIfConnected(work, sessionId, changes.clubId);
   }
 

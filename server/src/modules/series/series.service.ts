@@ -12,7 +12,6 @@ import { LessThan, type EntityManager } from 'typeorm';
 import { requireVisibleClub } from '#modules/clubs/club-visibility';
 import { MembershipEntity } from '#modules/groups/membership.entity';
 import { SessionCommandsService } from '#modules/sessions/session-commands.service';
-import type { SessionEntity } from '#modules/sessions/session.entity';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import type { CallerContext, RequestContext } from '#platform/http/route';
@@ -27,16 +26,16 @@ import { SeriesEntity } from './series.entity';
 
 const SWEEP_BATCH_SIZE = 50;
 
-async function loadOccurrenceSession(
+async function loadOccurrence(
   db: EntityManager,
   { id, date }: { id: string; date: GstDate },
-): Promise<SessionEntity> {
+): Promise<SeriesOccurrenceEntity> {
   const [occurrence] = await db.find(SeriesOccurrenceEntity, {
     where: { seriesId: id, date },
     relations: { session: true },
   });
   if (!occurrence) throw new ApiError('not_found');
-  return occurrence.session;
+  return occurrence;
 }
 
 @Injectable()
@@ -86,8 +85,8 @@ export class SeriesService {
 
   skipOccurrence(context: RequestContext<'skipSeriesOccurrence'>): Promise<Series> {
     return this.changeSeries(context, async () => {
-      const session = await loadOccurrenceSession(context.db, context.params);
-      await this.commands.applyCommands(context, session.id, { type: 'cancel' });
+      const { sessionId } = await loadOccurrence(context.db, context.params);
+      await this.commands.applyCommands(context, sessionId, { type: 'cancel' });
     });
   }
 
@@ -95,9 +94,9 @@ export class SeriesService {
     const { db, params } = context;
     return this.changeSeries(context, async (series) => {
       if (!isSeriesDay(series, params.date)) throw new ApiError('not_found');
-      const { state } = await loadOccurrenceSession(db, params);
-      if (state === 'cancelled')
-        await this.occurrences.replaceSession(context, series, params.date);
+      const occurrence = await loadOccurrence(db, params);
+      if (occurrence.session.state === 'cancelled')
+        await this.occurrences.replaceSession(context, series, occurrence);
     });
   }
 

@@ -132,6 +132,16 @@ async function toNotice(
   }
 }
 
+/** Joins the recipients of equal notices, so that adding a whole list takes one insert. */
+function mergeEqualNotices(addressedNotices: AddressedNotice[]): AddressedNotice[] {
+  const merged = new Map<string, AddressedNotice>();
+  for (const { userIds, ...notice } of addressedNotices) {
+    const key = JSON.stringify(notice);
+    merged.set(key, { ...notice, userIds: [...(merged.get(key)?.userIds ?? []), ...userIds] });
+  }
+  return [...merged.values()];
+}
+
 /** Decides who is told of each session event. */
 @Injectable()
 export class SessionNoticesListener {
@@ -143,10 +153,12 @@ export class SessionNoticesListener {
   }
 
   private async sendNotices(work: UnitOfWork, { after, events }: SessionChange): Promise<void> {
+    const addressedNotices: AddressedNotice[] = [];
     for (const event of events) {
       const addressed = await toNotice(work, after, event);
-      if (!addressed) continue;
-      const { userIds, ...notice } = addressed;
+      if (addressed) addressedNotices.push(addressed);
+    }
+    for (const { userIds, ...notice } of mergeEqualNotices(addressedNotices)) {
       await this.notices.sendNotice(work, userIds, {
         ...notice,
         sessionId: after.id,
