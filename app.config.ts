@@ -10,6 +10,8 @@ const linkHosts = publicUrl ? [new URL(publicUrl).hostname] : [];
 const LINK_PATH_PREFIXES = ['/join', '/sessions', '/groups', '/requests'];
 const LOCATION_REASON =
   'Arba uses your location to check you in, estimate when to leave and, in trip mode, warn you if you head away from the club. It never leaves your phone.';
+const ARABIC_LOCATION_REASON =
+  'يستخدم «أربعة» موقعك لتسجيل حضورك وتقدير وقت الانطلاق، ولتنبيهك في وضع الرحلة إذا ابتعدت عن النادي. لا يغادر موقعك هاتفك أبدًا.';
 
 const config: ExpoConfig = {
   name: 'Arba',
@@ -19,6 +21,16 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   backgroundColor: BRAND_BACKGROUND,
+  locales: {
+    ar: {
+      ios: {
+        NSLocationWhenInUseUsageDescription: ARABIC_LOCATION_REASON,
+        NSLocationAlwaysAndWhenInUseUsageDescription: ARABIC_LOCATION_REASON,
+        NSPhotoLibraryUsageDescription:
+          'يستخدم «أربعة» الصورة التي تختارها صورةً لملفك الشخصي أو خريطةً للملاعب.',
+      },
+    },
+  },
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
@@ -30,6 +42,8 @@ const config: ExpoConfig = {
     package: appId,
     // expo-notifications does not declare it, and without it Android 12+ can delay the alarm.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template declares it, and only the development menu uses it.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_BACKGROUND,
@@ -43,7 +57,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-image-picker',
       {
