@@ -5,10 +5,16 @@ export const FONT_ASSETS = { Rubik_400Regular, Rubik_600SemiBold };
 
 export const FONT_FAMILIES = { regular: 'Rubik_400Regular', strong: 'Rubik_600SemiBold' } as const;
 
+/** iOS scales text by up to 3.6, at which single words no longer fit a phone's width. */
+export const MAX_FONT_SCALE = 2;
+/** For headers and tab bars, which do not scroll and must leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** Rubik's Arabic letters descend 0.37 em, and a line height below about 1.4 em clips them. */
 export const TEXT_VARIANTS = {
-  display: { fontSize: 30, lineHeight: 36, fontFamily: FONT_FAMILIES.strong },
-  title: { fontSize: 24, lineHeight: 30, fontFamily: FONT_FAMILIES.strong },
-  heading: { fontSize: 20, lineHeight: 26, fontFamily: FONT_FAMILIES.strong },
+  display: { fontSize: 30, lineHeight: 43, fontFamily: FONT_FAMILIES.strong },
+  title: { fontSize: 24, lineHeight: 35, fontFamily: FONT_FAMILIES.strong },
+  heading: { fontSize: 20, lineHeight: 29, fontFamily: FONT_FAMILIES.strong },
   strong: { fontSize: 15, lineHeight: 22, fontFamily: FONT_FAMILIES.strong },
   body: { fontSize: 15, lineHeight: 22, fontFamily: FONT_FAMILIES.regular },
   label: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.strong },

@@ -1,6 +1,6 @@
 import { formatGstDay, toGstDate, toGstTime, toInstant } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useTranslation } from '@/i18n';
@@ -21,6 +21,11 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
   const instant = isDate ? toInstant(value) : toInstant(REFERENCE_DATE, value);
   const text = isDate ? formatGstDay(instant, locale) : value;
 
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function confirmSelection(selection: Date): void {
     setIsOpen(false);
     onChange(isDate ? toGstDate(selection.toISOString()) : toGstTime(selection.toISOString()));
@@ -31,7 +36,7 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
       <Touchable
         aria-label={field.label}
         aria-valuetext={text}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         style={[inputStyles.box, styles.button, Boolean(field.error) && inputStyles.invalid]}
       >
         <Text grow>{text}</Text>
@@ -48,6 +53,7 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
         isDarkModeEnabled={palette.isDark}
         themeVariant={palette.isDark ? 'dark' : 'light'}
         buttonTextColorIOS={palette.tones.accent.text}
+        modalPropsIOS={{ supportedOrientations: ['portrait', 'landscape'] }}
         confirmTextIOS={t('common.done')}
         cancelTextIOS={t('common.cancel')}
         onConfirm={confirmSelection}

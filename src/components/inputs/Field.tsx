@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Column, Icon, Row, Text } from '@/components/ui';
+import { useScreenReaderAlert } from '@/hooks/useScreenReaderAlert';
 import { RADIUS, TEXT_VARIANTS, createStyles } from '@/theme';
 
 export interface FieldProps {
@@ -15,8 +16,9 @@ export interface InputProps<Value> extends FieldProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useScreenReaderAlert(message);
   return (
-    <Row role="alert" aria-live="polite" gap="xs">
+    <Row role="alert" gap="xs">
       <Icon name="alert-circle" color="danger" size={14} />
       <Text variant="caption" color="danger">
         {message}

@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 import { Banner, Button, Column, type ButtonProps } from '@/components/ui';
 import type { ApiForm } from '@/hooks/useApiForm';
+import { useScreenReaderAlert } from '@/hooks/useScreenReaderAlert';
 
 const InvalidDraftContext = createContext<Set<string> | null>(null);
 
@@ -64,6 +65,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
   ...button
 }: SubmitButtonProps<Input, Output>): ReactNode {
   const { errors, isSubmitting } = useFormState({ control: form.control });
+  useScreenReaderAlert(errors.root?.message);
   return (
     <Column>
       {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { usePalette } from '@/theme';
+import { MAX_FONT_SCALE, usePalette } from '@/theme';
 import { Field, useInputStyles, type InputProps } from './Field';
 
 export interface TextFieldProps
@@ -24,6 +24,9 @@ export function TextBox({
       {...inputProps}
       aria-label={label}
       aria-invalid={Boolean(error)}
+      // Phones ignore aria-invalid.
+      accessibilityHint={error}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onChangeText={onChange}
       placeholderTextColor={palette.quiet}
       keyboardAppearance={palette.isDark ? 'dark' : 'light'}

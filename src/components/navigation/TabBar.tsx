@@ -2,7 +2,9 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
-import { COLUMN_WIDTH, RADIUS, SPACING, createStyles } from '@/theme';
+import { COLUMN_WIDTH, MAX_BAR_FONT_SCALE, RADIUS, SPACING, createStyles } from '@/theme';
+
+const TEXT_PROPS = { variant: 'micro', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 export interface TabItem {
   routeName: string;
@@ -20,6 +22,14 @@ function TabButtons({
   grow,
 }: TabBarProps & { grow?: boolean }): ReactNode {
   const styles = useStyles();
+
+  function pressTab(routeName: string): void {
+    // The selected tab's list scrolls to its top on this event.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return items.map(({ routeName, label, icon, badgeCount = 0 }) => {
     const isSelected = state.routes[state.index]?.name === routeName;
     const color = isSelected ? 'accent' : 'quiet';
@@ -28,18 +38,20 @@ function TabButtons({
         key={routeName}
         role="tab"
         aria-selected={isSelected}
-        onPress={() => navigation.navigate(routeName)}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={label}
+        onPress={() => pressTab(routeName)}
         style={[styles.tab, grow && styles.grow]}
       >
         <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
           <Icon name={icon} color={color} />
         </View>
-        <Text variant="micro" color={color} numberOfLines={1}>
+        <Text {...TEXT_PROPS} color={color} numberOfLines={1}>
           {label}
         </Text>
         {badgeCount > 0 && (
           <View style={styles.badge}>
-            <Text variant="micro" color="onAccent" align="center">
+            <Text {...TEXT_PROPS} color="onAccent" align="center">
               {badgeCount > 99 ? '99+' : badgeCount}
             </Text>
           </View>

@@ -1,7 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import type { PagedQuery } from '@/hooks/useApiQuery';
 import { SPACING } from '@/theme';
+import { SEARCH_LIST_PROPS } from './keyboard';
 import { Column } from './Layout';
 import { QueryView, getUsableData } from './QueryView';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -30,6 +32,8 @@ export function ListScreen<Item>({
   ...frame
 }: ListScreenProps<Item>): ReactNode {
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const list = useRef<FlatList<Item>>(null);
+  useScrollToTop(list);
 
   async function refreshItems(): Promise<void> {
     setIsRefreshing(true);
@@ -40,6 +44,8 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frame}>
       <FlatList
+        {...SEARCH_LIST_PROPS}
+        ref={list}
         data={getUsableData(query)}
         keyExtractor={getKey}
         renderItem={({ item, index }) => renderItem(item, index)}
@@ -63,8 +69,6 @@ export function ListScreen<Item>({
         onRefresh={refreshItems}
         // Lets a keyboard scroll a list that holds no control.
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
         contentContainerStyle={[getScrollContentStyle(frame), styles.content]}
       />
     </ScreenFrame>

@@ -1,10 +1,14 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslation } from '@/i18n';
+import { MAX_BAR_FONT_SCALE } from '@/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 export interface ScreenHeaderProps {
   title: string;
@@ -15,25 +19,28 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+function BackButton({ parentHref }: { parentHref: Href }): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack(parentHref);
+  useAndroidBack(goBack);
+  return <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />;
+}
+
 export function ScreenHeader({
   title,
   subtitle,
   parentHref,
   actions,
 }: ScreenHeaderProps): ReactNode {
-  const { t } = useTranslation();
-  const goBack = useGoBack(parentHref ?? '/');
   return (
     <Row gap="sm">
-      {parentHref ? (
-        <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />
-      ) : null}
+      {parentHref ? <BackButton parentHref={parentHref} /> : null}
       <Column grow gap="none">
-        <Text variant={parentHref ? 'heading' : 'display'} role="heading" numberOfLines={2}>
+        <Text {...TEXT_PROPS} variant={parentHref ? 'heading' : 'display'} role="heading">
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="quiet" numberOfLines={2}>
+          <Text {...TEXT_PROPS} variant="caption" color="quiet">
             {subtitle}
           </Text>
         ) : null}

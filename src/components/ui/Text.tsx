@@ -6,7 +6,14 @@ import {
   type TextStyle,
 } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { TEXT_VARIANTS, createStyles, type Palette, type TextVariant, type Tone } from '@/theme';
+import {
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  createStyles,
+  type Palette,
+  type TextVariant,
+  type Tone,
+} from '@/theme';
 
 export type TextColor = Tone | 'text' | 'quiet' | 'onAccent' | 'court';
 
@@ -42,6 +49,7 @@ export function Text({
   const textAlign = useTextAlign(align);
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         styles.base,

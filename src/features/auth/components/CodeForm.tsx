@@ -2,6 +2,7 @@ import { endpoints, parseSignInCode } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { FormField, SubmitButton, TextField } from '@/components/inputs';
 import { Button, Column, Row, Text } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useTranslation } from '@/i18n';
@@ -24,6 +25,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
     send: ({ code }) => verifyCode.send({ body: { email, code } }),
     onSuccess: (credentials) => storeCredentials(stores, credentials),
   });
+  useAndroidBack(onChangeEmail);
 
   async function resendCode(): Promise<void> {
     const result = await requestCode.sendWithToast(
