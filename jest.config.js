@@ -1,3 +1,5 @@
+const PLATFORMS = ['ios', 'android'];
+
 /** Name prefixes of the packages that ship ES modules or React Native source, which Babel must compile. */
 const UNCOMPILED_PACKAGES = [
   'react-native',
@@ -25,7 +27,19 @@ function createProject(platform) {
   };
 }
 
+/** These tests need PostgreSQL. Jest starts their server only when one of them is selected. */
+function createSeededProject(platform) {
+  return {
+    ...createProject(platform),
+    displayName: `${platform}-seeded`,
+    roots: ['<rootDir>/test/phone'],
+    testMatch: ['**/*.test.ts'],
+    globalSetup: '<rootDir>/test/phone/globalSetup.ts',
+    globalTeardown: '<rootDir>/test/phone/globalTeardown.ts',
+  };
+}
+
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [...PLATFORMS.map(createProject), ...PLATFORMS.map(createSeededProject)],
   testTimeout: 120_000,
 };
