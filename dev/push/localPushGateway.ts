@@ -59,8 +59,8 @@ export function createLocalPushGateway({
             appHandlers.onReady();
             checkNotices();
           },
-          onChange(change) {
-            appHandlers.onChange(change);
+          onChange(change, audienceSize) {
+            appHandlers.onChange(change, audienceSize);
             if (change.topic === 'notice') checkNotices();
           },
         });

@@ -47,7 +47,7 @@ export async function bootstrap(options: BootstrapOptions): Promise<RunningServe
     { logger: toNestLogger(logger), bodyParser: false, abortOnError: false },
   );
   app.setGlobalPrefix('api');
-  await addSecurityHeaders(app, { hasWebApp: webDirectory !== undefined });
+  addSecurityHeaders(app, { hasWebApp: webDirectory !== undefined });
   acceptUploads(app.getHttpAdapter().getInstance(), app.get(TokenService));
   serveOpenApi(app);
   if (webDirectory) {

@@ -1,4 +1,5 @@
 import { DataSource, type DataSourceOptions } from 'typeorm';
+import { PreparingClient } from '#platform/database/prepared-statements';
 import { KEEP_ALIVE_OPTIONS } from '#platform/database/side-pool';
 import type { Settings } from '#platform/settings';
 import * as entities from './entities';
@@ -60,6 +61,7 @@ export function connectDatabase(settings: Settings): Promise<DataSource> {
     connectTimeoutMS: databaseTimeoutMs,
     extra: {
       ...KEEP_ALIVE_OPTIONS,
+      Client: PreparingClient,
       lock_timeout: Math.ceil(databaseTimeoutMs / 2),
       statement_timeout: databaseTimeoutMs,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

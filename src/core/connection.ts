@@ -9,7 +9,8 @@ export interface NetworkMonitor {
 export interface LiveHandlers {
   /** Called after every connection, when changes may have been missed. */
   onReady(): void;
-  onChange(change: LiveChange): void;
+  /** `audienceSize` is about how many clients were told of the same change. */
+  onChange(change: LiveChange, audienceSize: number): void;
   onUnauthenticated(): void;
 }
 

@@ -32,7 +32,7 @@ export function createFakeDevice(server: FakeServer, overrides: Partial<Services
     },
     live: {
       connect(_token, { onChange }) {
-        const listener = (change) => isOnline && onChange(change);
+        const listener = (change) => isOnline && onChange(change, 1);
         server.state.changeListeners.add(listener);
         return () => void server.state.changeListeners.delete(listener);
       },

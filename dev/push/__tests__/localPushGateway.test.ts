@@ -55,7 +55,7 @@ it('passes each message to its handlers', async () => {
 
 it('passes live changes on to the app', async () => {
   const { onChange } = await createFixture().connectGateway();
-  expect(onChange).toHaveBeenCalledWith({ topic: 'notice', ids: [] });
+  expect(onChange).toHaveBeenCalledWith({ topic: 'notice', ids: [] }, 1);
 });
 
 it('skips the notices from before the first connection', async () => {

@@ -1,6 +1,6 @@
 import type { CourtRequest } from '@arba/domain';
 import type { EntityManager } from 'typeorm';
-import { SESSION_ROLE_SQL } from '#modules/sessions/session-access';
+import { SESSION_ROLE_SQL } from '#modules/sessions/session-view-sql';
 import { defineAccess } from '#platform/access';
 
 type RequestRole = CourtRequest['role'];

@@ -1,6 +1,7 @@
 import type { Session } from '@arba/domain';
 import { Controller } from '@nestjs/common';
 import type { ApiError } from '#platform/http/api-error';
+import type { JsonText } from '#platform/http/json-text';
 import { Context, Route, type RequestContext } from '#platform/http/route';
 import { allowSession } from './session-access';
 import { SessionsService } from './sessions.service';
@@ -13,7 +14,9 @@ export class PlacesController {
   constructor(private readonly sessions: SessionsService) {}
 
   @Route('joinSession', allowMembers)
-  joinSession(@Context() context: RequestContext<'joinSession'>): Promise<Session | ApiError> {
+  joinSession(
+    @Context() context: RequestContext<'joinSession'>,
+  ): Promise<JsonText<Session> | ApiError> {
     return this.sessions.joinSession(context);
   }
 

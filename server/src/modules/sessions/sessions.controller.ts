@@ -1,8 +1,9 @@
 import type { Page, Session } from '@arba/domain';
 import { Controller } from '@nestjs/common';
+import type { JsonText } from '#platform/http/json-text';
 import { Context, Route, type RequestContext } from '#platform/http/route';
 import { allowSession } from './session-access';
-import { getSessionView, listSessionViews } from './session-views';
+import { getSessionJson, listSessionViews } from './session-views';
 import { SessionsService } from './sessions.service';
 
 @Controller()
@@ -15,13 +16,15 @@ export class SessionsController {
   }
 
   @Route('listSessions', 'signedIn')
-  listSessions(@Context() context: RequestContext<'listSessions'>): Promise<Page<Session>> {
+  listSessions(
+    @Context() context: RequestContext<'listSessions'>,
+  ): Promise<JsonText<Page<Session>>> {
     return listSessionViews(context);
   }
 
   @Route('getSession', allowSession('admin', 'player', 'formerMember'))
-  getSession(@Context() context: RequestContext<'getSession'>): Promise<Session> {
-    return getSessionView(context, context.params.id);
+  getSession(@Context() context: RequestContext<'getSession'>): Promise<JsonText<Session>> {
+    return getSessionJson(context, context.params.id);
   }
 
   @Route('updateSession', allowSession('admin'))

@@ -19,12 +19,13 @@ import { RulesEntity } from '#modules/rules/rules.entity';
 import { requireRole } from '#platform/access';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
+import type { JsonText } from '#platform/http/json-text';
 import type { CallerContext, RequestContext } from '#platform/http/route';
 import { GameMembershipEntity } from './game-membership.entity';
 import { SessionCommandsService } from './session-commands.service';
 import { findSessionMemberIds } from './session-members';
 import { lockSession, toSessionColumns } from './session-storage';
-import { getSessionView } from './session-views';
+import { getSessionJson, getSessionView } from './session-views';
 import { SessionEntity } from './session.entity';
 
 /** The context of a route under `/sessions/:id`. */
@@ -99,14 +100,14 @@ export class SessionsService {
   }
 
   /** The standby place is kept when the answer is `session_full`, so that error is not thrown. */
-  async joinSession(context: RequestContext<'joinSession'>): Promise<Session | ApiError> {
-    const { userId, body } = context;
-    const session = await this.runCommands(context, { type: 'join', userId });
+  async joinSession(context: RequestContext<'joinSession'>): Promise<JsonText<Session> | ApiError> {
+    const { userId, params, body } = context;
+    const session = await this.commands.applyCommands(context, params.id, { type: 'join', userId });
     const signup = session.signups.find((entry) => entry.userId === userId);
     const isUnexpectedStandby = body.expect === 'confirmed' && signup?.status === 'standby';
     return isUnexpectedStandby
       ? new ApiError('session_full', { position: signup.position })
-      : session;
+      : getSessionJson(context, params.id);
   }
 
   /** Finishes or corrects a session, after checking that every marked person belongs to it. */

@@ -2,8 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { addMinutesTo } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
-import { DataSource, LessThan, MoreThan } from 'typeorm';
+import { DataSource, LessThan } from 'typeorm';
 import { Clock } from '#platform/clock';
+import { markPrepared } from '#platform/database/prepared-statements';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import { Sweeper } from '#platform/jobs/sweeper';
@@ -15,6 +16,17 @@ import { hashSecret } from './hash-secret';
 const TOKEN_LIFETIME_MIN = 90 * 24 * 60;
 /** Using a token writes its new expiry at most this often. */
 const RENEWAL_INTERVAL_MIN = 24 * 60;
+
+const FIND_TOKEN_SQL = markPrepared(`
+  SELECT id, "userId",
+    "expiresAt" <= $2::timestamptz + interval '${TOKEN_LIFETIME_MIN - RENEWAL_INTERVAL_MIN} minutes' AS "isRenewalDue"
+  FROM auth_tokens WHERE "tokenHash" = $1 AND "expiresAt" > $2`);
+
+interface TokenRow {
+  id: string;
+  userId: string;
+  isRenewalDue: boolean;
+}
 
 export interface Caller {
   userId: string;
@@ -49,14 +61,11 @@ export class TokenService {
     if (typeof token !== 'string') throw new ApiError('unauthenticated');
     const db = this.dataSource.manager;
     const now = this.clock.getNow();
-    const row = await db.findOneBy(AuthTokenEntity, {
-      tokenHash: this.hashSecret(token),
-      expiresAt: MoreThan(now),
-    });
+    const [row]: TokenRow[] = await db.query(FIND_TOKEN_SQL, [this.hashSecret(token), now]);
     if (!row) throw new ApiError('unauthenticated');
 
-    const expiresAt = addMinutesTo(now, TOKEN_LIFETIME_MIN);
-    if (addMinutesTo(row.expiresAt, RENEWAL_INTERVAL_MIN) <= expiresAt) {
+    if (row.isRenewalDue) {
+      const expiresAt = addMinutesTo(now, TOKEN_LIFETIME_MIN);
       await db.update(AuthTokenEntity, { id: row.id }, { expiresAt });
     }
     return { userId: row.userId, tokenId: row.id };

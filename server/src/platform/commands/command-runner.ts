@@ -1,14 +1,24 @@
 import { addMinutesTo } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import { LessThan } from 'typeorm';
+import { markPrepared } from '#platform/database/prepared-statements';
 import { Transactions } from '#platform/database/transactions';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
+import { serializeBody } from '#platform/http/json-text';
 import { Sweeper } from '#platform/jobs/sweeper';
 import type { CommandIdentity } from './command-identity';
 import { IdempotencyKeyEntity } from './idempotency-key.entity';
 
 const KEY_RETENTION_MIN = 14 * 24 * 60;
+
+const CLAIM_KEY_SQL = markPrepared(`
+  INSERT INTO idempotency_keys ("userId", key, "requestHash", status, body, "createdAt")
+  VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING RETURNING key`);
+
+const STORE_RESPONSE_SQL = markPrepared(
+  'UPDATE idempotency_keys SET status = $3, body = $4 WHERE "userId" = $1 AND key = $2',
+);
 
 export interface CommandResponse {
   status: number;
@@ -39,20 +49,23 @@ export class CommandRunner {
 
   async run(
     identity: CommandIdentity,
+    resourceId: string | undefined,
     handle: (work: UnitOfWork) => Promise<unknown>,
   ): Promise<CommandResponse> {
     const { userId, key } = identity;
-    try {
-      return await this.transactions.run(userId, async (work) => {
-        const firstResponse = await this.claimKey(work, identity, UNANSWERED);
-        if (firstResponse) return firstResponse;
+    const runOnce = async (work: UnitOfWork): Promise<CommandResponse> => {
+      const firstResponse = await this.claimKey(work, identity, UNANSWERED);
+      if (firstResponse) return firstResponse;
 
-        const result = await handle(work);
-        const { status, body } =
-          result instanceof ApiError ? result : { status: 200, body: result ?? {} };
-        await work.db.update(IdempotencyKeyEntity, { userId, key }, { status, body });
-        return { status, body };
-      });
+      const result = await handle(work);
+      const { status, body } =
+        result instanceof ApiError ? result : { status: 200, body: result ?? {} };
+      await work.db.query(STORE_RESPONSE_SQL, [userId, key, status, serializeBody(body)]);
+      return { status, body };
+    };
+
+    try {
+      return await this.transactions.run(userId, runOnce, resourceId);
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
       const work = this.transactions.createAutocommitWork(userId);
@@ -66,20 +79,13 @@ export class CommandRunner {
    */
   private async claimKey(
     { db, now }: UnitOfWork,
-    identity: CommandIdentity,
+    { userId, key, requestHash }: CommandIdentity,
     { status, body }: CommandResponse,
   ): Promise<CommandResponse | null> {
-    const inserted = await db
-      .createQueryBuilder()
-      .insert()
-      .into(IdempotencyKeyEntity)
-      .values({ ...identity, status, body, createdAt: now })
-      .orIgnore()
-      .returning('status')
-      .execute();
-    if (inserted.raw.length > 0) return null;
+    const row = [userId, key, requestHash, status, serializeBody(body), now];
+    const insertedRows: unknown[] = await db.query(CLAIM_KEY_SQL, row);
+    if (insertedRows.length > 0) return null;
 
-    const { userId, key, requestHash } = identity;
     const stored = await db.findOneByOrFail(IdempotencyKeyEntity, { userId, key });
     return stored.requestHash === requestHash ? stored : new ApiError('idempotency_key_reused');
   }

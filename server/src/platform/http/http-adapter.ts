@@ -1,12 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@arba/domain';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
-import type { FastifyBaseLogger } from 'fastify';
+import {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import type { Clock } from '#platform/clock';
 import type { Settings } from '#platform/settings';
 
 /** How long a client may take to send a request; enough for an image on a slow connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Logs one line for each request instead of Fastify's two. */
+class SingleLineLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'incoming request');
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
+  }
+}
 
 export function createHttpAdapter(
   settings: Settings,
@@ -15,6 +37,7 @@ export function createHttpAdapter(
 ): FastifyAdapter {
   const adapter = new FastifyAdapter({
     loggerInstance: logger,
+    logController: new SingleLineLogController(),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,

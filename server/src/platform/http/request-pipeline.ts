@@ -6,7 +6,7 @@ import {
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import type { FastifyReply } from 'fastify';
-import { from, lastValueFrom, type Observable } from 'rxjs';
+import { from, lastValueFrom, map, type Observable } from 'rxjs';
 import { requireRole, type RoleResolver } from '#platform/access';
 import { TokenService } from '#platform/auth/token.service';
 import { CommandRunner } from '#platform/commands/command-runner';
@@ -14,8 +14,15 @@ import { identifyCommand } from '#platform/commands/command-identity';
 import { Transactions } from '#platform/database/transactions';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from './api-error';
+import { JsonText } from './json-text';
 import { parseInput } from './parse-input';
 import { RouteMetadata, type RoutedRequest } from './route';
+
+function toPayload(reply: FastifyReply, body: unknown): unknown {
+  if (!(body instanceof JsonText)) return body;
+  void reply.type('application/json; charset=utf-8');
+  return Buffer.from(body.text);
+}
 
 /** The one path of every API request: sign-in check, validation, command runner, access, handler. */
 @Injectable()
@@ -28,7 +35,8 @@ export class RequestPipeline implements NestInterceptor {
   ) {}
 
   intercept(execution: ExecutionContext, next: CallHandler): Observable<unknown> {
-    return from(this.handleRequest(execution, next));
+    const reply = execution.switchToHttp().getResponse<FastifyReply>();
+    return from(this.handleRequest(execution, next)).pipe(map((body) => toPayload(reply, body)));
   }
 
   private async handleRequest(execution: ExecutionContext, next: CallHandler): Promise<unknown> {
@@ -66,7 +74,8 @@ export class RequestPipeline implements NestInterceptor {
       return authorizeAndHandle(this.transactions.createAutocommitWork(caller.userId));
     }
     const identity = identifyCommand(caller.userId, request, input);
-    const { status, body } = await this.commandRunner.run(identity, authorizeAndHandle);
+    const resourceId = input.params?.id?.toString();
+    const { status, body } = await this.commandRunner.run(identity, resourceId, authorizeAndHandle);
     execution.switchToHttp().getResponse<FastifyReply>().status(status);
     return body;
   }

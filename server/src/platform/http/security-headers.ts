@@ -1,5 +1,5 @@
-import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import helmet, { type HelmetOptions } from 'helmet';
 import { IdentityProvider } from '#platform/auth/identity-provider';
 import { Settings } from '#platform/settings';
 
@@ -9,7 +9,7 @@ const NONE = "'none'";
 function createWebAppPolicy(
   publicUrl: string,
   provider: IdentityProvider,
-): FastifyHelmetOptions['contentSecurityPolicy'] {
+): HelmetOptions['contentSecurityPolicy'] {
   const socketOrigin = publicUrl.replace(/^http/, 'ws');
   return {
     useDefaults: false,
@@ -29,16 +29,21 @@ function createWebAppPolicy(
 }
 
 /** The content policy is written for the exported web app, so it is sent only with `hasWebApp`. */
-export async function addSecurityHeaders(
+export function addSecurityHeaders(
   app: NestFastifyApplication,
   { hasWebApp }: { hasWebApp: boolean },
-): Promise<void> {
+): void {
   const { publicUrl } = app.get(Settings);
-  await app.register(helmet, {
+  // @fastify/helmet would build this middleware again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: hasWebApp && createWebAppPolicy(publicUrl, app.get(IdentityProvider)),
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
     // Any opener policy would cut the external sign-in pop-up off from the page that opened it.
     crossOriginOpenerPolicy: false,
   });
+  const fastify = app.getHttpAdapter().getInstance();
+  fastify.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
 }

@@ -1,6 +1,7 @@
 import type { LiveChange } from '@arba/domain';
 import pg from 'pg';
 import type { EntityManager } from 'typeorm';
+import { markPrepared } from '#platform/database/prepared-statements';
 import type { Logger } from '#platform/logger';
 
 const CHANNEL = 'arba_live';
@@ -10,8 +11,11 @@ const KEEP_ALIVE_DELAY_MS = 30_000;
 /** A NOTIFY payload holds under 8,000 bytes, which fits two lists of this many uuids. */
 const MAX_IDS_PER_LIST = 100;
 
+const NOTIFY_SQL = markPrepared('SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload');
+
 export type LiveMessage =
-  { type: 'change'; roomIds: string[]; change: LiveChange } | { type: 'reconnect'; userId: string };
+  | { type: 'change'; roomIds: string[]; roomBatchCount: number; change: LiveChange }
+  | { type: 'reconnect'; userId: string };
 
 function splitIds(ids: string[]): string[][] {
   if (ids.length <= MAX_IDS_PER_LIST) return [ids];
@@ -20,10 +24,12 @@ function splitIds(ids: string[]): string[][] {
 
 /** Divides a change among as many messages as the payload limit requires. */
 export function toChangeMessages(roomIds: string[], { topic, ids }: LiveChange): LiveMessage[] {
-  return splitIds(roomIds).flatMap((roomBatch) =>
+  const roomBatches = splitIds(roomIds);
+  return roomBatches.flatMap((roomBatch) =>
     splitIds(ids).map((idBatch) => ({
       type: 'change',
       roomIds: roomBatch,
+      roomBatchCount: roomBatches.length,
       change: { topic, ids: idBatch },
     })),
   );
@@ -31,10 +37,7 @@ export function toChangeMessages(roomIds: string[], { topic, ids }: LiveChange):
 
 /** PostgreSQL delivers `messages` to every listening process if, and only if, `db` commits. */
 export async function sendLiveMessages(db: EntityManager, messages: LiveMessage[]): Promise<void> {
-  await db.query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload', [
-    CHANNEL,
-    messages.map((message) => JSON.stringify(message)),
-  ]);
+  await db.query(NOTIFY_SQL, [CHANNEL, messages.map((message) => JSON.stringify(message))]);
 }
 
 interface ListenerHandlers {

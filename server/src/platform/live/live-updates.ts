@@ -1,4 +1,4 @@
-import type { LiveChange } from '@arba/domain';
+import { sumBy, type LiveChange } from '@arba/domain';
 import {
   Inject,
   Injectable,
@@ -78,8 +78,11 @@ export class LiveUpdates implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   private deliverMessage(message: LiveMessage): void {
-    if (message.type === 'change') this.io.to(message.roomIds).emit('change', message.change);
-    else this.io.in(message.userId).disconnectSockets(true);
+    if (message.type === 'reconnect') return this.io.in(message.userId).disconnectSockets(true);
+    const { roomIds, change } = message;
+    // Clients spread their reads over a time that grows with this number.
+    const audienceSize = sumBy(roomIds, (id) => this.io.sockets.adapter.rooms.get(id)?.size ?? 0);
+    this.io.to(roomIds).emit('change', change, audienceSize * message.roomBatchCount);
   }
 
   private async joinRooms(socket: Socket): Promise<void> {

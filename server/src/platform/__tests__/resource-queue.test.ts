@@ -1,0 +1,44 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { ResourceQueue } from '../database/resource-queue';
+
+const TIMEOUT_MS = 1_000;
+
+/** A queue in which two tasks on `session-1` run until `release` is called. */
+function createBusyQueue() {
+  const queue = new ResourceQueue(TIMEOUT_MS);
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  void queue.run('session-1', () => released);
+  void queue.run('session-1', () => released);
+  return { queue, release };
+}
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+it('starts a third task on a resource only when an earlier one ends', async () => {
+  const { queue, release } = createBusyQueue();
+  const task = vi.fn(async () => 'done');
+
+  const result = queue.run('session-1', task);
+  await vi.advanceTimersByTimeAsync(TIMEOUT_MS - 1);
+  expect(task).not.toHaveBeenCalled();
+  release();
+
+  expect(await result).toBe('done');
+});
+
+it('does not delay a task on another resource', async () => {
+  const { queue } = createBusyQueue();
+
+  expect(await queue.run('session-2', async () => 'done')).toBe('done');
+});
+
+it('answers 503 to a task that has waited for the timeout', async () => {
+  const { queue } = createBusyQueue();
+
+  const outcome = queue.run('session-1', vi.fn()).catch((error) => error);
+  await vi.advanceTimersByTimeAsync(TIMEOUT_MS);
+
+  expect(await outcome).toMatchObject({ status: 503 });
+});
