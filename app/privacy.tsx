@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/account/screens/PrivacyScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('PrivacyScreen');

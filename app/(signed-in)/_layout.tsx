@@ -1,13 +1,3 @@
-import type { ReactNode } from 'react';
-import { AuthGate } from '@/features/auth/components/AuthGate';
-import { BackgroundTasks } from '@/features/shell/components/BackgroundTasks';
-import { ScreenStack } from '@/features/shell/components/ScreenStack';
+import { getScreen } from '@/features/shell/getScreen';
 
-export default function SignedInLayout(): ReactNode {
-  return (
-    <AuthGate>
-      <BackgroundTasks />
-      <ScreenStack />
-    </AuthGate>
-  );
-}
+export default getScreen('SignedInLayout');

@@ -1,1 +1,3 @@
-export { EnterInviteScreen as default } from '@/features/invites/screens/EnterInviteScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('EnterInviteScreen');

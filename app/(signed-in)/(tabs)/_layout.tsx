@@ -1,1 +1,3 @@
-export { PlayerTabs as default } from '@/features/shell/screens/PlayerTabs';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('PlayerTabs');

@@ -1,1 +1,3 @@
-export { GroupsScreen as default } from '@/features/groups/screens/GroupsScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GroupsScreen');

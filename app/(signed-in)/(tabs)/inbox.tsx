@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/features/inbox/screens/InboxScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('InboxScreen');

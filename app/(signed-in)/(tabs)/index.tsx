@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '@/features/home/screens/HomeScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('HomeScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/profile/screens/ProfileScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('ProfileScreen');

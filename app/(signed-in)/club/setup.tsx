@@ -1,1 +1,3 @@
-export { ClubSetupScreen as default } from '@/features/clubs/screens/ClubSetupScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('ClubSetupScreen');

@@ -1,1 +1,3 @@
-export { NewGroupScreen as default } from '@/features/groups/screens/NewGroupScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('NewGroupScreen');

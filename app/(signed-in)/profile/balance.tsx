@@ -1,1 +1,3 @@
-export { BalanceScreen as default } from '@/features/profile/screens/BalanceScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('BalanceScreen');

@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '@/features/account/screens/EditProfileScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('EditProfileScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/features/profile/screens/HistoryScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('HistoryScreen');

@@ -1,1 +1,3 @@
-export { ReliabilityScreen as default } from '@/features/profile/screens/ReliabilityScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('ReliabilityScreen');

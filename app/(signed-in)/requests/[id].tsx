@@ -1,1 +1,3 @@
-export { RequestScreen as default } from '@/features/bookings/screens/RequestScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('RequestScreen');

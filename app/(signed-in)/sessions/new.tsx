@@ -1,1 +1,3 @@
-export { NewSessionScreen as default } from '@/features/sessionForm/screens/NewSessionScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('NewSessionScreen');

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/features/account/screens/AccountScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('AccountScreen');

@@ -1,1 +1,3 @@
-export { AppearanceScreen as default } from '@/features/appearance/screens/AppearanceScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('AppearanceScreen');

@@ -1,1 +1,3 @@
-export { EmailSettingsScreen as default } from '@/features/inbox/screens/EmailSettingsScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('EmailSettingsScreen');

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '@/features/reminders/screens/RemindersScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('RemindersScreen');

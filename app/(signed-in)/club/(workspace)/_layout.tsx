@@ -1,1 +1,3 @@
-export { ClubWorkspace as default } from '@/features/clubs/screens/ClubWorkspace';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('ClubWorkspace');

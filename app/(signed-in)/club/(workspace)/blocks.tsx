@@ -1,1 +1,3 @@
-export { BlocksScreen as default } from '@/features/availability/screens/BlocksScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('BlocksScreen');

@@ -1,1 +1,3 @@
-export { DeskScreen as default } from '@/features/desk/screens/DeskScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('DeskScreen');

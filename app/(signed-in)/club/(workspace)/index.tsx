@@ -1,1 +1,3 @@
-export { GridScreen as default } from '@/features/availability/screens/GridScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GridScreen');

@@ -1,1 +1,3 @@
-export { RatesScreen as default } from '@/features/availability/screens/RatesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('RatesScreen');

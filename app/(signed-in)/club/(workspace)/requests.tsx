@@ -1,1 +1,3 @@
-export { RequestInboxScreen as default } from '@/features/bookings/screens/RequestInboxScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('RequestInboxScreen');

@@ -1,1 +1,3 @@
-export { ClubSettingsScreen as default } from '@/features/clubs/screens/ClubSettingsScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('ClubSettingsScreen');

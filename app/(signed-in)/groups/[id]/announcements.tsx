@@ -1,1 +1,3 @@
-export { GroupAnnouncementsScreen as default } from '@/features/announcements/screens/GroupAnnouncementsScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GroupAnnouncementsScreen');

@@ -1,1 +1,3 @@
-export { GroupScreen as default } from '@/features/groups/screens/GroupScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GroupScreen');

@@ -1,1 +1,3 @@
-export { GroupInvitesScreen as default } from '@/features/invites/screens/GroupInvitesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GroupInvitesScreen');

@@ -1,1 +1,3 @@
-export { LedgerScreen as default } from '@/features/ledger/screens/LedgerScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('LedgerScreen');

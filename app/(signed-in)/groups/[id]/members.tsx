@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '@/features/groups/screens/MembersScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('MembersScreen');

@@ -1,1 +1,3 @@
-export { SessionAnnouncementsScreen as default } from '@/features/announcements/screens/SessionAnnouncementsScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('SessionAnnouncementsScreen');

@@ -1,1 +1,3 @@
-export { SessionAuditScreen as default } from '@/features/audit/screens/AuditScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('SessionAuditScreen');

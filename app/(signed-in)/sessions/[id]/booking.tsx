@@ -1,1 +1,3 @@
-export { SessionBookingScreen as default } from '@/features/bookings/screens/SessionBookingScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('SessionBookingScreen');

@@ -1,1 +1,3 @@
-export { DrawScreen as default } from '@/features/draws/screens/DrawScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('DrawScreen');

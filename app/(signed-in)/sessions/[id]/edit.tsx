@@ -1,1 +1,3 @@
-export { EditSessionScreen as default } from '@/features/sessionForm/screens/EditSessionScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('EditSessionScreen');

@@ -1,1 +1,3 @@
-export { GameDayScreen as default } from '@/features/gameDay/screens/GameDayScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GameDayScreen');

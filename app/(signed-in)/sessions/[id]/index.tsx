@@ -1,1 +1,3 @@
-export { SessionScreen as default } from '@/features/sessions/screens/SessionScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('SessionScreen');

@@ -1,1 +1,3 @@
-export { GameInvitesScreen as default } from '@/features/friendGames/screens/GameInvitesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GameInvitesScreen');

@@ -1,1 +1,3 @@
-export { PlayersScreen as default } from '@/features/attendance/screens/PlayersScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('PlayersScreen');

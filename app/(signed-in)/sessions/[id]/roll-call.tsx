@@ -1,1 +1,3 @@
-export { RollCallScreen as default } from '@/features/attendance/screens/RollCallScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('RollCallScreen');

@@ -1,1 +1,3 @@
-export { SplitScreen as default } from '@/features/ledger/screens/SplitScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('SplitScreen');

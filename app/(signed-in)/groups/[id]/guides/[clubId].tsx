@@ -1,1 +1,3 @@
-export { GuideScreen as default } from '@/features/guides/screens/GuideScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GuideScreen');

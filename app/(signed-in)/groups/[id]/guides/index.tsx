@@ -1,1 +1,3 @@
-export { GuidesScreen as default } from '@/features/guides/screens/GuidesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GuidesScreen');

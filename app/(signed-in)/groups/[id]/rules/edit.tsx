@@ -1,1 +1,3 @@
-export { EditRulesScreen as default } from '@/features/rules/screens/EditRulesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('EditRulesScreen');

@@ -1,1 +1,3 @@
-export { RulesScreen as default } from '@/features/rules/screens/RulesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('RulesScreen');

@@ -1,0 +1,50 @@
+import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import { FailureState, Screen, Skeleton } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import type * as screenRegistry from './screenRegistry';
+
+interface ChunkState {
+  screens?: typeof screenRegistry;
+  hasFailed?: boolean;
+}
+
+const chunk = createStore<ChunkState>(() => ({}));
+
+function loadChunk(): void {
+  import('./screenRegistry').then(
+    (screens) => chunk.setState({ screens }),
+    () => chunk.setState({ hasFailed: true }),
+  );
+}
+
+function ChunkLoader(): ReactNode {
+  const { t } = useTranslation();
+  const hasFailed = useStore(chunk, (state) => state.hasFailed);
+  useEffect(loadChunk, []);
+  return (
+    <Screen title={t('common.appName')}>
+      {hasFailed ? (
+        // A reload also recovers when a new release has replaced the chunk.
+        <FailureState
+          failure={{ status: 0, code: 'unreachable' }}
+          onRetry={() => location.reload()}
+        />
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+}
+
+/**
+ * The component of a route, from the chunk that holds all of them. `React.lazy` would suspend on
+ * each screen's first render even after the chunk has loaded, and hold its fallback for 300 ms.
+ */
+export function getScreen(name: keyof typeof screenRegistry): ComponentType {
+  return function LazyScreen(): ReactNode {
+    const LoadedScreen = useStore(chunk, (state) => state.screens?.[name]);
+    return LoadedScreen ? <LoadedScreen /> : <ChunkLoader />;
+  };
+}
