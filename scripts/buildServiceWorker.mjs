@@ -1,9 +1,26 @@
-// Adds sw.js to the exported web app, so that the app starts without a network.
+// Adds sw.js to the exported web app, so that the app starts without waiting for the network.
 import { generateSW } from 'workbox-build';
 
 const WEB_DIRECTORY = 'dist/web';
 
 // Workbox copies the source of the functions below into sw.js, so they can use no outer variable.
+
+/**
+ * Answers every route with the installed release's page. A revalidated copy of the same page is
+ * preferred, because its Content-Security-Policy header follows the server's current settings.
+ */
+const pagePlugin = {
+  cacheKeyWillBeUsed: async () => '/',
+  requestWillFetch: async () => new Request('/'),
+  cachedResponseWillBeUsed: async ({ cachedResponse }) => {
+    const precachedResponse = await caches.match('/index.html', { ignoreSearch: true });
+    const [cachedHtml, precachedHtml] = await Promise.all(
+      [cachedResponse, precachedResponse].map((response) => response?.clone().text()),
+    );
+    return cachedHtml === precachedHtml ? cachedResponse : precachedResponse;
+  },
+};
+
 const { count, warnings } = await generateSW({
   swDest: `${WEB_DIRECTORY}/sw.js`,
   globDirectory: WEB_DIRECTORY,
@@ -15,28 +32,15 @@ const { count, warnings } = await generateSW({
   inlineWorkboxRuntime: true,
   sourcemap: false,
   clientsClaim: true,
-  // An open tab keeps the worker, and so the route chunks, of the release that it started with.
-  skipWaiting: false,
-  // Pages come from the server whenever it answers, so a new release shows on the next load.
+  // A new release installs in the background, and shows on the next load.
+  skipWaiting: true,
   directoryIndex: null,
   runtimeCaching: [
     {
       urlPattern: ({ request, url }) =>
-        request.mode === 'navigate' && !url.pathname.startsWith('/api/'),
-      handler: 'NetworkOnly',
-      options: {
-        precacheFallback: { fallbackURL: 'index.html' },
-        plugins: [
-          {
-            requestWillFetch: async ({ request }) => {
-              const timeoutMs = 4_000;
-              return new Request(request, { signal: AbortSignal.timeout(timeoutMs) });
-            },
-            fetchDidSucceed: async ({ response }) =>
-              response.status >= 500 ? Response.error() : response,
-          },
-        ],
-      },
+        request.mode === 'navigate' && !/^\/(api|\.well-known)\//.test(url.pathname),
+      handler: 'StaleWhileRevalidate',
+      options: { cacheName: 'page', plugins: [pagePlugin] },
     },
   ],
 });
