@@ -8,6 +8,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { toStorageItem } from '../support/deviceStorage';
 import { TEST_START } from '../support/testClock';
 import { startTestServer, type TestServer, type TestUser } from '../support/testServer';
 
@@ -27,10 +28,6 @@ interface OpenOptions extends BrowserContextOptions {
 /** Opens `path` in a browser context of its own, signed in as `user` unless that is null. */
 type OpenApp = (user: TestUser | null, path?: string, options?: OpenOptions) => Promise<Page>;
 
-function toStorageItem(name: string, state: object) {
-  return { name: `arba.${name}`, value: JSON.stringify({ state, version: 1 }) };
-}
-
 async function createDeviceStorage(
   server: TestServer,
   user: TestUser | null,
@@ -44,6 +41,10 @@ async function createDeviceStorage(
   ];
 }
 
+export async function startReleaseServer(options: Parameters<typeof startTestServer>[1]) {
+  return startTestServer(await import(pathToFileURL('dist/server/bootstrap.mjs').href), options);
+}
+
 export const test = base.extend<
   { openApp: OpenApp },
   { server: TestServer; serverVariables: Record<string, string> }
@@ -52,8 +53,7 @@ export const test = base.extend<
 
   server: [
     async ({ serverVariables }, provide) => {
-      const releaseBuild = await import(pathToFileURL('dist/server/bootstrap.mjs').href);
-      const server = await startTestServer(releaseBuild, {
+      const server = await startReleaseServer({
         webDirectory: resolve('dist/web'),
         variables: serverVariables,
       });

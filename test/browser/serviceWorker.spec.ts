@@ -1,6 +1,12 @@
+import { cp, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { startServerProcess } from '../support/serverProcess';
-import { expect, getButton, getVisibleText, test } from './fixtures';
+import { expect, getButton, startReleaseServer, test } from './fixtures';
 import { waitForServiceWorker } from './offlineSteps';
+
+async function replaceInFile(path: string, text: string, replacement: string) {
+  await writeFile(path, (await readFile(path, 'utf8')).replace(text, replacement));
+}
 
 test('the app starts from the service worker while the server is down', async ({
   server,
@@ -36,14 +42,42 @@ test('the service worker caches nothing from the API', async ({ server, openApp 
   expect(cachedPaths.filter((path) => path.startsWith('/api/'))).toEqual([]);
 });
 
-test('a new release shows on the next load', async ({ openApp }) => {
-  const page = await openApp(null, '/', { serviceWorkers: 'allow' });
+test('a new release installs in the background and shows on the next load', async ({ openApp }) => {
+  const webDirectory = test.info().outputPath('web');
+  await cp('dist/web', webDirectory, { recursive: true });
+  const server = await startReleaseServer({ webDirectory });
+  const page = await openApp(null, '/', { baseURL: server.origin, serviceWorkers: 'allow' });
   await waitForServiceWorker(page);
-  await page
-    .context()
-    .route('/', (route) => route.fulfill({ contentType: 'text/html', body: 'Next release' }));
+  await replaceInFile(join(webDirectory, 'index.html'), '<body', '<body data-release="next"');
+  await replaceInFile(join(webDirectory, 'sw.js'), '"index.html",revision:"', '$&next');
+  await page.evaluate(async () => {
+    const { serviceWorker } = navigator;
+    const takeover = new Promise((resolve) => (serviceWorker.oncontrollerchange = resolve));
+    await (await serviceWorker.ready).update();
+    await takeover;
+  });
+  await waitForServiceWorker(page).finally(() => server.stop());
 
   await page.reload();
 
-  await expect(getVisibleText(page, 'Next release')).toBeVisible();
+  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+});
+
+test('a failed download of the screens can be retried', async ({ openApp }) => {
+  const page = await openApp(null, '/manifest.json');
+  await page.route('**/screenRegistry-*.js', (route) => route.abort(), { times: 1 });
+  await page.goto('/');
+
+  await getButton(page, 'Try again').click();
+
+  await expect(getButton(page, 'Send code')).toBeVisible();
+});
+
+test('scripts are sent compressed', async ({ openApp }) => {
+  const page = await openApp(null, '/manifest.json');
+  const script = page.waitForResponse('**/index-*.js');
+
+  await page.goto('/');
+
+  expect((await script).headers()['content-encoding']).toBe('br');
 });

@@ -14,6 +14,7 @@ export async function serveWebApp(
   await app.register(fastifyStatic, {
     root: webDirectory,
     wildcard: false,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, filePath) => {
       const isHashed = HASHED_FILE_PATH.test(filePath.slice(webDirectory.length - 1));
