@@ -1,4 +1,4 @@
-import { QueryRunnerAlreadyReleasedError } from 'typeorm';
+import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 
 /**
  * SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources), 55 (lock timeout) and
@@ -17,6 +17,7 @@ export function isTransientDatabaseError(error: unknown): boolean {
   return (
     // TypeORM releases a transaction's query runner when its connection fails.
     error instanceof QueryRunnerAlreadyReleasedError ||
+    error instanceof QueryRunnerProviderAlreadyReleasedError ||
     TRANSIENT_SQLSTATE.test(code) ||
     SOCKET_ERROR_CODE.test(code) ||
     CONNECTION_ERROR_MESSAGE.test(error.message)
