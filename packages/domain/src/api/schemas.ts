@@ -13,8 +13,8 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** Accepts any UTC offset and outputs the canonical UTC form. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((text) => SUPPORTED_YEAR.test(text), { ...reportAs('invalid_value'), abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .refine((text) => SUPPORTED_YEAR.test(text), { ...reportAs('invalid_value'), abort: true });
 
 export const gstDateSchema = z.iso
   .date()
