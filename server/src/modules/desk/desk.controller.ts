@@ -3,7 +3,8 @@ import { Controller } from '@nestjs/common';
 import { CourtRequestEntity } from '#modules/bookings/court-request.entity';
 import { findRequestRole } from '#modules/bookings/request-access';
 import { allowClub, isClubStaff } from '#modules/clubs/club-access';
-import { defineAccess } from '#platform/access';
+import { SignupEntity } from '#modules/sessions/signup.entity';
+import { defineAccess, requireChild } from '#platform/access';
 import { Context, Route, type RequestContext } from '#platform/http/route';
 import { DeskService } from './desk.service';
 
@@ -12,6 +13,11 @@ const allowDesk = defineAccess(async (db, userId, { id }) => {
   const request = await db.findOneBy(CourtRequestEntity, { id });
   const isStaff = request && (await isClubStaff(db, userId, request.clubId));
   return isStaff ? 'staff' : findRequestRole(db, userId, id);
+});
+
+const allowDeskOfPlayer = requireChild(allowDesk('staff'), async (db, { id, playerId }) => {
+  const { sessionId } = await db.findOneByOrFail(CourtRequestEntity, { id });
+  return db.existsBy(SignupEntity, { sessionId, userId: playerId });
 });
 
 @Controller()
@@ -23,17 +29,17 @@ export class DeskController {
     return this.desk.getDeskDay(context);
   }
 
-  @Route('checkInAtDesk', allowDesk('staff'))
+  @Route('checkInAtDesk', allowDeskOfPlayer)
   checkInPlayer(@Context() context: RequestContext<'checkInAtDesk'>): Promise<void> {
     return this.desk.checkInPlayer(context);
   }
 
-  @Route('recordDeskReceipt', allowDesk('staff'))
+  @Route('recordDeskReceipt', allowDeskOfPlayer)
   recordReceipt(@Context() context: RequestContext<'recordDeskReceipt'>): Promise<void> {
     return this.desk.recordReceipt(context);
   }
 
-  @Route('removeDeskReceipt', allowDesk('staff'))
+  @Route('removeDeskReceipt', allowDeskOfPlayer)
   removeReceipt(@Context() context: RequestContext<'removeDeskReceipt'>): Promise<void> {
     return this.desk.removeReceipt(context);
   }

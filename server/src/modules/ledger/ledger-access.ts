@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 import { findGroupRole } from '#modules/groups/group-access';
 import { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
 import { findSessionRole } from '#modules/sessions/session-access';
-import { defineAccess } from '#platform/access';
+import { defineAccess, requireChild } from '#platform/access';
 import { ChargeEntity } from './charge.entity';
 
 async function findGameRole(
@@ -15,10 +15,23 @@ async function findGameRole(
   return membership?.role ?? null;
 }
 
+async function findLedgerRole(
+  db: EntityManager,
+  userId: string,
+  ledgerId: string,
+): Promise<GroupRole | null> {
+  return (await findGroupRole(db, userId, ledgerId)) ?? findGameRole(db, userId, ledgerId);
+}
+
 /** The route's `id` names a group or a friend game. */
-export const allowLedger = defineAccess(
-  async (db, userId, { id }) =>
-    (await findGroupRole(db, userId, id)) ?? findGameRole(db, userId, id),
+export const allowLedger = defineAccess((db, userId, { id }) => findLedgerRole(db, userId, id));
+
+/** The route's `userId` must have a charge in the ledger, or be a member. */
+export const allowAdminOfBalance = requireChild(
+  allowLedger('admin'),
+  async (db, { id, userId }) =>
+    (await db.existsBy(ChargeEntity, { ledgerId: id, userId })) ||
+    (await findLedgerRole(db, userId, id)) !== null,
 );
 
 export const allowCharge = defineAccess(async (db, userId, { id }) => {

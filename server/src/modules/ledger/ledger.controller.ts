@@ -10,7 +10,7 @@ import type {
 import { Controller, type StreamableFile } from '@nestjs/common';
 import { allowGroup } from '#modules/groups/group-access';
 import { Context, Route, type RequestContext } from '#platform/http/route';
-import { allowLedger } from './ledger-access';
+import { allowAdminOfBalance, allowLedger } from './ledger-access';
 import { exportLedger } from './ledger-csv';
 import * as views from './ledger-views';
 import { SettlementService } from './settlement.service';
@@ -38,7 +38,7 @@ export class LedgerController {
     return views.listLedgerSessions(context);
   }
 
-  @Route('listLedgerCharges', allowLedger('admin'))
+  @Route('listLedgerCharges', allowAdminOfBalance)
   listLedgerCharges(
     @Context() context: RequestContext<'listLedgerCharges'>,
   ): Promise<Page<LedgerCharge>> {
@@ -50,7 +50,7 @@ export class LedgerController {
     return exportLedger(context);
   }
 
-  @Route('settleBalance', allowLedger('admin'))
+  @Route('settleBalance', allowAdminOfBalance)
   settleBalance(@Context() context: RequestContext<'settleBalance'>): Promise<EntrySelection> {
     return this.settlement.settleBalance(context);
   }
@@ -60,12 +60,12 @@ export class LedgerController {
     return this.settlement.undoChargeEntries(context);
   }
 
-  @Route('declinePaymentClaim', allowLedger('admin'))
+  @Route('declinePaymentClaim', allowAdminOfBalance)
   declinePaymentClaim(@Context() context: RequestContext<'declinePaymentClaim'>): Promise<object> {
     return this.settlement.declinePaymentClaim(context);
   }
 
-  @Route('sendPaymentReminder', allowLedger('admin'))
+  @Route('sendPaymentReminder', allowAdminOfBalance)
   sendPaymentReminder(@Context() context: RequestContext<'sendPaymentReminder'>): Promise<object> {
     return this.settlement.sendPaymentReminder(context);
   }

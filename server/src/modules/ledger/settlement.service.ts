@@ -60,6 +60,7 @@ export class SettlementService {
   async undoChargeEntries(context: RequestContext<'undoChargeEntries'>): Promise<object> {
     const { db, params, body } = context;
     const ledger = await this.lockMatching(db, { ledgerId: params.id, id: In(body.chargeIds) });
+    for (const chargeId of body.chargeIds) requireCharge(ledger.charges, chargeId);
     const charges = undoEntries(ledger.charges, body.chargeIds, body.recordedAt);
     await this.store.saveCharges(context, ledger, charges, 'charge.reopened');
     return {};

@@ -1,10 +1,16 @@
 import type { Page, Person, Session } from '@arba/domain';
 import { Controller } from '@nestjs/common';
+import { requireChild } from '#platform/access';
 import { Context, Route, type RequestContext } from '#platform/http/route';
 import { GuestsService } from './guests.service';
 import { allowSession } from './session-access';
 import { SessionPlayersService } from './session-players.service';
 import { SessionsService } from './sessions.service';
+import { SignupEntity } from './signup.entity';
+
+const allowAdminOfSignup = requireChild(allowSession('admin'), (db, { id, userId }) =>
+  db.existsBy(SignupEntity, { sessionId: id, userId }),
+);
 
 /** What an admin does with other people's places, and a member with their guests'. */
 @Controller()
@@ -27,7 +33,7 @@ export class SessionPlayersController {
     return this.players.addPlayer(context);
   }
 
-  @Route('removeSessionPlayer', allowSession('admin'))
+  @Route('removeSessionPlayer', allowAdminOfSignup)
   removePlayer(@Context() context: RequestContext<'removeSessionPlayer'>): Promise<Session> {
     return this.sessions.runCommands(context, {
       type: 'removePlayer',
@@ -35,7 +41,7 @@ export class SessionPlayersController {
     });
   }
 
-  @Route('checkInSessionPlayer', allowSession('admin'))
+  @Route('checkInSessionPlayer', allowAdminOfSignup)
   checkInPlayer(@Context() context: RequestContext<'checkInSessionPlayer'>): Promise<Session> {
     return this.sessions.runCommands(context, {
       type: 'checkIn',
@@ -44,7 +50,7 @@ export class SessionPlayersController {
     });
   }
 
-  @Route('correctCheckIn', allowSession('admin'))
+  @Route('correctCheckIn', allowAdminOfSignup)
   correctCheckIn(@Context() context: RequestContext<'correctCheckIn'>): Promise<Session> {
     return this.sessions.runCommands(context, {
       type: 'correctCheckIn',
