@@ -168,7 +168,7 @@ describe('settling all for one player', () => {
     const body = await admin.call('settleBalance', { params: playerParams });
     const other = await createGroup(server, { playerCount: 0 });
 
-    await other.admin.call('undoChargeEntries', { params: { id: other.group.id }, body });
+    await other.admin.request('undoChargeEntries', { params: { id: other.group.id }, body });
 
     expect((await player.call('listMyDebts')).items).toEqual([]);
   });
