@@ -9,6 +9,7 @@ import {
 } from 'fastify';
 import type { Clock } from '#platform/clock';
 import type { Settings } from '#platform/settings';
+import { ApiError } from './api-error';
 
 /** How long a client may take to send a request; enough for an image on a slow connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -30,6 +31,12 @@ class SingleLineLogController extends LogController {
   }
 }
 
+/** The router refuses a wrongly encoded or overlong path before any exception filter runs. */
+function refuseMalformedPath(_error: Error, _request: FastifyRequest, reply: FastifyReply): void {
+  const { status, body } = new ApiError('not_found');
+  void reply.status(status).send(body);
+}
+
 export function createHttpAdapter(
   settings: Settings,
   clock: Clock,
@@ -39,6 +46,7 @@ export function createHttpAdapter(
     loggerInstance: logger,
     logController: new SingleLineLogController(),
     genReqId: () => randomUUID(),
+    frameworkErrors: refuseMalformedPath,
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,
