@@ -1,4 +1,4 @@
-import { addMinutesTo } from '@arba/domain';
+import { addDaysTo, addMinutesTo, toGstDate } from '@arba/domain';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { getInstantOnDay, seedSession, type SeededGroup } from './group';
 
@@ -68,7 +68,32 @@ export async function seedOpenSession(group: SeededGroup): Promise<void> {
   const { lina, sara, raj, nadia, jose, farah } = group.people;
   const start = getInstantOnDay(group.server, 5, '20:00');
   const params = await seedSession(group, { start, courts: 2 }, [sara, raj, nadia, jose, farah]);
+  await sara.call('addGuest', { params, body: { displayName: 'Petra', level: 4 } });
   await lina.call('requestCourts', { params });
+}
+
+/** Every Sunday evening, from next week. */
+export async function seedSeries({
+  server,
+  people,
+  groupId,
+  venueId,
+}: SeededGroup): Promise<string> {
+  const { id } = await people.lina.call('createSeries', {
+    params: { id: groupId },
+    body: {
+      clubId: venueId,
+      weekdays: [7],
+      time: '18:00',
+      durationMin: 90,
+      courts: 2,
+      courtCostFils: 48_000,
+      opensDaysBefore: 5,
+      opensTime: '12:00',
+      fromDate: addDaysTo(toGstDate(server.now), 7),
+    },
+  });
+  return id;
 }
 
 export async function seedFriendGame({ server, people, clubId }: SeededGroup): Promise<string> {

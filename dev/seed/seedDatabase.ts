@@ -3,6 +3,7 @@ import {
   seedFullSession,
   seedImminentSession,
   seedOpenSession,
+  seedSeries,
   seedSessionWithOffer,
 } from './comingSessions';
 import { getInstantOnDay, seedGroup, type SeededGroup } from './group';
@@ -12,6 +13,7 @@ import type { SeedServer } from './seedServer';
 
 export interface SeededData extends SeededGroup {
   requestId: string;
+  seriesId: string;
   sessionIds: Record<'finished' | 'imminent' | 'withOffer' | 'full' | 'friendGame', string>;
 }
 
@@ -26,11 +28,17 @@ export async function seedDatabase(server: SeedServer): Promise<SeededData> {
   const withOffer = await seedSessionWithOffer(group);
   const full = await seedFullSession(group);
   await seedOpenSession(group);
+  const seriesId = await seedSeries(group);
   const friendGame = await seedFriendGame(group);
   await group.people.lina.call('createGroupAnnouncement', {
     params: { id: group.groupId },
     body: { text: 'Welcome, Mei and Farah! Warm-up starts ten minutes before every session.' },
   });
 
-  return { ...group, requestId, sessionIds: { finished, imminent, withOffer, full, friendGame } };
+  return {
+    ...group,
+    requestId,
+    seriesId,
+    sessionIds: { finished, imminent, withOffer, full, friendGame },
+  };
 }
