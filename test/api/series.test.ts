@@ -262,6 +262,23 @@ describe('a connected club', () => {
     expect(await countRequests(fixture.club.id)).toBe(5);
   });
 
+  it('keeps the price that it confirmed when the cost of the series changes', async () => {
+    const fixture = await createClubFixture(server, { rateFils: 20_000 });
+    const { sessionParams, updateSeries } = await createSeries(fixture);
+    const sql = 'SELECT id FROM court_requests WHERE "sessionId" = $1';
+    const { rows } = await server.database.query(sql, [sessionParams[0].id]);
+    await fixture.staff.call('confirmRequest', { params: rows[0] });
+
+    await updateSeries({ courtCostFils: 40_000 });
+
+    const sessions = await Promise.all(
+      sessionParams.map((params) => fixture.admin.call('getSession', { params })),
+    );
+    expect(sessions.map(({ courtCostFils }) => courtCostFils)).toEqual([
+      30_000, 40_000, 40_000, 40_000,
+    ]);
+  });
+
   it('is asked when the series moves to it', async () => {
     const { updateSeries } = await createSeries(await createClubFixture(server));
     const { club } = await createConnectedClub(server);

@@ -10,6 +10,13 @@ export const series: Translation<typeof source> = {
     admin: 'جهّز موعدكم المعتاد مرة واحدة، وينشئ أربعة كل جلسة ويخبر الجميع عند فتح التسجيل.',
     player: 'حين يجهّز مشرف موعدًا أسبوعيًا يظهر هنا.',
   },
+  courtsAndCost: {
+    one: 'ملعب واحد بتكلفة %{costFils}',
+    two: 'ملعبان بتكلفة %{costFils}',
+    few: '%{count} ملاعب بتكلفة %{costFils}',
+    many: '%{count} ملعبًا بتكلفة %{costFils}',
+    other: '%{count} ملعب بتكلفة %{costFils}',
+  },
   sameDay: 'في اليوم نفسه',
   daysBefore: {
     one: 'قبل يوم',

@@ -2,7 +2,7 @@ import type { sharing as source } from '@/i18n/en/sharing';
 import type { Translation } from '@/i18n/types';
 
 export const sharing: Translation<typeof source> = {
-  title: 'مشاركة في المحادثة',
+  title: 'شارك الجلسة',
   kind: 'ما تريد مشاركته',
   kinds: { list: 'القائمة', need: 'طلب لاعبين', cost: 'التكلفة' },
   hints: {

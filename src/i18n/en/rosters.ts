@@ -17,6 +17,7 @@ export const rosters = {
     playing: '%{playingCount} of %{capacity} playing',
     standby: '%{standbyCount} on standby',
     hint: 'Nothing is saved yet. Tap a name to change it.',
+    noNames: 'No names were found. Edit the text, or add a skipped line as a player.',
     noChanges: 'The session already matches this list.',
     overflow: {
       one: 'The list has 1 more player than the courts hold, who goes on standby.',
@@ -58,6 +59,7 @@ export const rosters = {
     exclude: 'Leave out',
     search: 'Find another member',
     name: 'Name',
+    level: 'Level',
     section: 'List',
     guests: 'Guests',
     isNew: 'New',

@@ -8,6 +8,7 @@ export const series = {
       'Set up your regular game once. Arba creates each session and tells everyone when sign-up opens.',
     player: 'When an admin sets up a weekly game, it shows here.',
   },
+  courtsAndCost: { one: '1 court for %{costFils}', other: '%{count} courts for %{costFils}' },
   sameDay: 'on the day',
   daysBefore: { one: '1 day before', other: '%{count} days before' },
   openingRule: 'Sign-up opens %{day}, at %{time}',

@@ -43,7 +43,9 @@ export function PasteForm({ session, initialText, onRead }: PasteFormProps): Rea
     send: ({ text: lines }) => matchNames([], listRosterPlayers(lines)),
     onSuccess(rows, { text: lines }): void {
       const skipped = listSkippedText(lines).map((text, index) => ({ key: String(index), text }));
-      const list = { rows, skipped, keptIds: [], reviewedList: getListSnapshot(session) };
+      // Text without a single name is the wrong message, not a list that everyone has left.
+      const keptIds = rows.length === 0 ? session.signups.map(({ userId }) => userId) : [];
+      const list = { rows, skipped, keptIds, reviewedList: getListSnapshot(session) };
       onRead({ text: form.getValues('text'), list });
     },
   });

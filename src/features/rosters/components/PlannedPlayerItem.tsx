@@ -2,6 +2,7 @@ import {
   MAX_LEVEL,
   MIN_LEVEL,
   getMatchedPerson,
+  getNameKey,
   type PlannedPlayer,
   type ReviewRow,
 } from '@arba/domain';
@@ -24,7 +25,7 @@ function LevelButtons({ review, row }: Pick<PlannedPlayerItemProps, 'review' | '
   const { key, name, level } = row;
   const label = t('rosters.row.levelOf', { name });
   return (
-    <Row gap="none">
+    <Row gap="xs">
       <IconButton
         icon="minus"
         color="accent"
@@ -53,7 +54,8 @@ export function PlannedPlayerItem({
   const { id, person, displayName, level, section, sponsorId } = player;
   const sponsor = review.players.find((other) => other.id === sponsorId);
   const isNewRowPlayer = id === row.key;
-  const isRenamed = id === getMatchedPerson(row)?.id && displayName !== row.name;
+  const isRenamed =
+    id === getMatchedPerson(row)?.id && getNameKey(displayName) !== getNameKey(row.name);
 
   return (
     <ListItem

@@ -1,4 +1,6 @@
 import {
+  MAX_LEVEL,
+  MIN_LEVEL,
   canSponsor,
   levelSchema,
   nameSchema,
@@ -12,7 +14,6 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { FormField, StepperField, SubmitButton, TextField } from '@/components/inputs';
 import { Sheet } from '@/components/ui';
-import { LevelField } from '@/features/account/components/LevelField';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useGuardedClose } from '@/hooks/useDiscardGuard';
 import { useTranslation } from '@/i18n';
@@ -68,7 +69,14 @@ export function ReviewRowSheet({ session, review, row, onClose }: ReviewRowSheet
             {(field) => <TextField {...field} label={t('rosters.row.name')} autoCorrect={false} />}
           </FormField>
           <FormField form={form} name="level">
-            {(field) => <LevelField {...field} />}
+            {(field) => (
+              <StepperField
+                {...field}
+                label={t('rosters.row.level')}
+                min={MIN_LEVEL}
+                max={MAX_LEVEL}
+              />
+            )}
           </FormField>
         </>
       )}

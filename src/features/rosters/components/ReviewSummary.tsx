@@ -57,6 +57,9 @@ export function ReviewSummary({ session, review, outcome }: ReviewSummaryProps):
   const isUnchanged = removed.length === 0 && players.every(({ change }) => change === 'none');
   const hasRefusedGuests =
     !session.rules.allowGuests && review.list.rows.some((row) => row.guests > 0);
+  if (review.list.rows.length === 0) {
+    return <Banner tone="warning" message={t('rosters.review.noNames')} />;
+  }
 
   return (
     <>

@@ -27,20 +27,14 @@ export function useShareMessages(
     { params: { id: session.id } },
     { enabled: isFinished(session) },
   );
-  const finalShareFils = charges.data?.working?.find(
-    (entry) => entry.step === 'equalShare',
-  )?.shareFils;
+  const finalWorking = isFinished(session) ? charges.data?.working : undefined;
+  const finalShareFils = finalWorking?.find((entry) => entry.step === 'equalShare')?.shareFils;
 
   const list = { kind: 'list', text: formatListText(translator, session, links) } as const;
   const need = { kind: 'need', text: formatNeedText(translator, session, links) } as const;
   const cost = {
     kind: 'cost',
-    text: formatCostText(
-      translator,
-      session,
-      links,
-      isActive(session) ? undefined : finalShareFils,
-    ),
+    text: formatCostText(translator, session, links, finalShareFils),
   } as const;
 
   if (!isActive(session)) return finalShareFils === undefined ? [list] : [cost, list];

@@ -7,7 +7,7 @@ import { formatOpeningRule } from '../seriesText';
 
 export function SeriesDetails({ series }: { series: SeriesSummary }): ReactNode {
   const translator = useTranslation();
-  const courts = translator.t('sessions.admin.courtsAndCost', {
+  const courts = translator.t('series.courtsAndCost', {
     count: series.courts,
     costFils: series.courtCostFils,
   });

@@ -63,6 +63,10 @@ describe('markers', () => {
     '• Omar • Lina',
     'Omar, Lina',
     '@Omar @Lina',
+    '1st Omar\n2nd Lina',
+    '🎾Omar🎾Lina',
+    'Omar (+ Lina)',
+    'Friday - 1. Omar\n2. Lina',
   ])('reads Omar and Lina from %j', (text) => {
     expect(summarizeRoster(text)).toBe('Omar, Lina');
   });
@@ -74,6 +78,7 @@ describe('headings', () => {
     '*WAITLIST:*',
     '⏳ Stand-by (2)',
     'Subs',
+    'Waiting list if someone drops out:',
     '--- Reserve players ---',
     '(reserves)',
     'Court 1 reserves',
@@ -95,6 +100,7 @@ describe('headings', () => {
     ['Court 1: Omar & Lina vs Raj / Tom', 'Omar, Lina, Raj, Tom'],
     ['Dawn Patrol\nCourt 1 - Advanced\nOmar\nCourt 2 (19:30)\nLina', 'Omar, Lina'],
     ['Court 1\n1. Omar\nSubs\n1. Mei\nCourt 2\n1. Lina', 'Omar, Lina | Mei'],
+    ['1. Omar\nRules:\n1. Wear white', 'Omar'],
     ['1. Omar\nOut: Dan\n2. Lina', 'Omar, Lina'],
     ['1 Omar\n2 Lina\nReserves\n1 Mei', 'Omar, Lina | Mei'],
     ['Omar\nLina\nReserves\nMei', 'Omar, Lina | Mei'],
@@ -183,6 +189,10 @@ describe('entries', () => {
     },
   );
 
+  it('reports a note that could be another player', () => {
+    expect(parseRoster('1. Omar - Lina').skipped).toEqual(['Lina']);
+  });
+
   it('reports the crossed-out part of a line that also has a player', () => {
     expect(parseRoster('1. ~Raj~ Omar').skipped).toEqual(['~Raj~']);
   });
@@ -201,6 +211,7 @@ describe('text around the list', () => {
     'Where: Al Quoz',
     '2 courts booked',
     'AED 75',
+    'Padel Tuesday @ Al Quoz',
     'https://maps.example.com/?q=1,2',
     'See you there!',
     'السلام عليكم',

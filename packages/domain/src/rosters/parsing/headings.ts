@@ -18,6 +18,10 @@ const COURT_HEADING =
   /^(?:court|crt|team|match|game|group|(?:ال)?(?:ملعب|فريق|كورت)) (?:no |رقم )?(?:\d+|\p{L}|one|two|three|four|الاول|الثاني|الثالث|الرابع)(?: |$)/u;
 const INLINE_HEADING =
   /(?<=[\p{L},.;]) (?=(?:reserves|subs|standby|waiting list|court \d+|احتياط):)/iu;
+const STANDBY_SENTENCE = new RegExp(
+  `^(?:${STATUS_PHRASES.standby})(?: list)? (?:if|in case|اذا|في حال) `,
+);
+const NOTES_HEADING = /^(?:rules|notes?|details|info|reminders?|ملاحظه|ملاحظات|القواعد|الشروط)$/;
 const LABEL_END = /:(?!\p{Nd}{2})| [-–—] /u;
 export const BRACKETED = /\([^()]*\)?|\[[^[\]]*\]?/g;
 
@@ -34,6 +38,7 @@ function findHeadingStatus(label: string): ListStatus | undefined {
 
   const words = allWords.filter((word) => !/^\d/.test(word));
   const phrases = [words.join(' '), words.filter((word) => !HEADING_FILLERS.has(word)).join(' ')];
+  if (phrases.some((phrase) => STANDBY_SENTENCE.test(phrase))) return 'standby';
   return HEADING_PATTERNS.find(({ pattern }) => phrases.some((phrase) => pattern.test(phrase)))
     ?.status;
 }
@@ -48,6 +53,11 @@ export function readHeading(text: string): Heading | null {
   const status = findHeadingStatus(text.slice(0, labelEnd?.index));
   if (!status) return null;
   return { status, remainder: labelEnd ? text.slice(labelEnd.index + labelEnd[0].length) : '' };
+}
+
+/** Whether `text` introduces rules or notes, which are often numbered like players. */
+export function isNotesHeading(text: string): boolean {
+  return NOTES_HEADING.test(toWords(text).join(' '));
 }
 
 /** The status that a note beside a name gives, as in "(reserve)" or "can't make it". */

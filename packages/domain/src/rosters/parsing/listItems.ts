@@ -22,10 +22,11 @@ const ENCLOSED_NUMBER_RANGES = [
 const KEYCAPS = /(?:\d\ufe0f?\u20e3)+/g;
 
 const NUMBER_MARKER =
-  /^[^\p{L}\p{Nd}@+~]{0,8}(?:(?:no|p|player|spot|لاعب)\.? ?)?(\p{Nd}{1,3})(?![.:/,-]?\p{Nd})[*_]?( ?[.)\]:/,،=ـ_–—-]+[*_]?)?/iu;
+  /^[^\p{L}\p{Nd}@+~]{0,8}(?:(?:no|p|player|spot|لاعب)\.? ?)?(\p{Nd}{1,3})(?![.:/,-]?\p{Nd})(?:(?:st|nd|rd|th)\b)?[*_]?( ?[.)\]:/,،=ـ_–—-]+[*_]?)?/iu;
 const LETTER_MARKER = /^\(?(?:(?:[a-z]|[ivx]{2,4}|[IVX]{2,4})[.)]|[A-Z]\)|[أ-ي] ?[-)]) ?/;
 const BULLET_MARKER = /^(?:[-–—•·●○◦▪▫■□‣⁃►▶→➡➤☐]\ufe0f?|[*+] )/u;
 const INLINE_NUMBER = /(?<=^|[ ,،;:])(?<!\+ )\(?(\p{Nd}{1,3}) ?[.)–-](?!\p{Nd})/gu;
+const LABEL_END = /(?::| -) ?$/;
 const INLINE_BULLET = / (?=[•●▪◦])/;
 
 function toPlainNumber(character: string): string {
@@ -54,7 +55,8 @@ function splitAtNumbers(line: string): string[] {
   }));
   const splitIndexes = markers
     .filter(
-      ({ number }, position) =>
+      ({ index, number }, position) =>
+        (number === 1 && LABEL_END.test(line.slice(Math.max(0, index - 3), index))) ||
         markers[position - 1]?.number === number - 1 ||
         markers[position + 1]?.number === number + 1,
     )

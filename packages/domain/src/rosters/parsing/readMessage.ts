@@ -1,5 +1,5 @@
 import type { RosterSection } from '../schemas';
-import { readHeading, splitAtHeadings, type Heading } from './headings';
+import { isNotesHeading, readHeading, splitAtHeadings, type Heading } from './headings';
 import { readListItem, splitListItems, type ListItem } from './listItems';
 import { readQuotedEntry } from './quotedNames';
 import { readNames, type WrittenName } from './readNames';
@@ -39,6 +39,8 @@ interface Block {
 const DETAIL_LINE = /^[*_]?[📍📌🗺📅📆🗓⏰⌚⏱🕐-🕧💰💵💸💳🔗]/u;
 const BOLD_LINE = /^[^\p{L}*]*\*[^*]+\*[^\p{L}*]*$/u;
 
+const END_OF_LIST: Heading = { status: 'out', remainder: '' };
+
 function splitItems(body: string): ListItem[] {
   if (DETAIL_LINE.test(body)) return [];
   const item = readListItem(body);
@@ -56,7 +58,8 @@ function splitBlocks(lines: MessageLine[]): Block[] {
   const blocks = [block];
   for (const { line, body } of lines) {
     for (const item of splitItems(body)) {
-      const heading = readItemHeading(item);
+      const endsList = block.items.at(-1)?.marker === 'number' && isNotesHeading(item.text);
+      const heading = endsList ? END_OF_LIST : readItemHeading(item);
       if (!heading) {
         block.items.push({ ...item, line });
         continue;

@@ -45,11 +45,12 @@ const DECORATION =
 const NOTE_PUNCTUATION = / [-–—]|[-–—] |:(?!\p{Nd})|[=!…]|\.{2}/u;
 const NAME_EDGES = /^[^\p{L}\p{N}]+|[^\p{L}\p{N}\p{M}]+$/gu;
 const NAME = /^\p{L}[\p{L}\p{M}\p{N}\u200c .'’_-]*$/u;
+const BRACKETED_PARTNER = /\(\+ ?(\p{L}[^()]{0,60})\)/gu;
 const POSSESSIVE = /['’]s$/;
 
 /** Matches bracketed notes too, so that separators inside them are passed over. */
 const SEPARATOR_OR_BRACKETED = new RegExp(
-  `${BRACKETED.source}|([&,،;؛|]|/(?!\\p{Nd})|\\+(?!\\p{Nd})| (?:and|vs\\.?|و|ضد) )| و(\\p{L}{3,})`,
+  `${BRACKETED.source}|([&,،;؛|🤝🆚🎾]|/(?!\\p{Nd})|\\+(?!\\p{Nd})| (?:and|vs\\.?|و|ضد) )| و(\\p{L}{3,})`,
   'giu',
 );
 
@@ -97,7 +98,7 @@ function splitNameFromNote(text: string): { name: string; note: string } {
   const noteTokens = noteIndex < 0 ? [] : tokens.splice(noteIndex);
   return {
     name: tokens.join(' ').replace(NAME_EDGES, ''),
-    note: [...noteTokens, ...notes].join(' '),
+    note: [...noteTokens, ...notes].join(' ').trim(),
   };
 }
 
@@ -137,10 +138,17 @@ function readName(part: string, isMarked: boolean): WrittenName | null {
   };
 }
 
+/** "Omar - Lina" may be a pair or a name with a note, so its second half is reported as skipped. */
+function findNameInNote(part: string): string {
+  const { note } = splitNameFromNote(part.replace(BRACKETED, ' '));
+  const isKnownNote = startsNote([note]) || readSponsorName(note) !== undefined;
+  return !isKnownNote && isName(note, false) ? note : '';
+}
+
 /** Whether unmarked text is a title, a detail of the game or a sentence. */
 function isProse(text: string): boolean {
   const unbracketed = text.replace(BRACKETED, '');
-  return TIME_OR_PRICE.test(unbracketed) || /[:!]/.test(unbracketed);
+  return TIME_OR_PRICE.test(unbracketed) || /[:!]| @ /.test(unbracketed);
 }
 
 /** Reads the people in one list item. Text without a marker must look more plainly like names. */
@@ -164,10 +172,11 @@ export function readNames(itemText: string, isMarked: boolean): ItemReading {
     .replace(MENTION_SIGN, ', ')
     .replace(STRUCK_TEXT, skipText)
     .replace(REPLACED_NAME, skipText);
-  for (const part of splitPeople(normalizeGuestCounts(text))) {
+  for (const part of splitPeople(normalizeGuestCounts(text).replace(BRACKETED_PARTNER, ' + $1'))) {
     const name = readName(part, isMarked && names.length === 0);
     if (name) names.push(name);
-    else if (toWords(part).length > 0) skipText(part);
+    const unreadText = name ? findNameInNote(part) : part;
+    if (toWords(unreadText).length > 0) skipText(unreadText);
   }
   return { names, skipped };
 }

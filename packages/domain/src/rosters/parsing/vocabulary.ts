@@ -20,7 +20,7 @@ export const STATUS_PHRASES: Record<ListStatus, string> = {
     'اعتذرت?|انسحبت?|خارج|ملغي|ربما|يمكن|احتمال|غير موكد',
   ].join('|'),
   standby: [
-    'reserves?|stand ?bys?|wait(?:ing)? ?list(?:ed)?|waiting|wl|subs?|substitutes?|back ?ups?',
+    'res|reserves?|stand ?bys?|wait(?:ing)? ?list(?:ed)?|waiting|wl|subs?|substitutes?|back ?ups?',
     'bench|queue|spares?|alternates?|next in line',
     '(?:ال)?(?:احتياط(?:ي|يه|يين|يون)?|انتظار|بدلاء|بديل)',
   ].join('|'),
@@ -45,7 +45,7 @@ export const NOTE_WORDS = toWordSet(`
 /** Words of titles, empty slots and conversation. Those that are also common names are left out. */
 export const CHAT_WORDS = toWordSet(`
   monday tuesday wednesday thursday friday saturday sunday tue tues wed thu thur thurs fri sat
-  today tomorrow tonight morning evening night week weekly weekend time date am pm min mins
+  today tomorrow tonight morning evening night week weekly weekend time date am pm mins
   january february march july september october november december
   padel paddle game games match session americano mexicano tournament court courts club arena
   academy venue location level beginner beginners intermediate advanced mixed ladies social
