@@ -8,7 +8,7 @@ import {
 } from '@arba/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import { Column, Text } from '@/components/ui';
+import { Column, SEARCH_LIST_PROPS, Text } from '@/components/ui';
 import { formatCourts, formatTimeRange, joinDetails } from '@/features/clubs/clubText';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
@@ -52,6 +52,7 @@ export function DeskList({ bookings, header, emptyState }: DeskListProps): React
   const now = useNow();
   return (
     <SectionList
+      {...SEARCH_LIST_PROPS}
       sections={bookings.map((booking) => ({ key: booking.id, data: booking.players, booking }))}
       keyExtractor={(player) => player.id}
       renderSectionHeader={({ section }) => <BookingHeading booking={section.booking} />}
@@ -67,8 +68,6 @@ export function DeskList({ bookings, header, emptyState }: DeskListProps): React
       initialNumToRender={16}
       windowSize={7}
       stickySectionHeadersEnabled={false}
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
     />
   );
