@@ -6,6 +6,13 @@ const typescript = require('typescript-eslint');
 const UNSHIPPED = ['**/dev/**', '**/test/**', '@test/*', '@arba/dev', '@arba/dev/*'];
 const APP_LAYERS = ['@/features/*', '@/infrastructure/*'];
 
+/** Node and browsers have these, so no test would fail, but a phone would throw. */
+const MISSING_ON_PHONES = [
+  { property: 'toSorted' },
+  { object: 'crypto' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((api) => ({ ...api, message: 'Hermes, the JavaScript engine on phones, may not have it.' }));
+
 /** Forbids the `patterns` imports in `files`, in addition to anything from dev/ or test/. */
 function restrictImports(files, patterns) {
   return {
@@ -52,6 +59,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
+  },
+  {
+    files: ['app/**', 'src/**', 'packages/domain/**'],
+    ignores: ['**/__tests__/**', '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_PHONES] },
   },
   {
     files: ['test/browser/**'],
