@@ -10,11 +10,13 @@ export const MAX_FONT_SCALE = 2;
 /** For headers and tab bars, which do not scroll and must leave room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
-/** Rubik's Arabic letters descend 0.37 em, and a line height below about 1.4 em clips them. */
+/** Rubik's Arabic letters descend up to 0.43 em, and a shorter line clips their dots. */
+export const ARABIC_LINE_HEIGHT_EM = 1.55;
+
 export const TEXT_VARIANTS = {
-  display: { fontSize: 30, lineHeight: 43, fontFamily: FONT_FAMILIES.strong },
-  title: { fontSize: 24, lineHeight: 35, fontFamily: FONT_FAMILIES.strong },
-  heading: { fontSize: 20, lineHeight: 29, fontFamily: FONT_FAMILIES.strong },
+  display: { fontSize: 30, lineHeight: 36, fontFamily: FONT_FAMILIES.strong },
+  title: { fontSize: 24, lineHeight: 30, fontFamily: FONT_FAMILIES.strong },
+  heading: { fontSize: 20, lineHeight: 26, fontFamily: FONT_FAMILIES.strong },
   strong: { fontSize: 15, lineHeight: 22, fontFamily: FONT_FAMILIES.strong },
   body: { fontSize: 15, lineHeight: 22, fontFamily: FONT_FAMILIES.regular },
   label: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.strong },

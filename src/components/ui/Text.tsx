@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useTranslation } from '@/i18n';
 import {
+  ARABIC_LINE_HEIGHT_EM,
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
   createStyles,
@@ -14,6 +15,8 @@ import {
   type TextVariant,
   type Tone,
 } from '@/theme';
+
+const ARABIC_LETTER = /[\u0621-\u064a]/;
 
 export type TextColor = Tone | 'text' | 'quiet' | 'onAccent' | 'court';
 
@@ -37,6 +40,10 @@ export function useTextAlign(align: NonNullable<TextProps['align']>): 'left' | '
   return (align === 'start') === isMirrored ? 'right' : 'left';
 }
 
+function getArabicLineHeight(variant: TextVariant): number {
+  return Math.ceil(TEXT_VARIANTS[variant].fontSize * ARABIC_LINE_HEIGHT_EM);
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -47,6 +54,7 @@ export function Text({
 }: TextProps): ReactNode {
   const styles = useStyles();
   const textAlign = useTextAlign(align);
+  const isArabic = typeof props.children === 'string' && ARABIC_LETTER.test(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -54,6 +62,7 @@ export function Text({
       style={[
         styles.base,
         styles[variant],
+        isArabic && { lineHeight: getArabicLineHeight(variant) },
         styles[color],
         styles[textAlign],
         grow && styles.grow,
