@@ -1,1 +1,3 @@
-export { NewSeriesScreen as default } from '@/features/series/screens/NewSeriesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('NewSeriesScreen');

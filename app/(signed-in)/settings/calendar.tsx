@@ -1,1 +1,3 @@
-export { CalendarScreen as default } from '@/features/calendar/screens/CalendarScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('CalendarScreen');

@@ -1,1 +1,3 @@
-export { GroupSeriesScreen as default } from '@/features/series/screens/GroupSeriesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('GroupSeriesScreen');

@@ -1,1 +1,3 @@
-export { EditSeriesScreen as default } from '@/features/series/screens/EditSeriesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('EditSeriesScreen');

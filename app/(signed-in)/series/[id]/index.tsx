@@ -1,1 +1,3 @@
-export { SeriesScreen as default } from '@/features/series/screens/SeriesScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('SeriesScreen');

@@ -1,1 +1,3 @@
-export { PasteListScreen as default } from '@/features/rosters/screens/PasteListScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('PasteListScreen');

@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/features/rosters/screens/ShareScreen';
+import { getScreen } from '@/features/shell/getScreen';
+
+export default getScreen('ShareScreen');
