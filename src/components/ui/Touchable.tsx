@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { getSpaceKeyProps } from './keyboard';
 import { useReducedMotion } from './useReducedMotion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -46,6 +47,7 @@ export function Touchable({
   return (
     <AnimatedPressable
       {...props}
+      {...(role !== 'button' && !disabled && getSpaceKeyProps(onPress))}
       role={role}
       disabled={disabled}
       onPress={() => onPress()}

@@ -12,3 +12,8 @@ export const SEARCH_LIST_PROPS = {
   keyboardDismissMode: 'on-drag',
   automaticallyAdjustKeyboardInsets: true,
 } as const;
+
+/** A phone activates the focused control from a hardware keyboard by itself. */
+export function getSpaceKeyProps(_onPress: () => void): object {
+  return {};
+}

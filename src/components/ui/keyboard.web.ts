@@ -1,3 +1,5 @@
+import type { KeyboardEvent } from 'react';
+
 // A browser keeps the focused field above its keyboard by itself.
 export { Fragment as KeyboardProvider } from 'react';
 export {
@@ -8,3 +10,14 @@ export {
 } from 'react-native';
 
 export const SEARCH_LIST_PROPS = { keyboardShouldPersistTaps: 'handled' } as const;
+
+/** For roles other than `button`, which react-native-web activates only with Enter. */
+export function getSpaceKeyProps(onPress: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ' || event.target !== event.currentTarget) return;
+      event.preventDefault();
+      if (!event.repeat) onPress();
+    },
+  };
+}
