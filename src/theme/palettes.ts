@@ -121,7 +121,7 @@ export const PALETTES: Record<Look, Palette> = {
     tones: {
       ...DARK_TONES,
       neutral: { fill: '#05152d', text: '#b9cfee' },
-      accent: { fill: '#222a08', text: '#e2f04b' },
+      accent: { fill: '#12417f', text: '#e2f04b' },
     },
   },
   5: {
