@@ -1,8 +1,10 @@
 import { DeskReceiptsService } from '@arba/server/modules/ledger/desk-receipts.service';
 import { Transactions } from '@arba/server/platform/database/transactions';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createConnectedClub } from '../support/clubFactories';
 import { createGroup, createSession } from '../support/factories';
 import { findCharge } from '../support/ledgerFactories';
+import { listNoticeKinds } from '../support/sessionFactories';
 import { setUpServer } from './setUpServer';
 
 const server = await setUpServer();
@@ -104,6 +106,73 @@ it('does not count a receipt again after its charge was settled singly', async (
   await admin.call('settleDeskReceipts', { params });
 
   expect(await readCharge()).toMatchObject({ status: 'settled', paidFils: 10_000 });
+});
+
+it("keeps a receipt's excess to be returned when the player is settled singly", async () => {
+  const { admin, group, player, params, finishSession } = await setUpReceipt();
+  await admin.call('updateSession', { params, body: { courtCostFils: 24_000 } });
+  await finishSession();
+
+  await admin.call('settleBalance', { params: { id: group.id, userId: player.id } });
+
+  expect((await player.call('listMyDebts')).items).toMatchObject([{ dueFils: -2_000 }]);
+});
+
+it('keeps a receipt to be returned when its charge was waived', async () => {
+  const { admin, params, finishSession, readCharge } = await setUpReceipt();
+  await finishSession();
+  await admin.call('waiveCharge', { params: { id: (await readCharge()).id } });
+
+  await admin.call('settleDeskReceipts', { params });
+
+  expect(await readCharge()).toMatchObject({ waivedFils: 10_000, outstandingFils: -10_000 });
+});
+
+it('tells a player who paid at the desk and got no charge of their refund', async () => {
+  const { player, finishSession } = await setUpReceipt();
+
+  await finishSession(['excused']);
+
+  expect((await player.call('listNotices')).items).toMatchObject([
+    { kind: 'refundDue', params: { amountFils: 10_000 } },
+  ]);
+});
+
+it('tells a player who paid at the desk of their refund when the session is cancelled', async () => {
+  const { admin, player, params } = await setUpReceipt();
+
+  await admin.call('cancelSession', { params });
+
+  expect(await listNoticeKinds(player)).toContain('deskRefundDue');
+});
+
+describe('a move to another club', () => {
+  async function setUpMovedReceipt() {
+    const fixture = await setUpReceipt();
+    const { club } = await createConnectedClub(server);
+    await fixture.admin.call('updateSession', {
+      params: fixture.params,
+      body: { clubId: club.id },
+    });
+    return fixture;
+  }
+
+  it('makes the full share due at the new desk', async () => {
+    const { readDueFils } = await setUpMovedReceipt();
+
+    expect(await readDueFils()).toEqual([10_000, 10_000, 10_000]);
+  });
+
+  it('tells the player which desk has their money', async () => {
+    const { player } = await setUpMovedReceipt();
+
+    const { items } = await player.call('listNotices');
+
+    expect(items.find(({ kind }) => kind === 'deskRefundDue').params).toMatchObject({
+      amountFils: 10_000,
+      clubName: 'Al Quoz Courts',
+    });
+  });
 });
 
 it('audits a tick and its removal', async () => {

@@ -19,19 +19,25 @@ export function isSameSessionPlayer(left: PlayerKey, right: PlayerKey): boolean 
   return left.sessionId === right.sessionId && left.playerId === right.playerId;
 }
 
-function sumEntries({ entries }: ChargeState, type: ChargeEntry['type']): number {
-  return sumBy(entries, (entry) => (entry.type === type ? entry.amountFils : 0));
+/** A waiver covers at most what earlier entries leave of the amount, so it is never refunded. */
+function sumEntries(charge: ChargeState): { paymentFils: number; waivedFils: number } {
+  let paymentFils = 0;
+  let waivedFils = 0;
+  for (const { type, amountFils } of charge.entries) {
+    const remainingFils = Math.max(0, charge.amountFils - paymentFils - waivedFils);
+    if (type === 'payment') paymentFils += amountFils;
+    else waivedFils += Math.min(amountFils, remainingFils);
+  }
+  return { paymentFils, waivedFils };
 }
 
 function getClosedStatus(charge: ChargeState, offsetFils: number): ChargeStatus {
   return offsetFils === 0 && charge.entries.at(-1)?.type === 'waiver' ? 'waived' : 'settled';
 }
 
-/** A waiver covers at most the unpaid part, so only a payment is ever to be returned. */
 export function getChargeBalance(charge: ChargeState): ChargeBalance {
-  const paymentFils = sumEntries(charge, 'payment');
+  const { paymentFils, waivedFils } = sumEntries(charge);
   const unpaidFils = charge.amountFils - paymentFils;
-  const waivedFils = Math.min(sumEntries(charge, 'waiver'), Math.max(unpaidFils, 0));
   const offsetFils = charge.isBilledToPayee ? unpaidFils - waivedFils : 0;
   const outstandingFils = unpaidFils - waivedFils - offsetFils;
   return {

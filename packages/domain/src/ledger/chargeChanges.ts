@@ -25,9 +25,21 @@ export function createEmptyCharge(
   return { ...identity, amountFils: 0, entries: [], isBilledToPayee: false, claimedAt: null };
 }
 
+/** The part of `receipt` that pays `charge`. A player's last open charge takes all that is left. */
+function getDeskFils(
+  receipt: DeskReceipt,
+  charge: ChargeState,
+  openCharges: ChargeState[],
+): number {
+  const { outstandingFils } = getChargeBalance(charge);
+  if (outstandingFils < 0) return 0;
+  const isLastOpenCharge = !openCharges.some((other) => isSameSessionPlayer(other, charge));
+  return isLastOpenCharge ? receipt.pendingFils : Math.min(outstandingFils, receipt.pendingFils);
+}
+
 /**
  * Records the outstanding amount of each open charge in `chargeIds` as paid or returned. A pending
- * desk receipt is used up first, so that the same money is not counted twice.
+ * desk receipt is used first, so that no money is counted twice; its excess stays to be returned.
  */
 export function settleCharges(
   ledger: LedgerState,
@@ -35,16 +47,21 @@ export function settleCharges(
   details: EntryDetails,
 ): ChargeState[] {
   const selectedIds = new Set(chargeIds);
+  const openCharges = new Set(
+    ledger.charges.filter((charge) => getChargeBalance(charge).status === 'open'),
+  );
   const pendingReceipts = ledger.receipts
     .filter((receipt) => receipt.pendingFils > 0)
     .map((receipt) => ({ ...receipt }));
 
   return ledger.charges.map((charge) => {
-    const amountFils = getChargeBalance(charge).outstandingFils;
-    if (!selectedIds.has(charge.id) || amountFils === 0) return charge;
+    if (!selectedIds.has(charge.id) || !openCharges.has(charge)) return charge;
+    openCharges.delete(charge);
+    const { outstandingFils } = getChargeBalance(charge);
     const receipt = pendingReceipts.find((candidate) => isSameSessionPlayer(candidate, charge));
-    const deskFils = Math.max(0, Math.min(amountFils, receipt?.pendingFils ?? 0));
+    const deskFils = receipt ? getDeskFils(receipt, charge, [...openCharges]) : 0;
     if (receipt) receipt.pendingFils -= deskFils;
+    const amountFils = deskFils > 0 ? Math.max(outstandingFils, deskFils) : outstandingFils;
     return addEntry(charge, { type: 'payment', amountFils, deskFils, ...details });
   });
 }

@@ -32,6 +32,20 @@ export const ledgerNotices = {
       },
     },
   },
+  deskRefundDue: {
+    path: '/sessions/:sessionId',
+    emailCategory: 'money',
+    text: {
+      en: {
+        title: 'Ask the desk for %{amountFils} back',
+        body: 'You paid at %{clubName} for a session that will not be played there.',
+      },
+      ar: {
+        title: 'اطلب من الاستقبال استرداد %{amountFils}',
+        body: 'دفعت في %{clubName} عن جلسة لن تُقام هناك.',
+      },
+    },
+  },
   amountCleared: {
     path: splitPath,
     text: {

@@ -64,6 +64,13 @@ function toDeskAmounts(
   });
 }
 
+function getAuditScope(
+  { id, groupId }: StoredSession,
+  receipt: DeskReceipt,
+): Omit<NewAuditEntry, 'action'> {
+  return { groupId, sessionId: id, targetId: id, subjectId: receipt.playerId };
+}
+
 /** The club desk's paid ticks. The caller checks that the actor is staff of the session's club. */
 @Injectable()
 export class DeskReceiptsService {
@@ -104,10 +111,12 @@ export class DeskReceiptsService {
     const userId = getBilledUserId(session, playerId);
     const receipt = { sessionId, playerId, userId, amountFils, pendingFils: amountFils };
     await work.db.insert(DeskReceiptEntity, receipt);
-    await this.reportChange(work, session, receipt, {
+    await recordAudit(work, {
+      ...getAuditScope(session, receipt),
       action: 'receipt.recorded',
       after: { amountFils },
     });
+    await this.store.publishLedger(work, session, [userId]);
   }
 
   /** Refused once an admin has settled the receipt, until they undo that. */
@@ -117,21 +126,24 @@ export class DeskReceiptsService {
     if (!receipt) return;
     if (receipt.pendingFils < receipt.amountFils) throw new ApiError('receipt_settled');
 
-    await work.db.delete(DeskReceiptEntity, { sessionId, playerId });
-    await this.reportChange(work, session, receipt, {
-      action: 'receipt.removed',
-      before: { amountFils: receipt.amountFils },
-    });
+    await this.deleteReceipts(work, session, [receipt]);
   }
 
-  private async reportChange(
+  /** The caller holds the session's lock, and no admin has settled any of `receipts`. */
+  async deleteReceipts(
     work: UnitOfWork,
     session: StoredSession,
-    receipt: DeskReceipt,
-    entry: Pick<NewAuditEntry, 'action' | 'before' | 'after'>,
+    receipts: DeskReceipt[],
   ): Promise<void> {
-    const scope = { groupId: session.groupId, sessionId: session.id, targetId: session.id };
-    await recordAudit(work, { ...scope, subjectId: receipt.playerId, ...entry });
-    await this.store.publishLedger(work, session, [receipt.userId]);
+    const playerIds = receipts.map((receipt) => receipt.playerId);
+    const userIds = receipts.map((receipt) => receipt.userId);
+    const auditEntries = receipts.map((receipt): NewAuditEntry => ({
+      ...getAuditScope(session, receipt),
+      action: 'receipt.removed',
+      before: { amountFils: receipt.amountFils },
+    }));
+    await work.db.delete(DeskReceiptEntity, { sessionId: session.id, playerId: In(playerIds) });
+    await recordAudit(work, ...auditEntries);
+    await this.store.publishLedger(work, session, userIds);
   }
 }

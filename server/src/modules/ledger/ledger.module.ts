@@ -4,6 +4,7 @@ import { SessionsModule } from '#modules/sessions/sessions.module';
 import { ChargeStore } from './charge-store';
 import { ChargesController } from './charges.controller';
 import { DeskReceiptsService } from './desk-receipts.service';
+import { DeskRefundsListener } from './desk-refunds.listener';
 import { LedgerController } from './ledger.controller';
 import { SessionChargesService } from './session-charges.service';
 import { SettlementService } from './settlement.service';
@@ -15,6 +16,7 @@ import { SplitListener } from './split.listener';
   providers: [
     ChargeStore,
     DeskReceiptsService,
+    DeskRefundsListener,
     SessionChargesService,
     SettlementService,
     SplitListener,

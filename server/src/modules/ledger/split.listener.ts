@@ -32,7 +32,8 @@ function groupByNewAmountDue(
 ): Map<number, string[]> {
   const userIdsByAmount = new Map<number, string[]>();
   const owedCharges = [...previous.charges, ...charges].filter((charge) => !charge.isBilledToPayee);
-  for (const userId of new Set(owedCharges.map((charge) => charge.userId))) {
+  const billedIds = [...owedCharges, ...previous.receipts].map(({ userId }) => userId);
+  for (const userId of new Set(billedIds)) {
     const getUserDueFils = (list: ChargeState[]): number =>
       getDueFils(sumBilledTo(userId, list, previous.receipts));
     const dueFils = getUserDueFils(charges);

@@ -37,6 +37,24 @@ describe('getChargeBalance', () => {
     });
   });
 
+  it('keeps a waiver and returns a later payment when the amount falls', () => {
+    const entries = [createEntry('waiver', 500), createEntry('payment', 200)];
+
+    expect(getChargeBalance(createCharge(500, entries))).toMatchObject({
+      waivedFils: 500,
+      outstandingFils: -200,
+    });
+  });
+
+  it('reduces a waiver that followed a payment when the amount falls', () => {
+    const entries = [createEntry('payment', 500), createEntry('waiver', 200)];
+
+    expect(getChargeBalance(createCharge(600, entries))).toMatchObject({
+      waivedFils: 100,
+      outstandingFils: 0,
+    });
+  });
+
   it('is settled once an overpayment has been returned', () => {
     const entries = [createEntry('payment', 500), createEntry('payment', -200)];
 
