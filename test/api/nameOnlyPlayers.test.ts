@@ -2,7 +2,7 @@ import { findSignup, getLineupPlayers, getPlaceHolders, getStandbyQueue } from '
 import { describe, expect, it } from 'vitest';
 import { findAuditEntries } from '../support/auditEntries';
 import { findTablesContaining } from '../support/databaseSearch';
-import { createGroup, createSession } from '../support/factories';
+import { createGroup, createSession, getInstantIn } from '../support/factories';
 import { findCharge } from '../support/ledgerFactories';
 import {
   createAttendedSession,
@@ -53,6 +53,39 @@ describe('editing', () => {
     });
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('standby', () => {
+  /** A full session with only Khalid on standby. */
+  async function createStandbyFixture(options = {}) {
+    const fixture = await createMergeFixture(4);
+    const { khalid, players } = fixture;
+    const { id } = await createListedSession(server, fixture, [khalid], {
+      joiners: players,
+      ...options,
+    });
+    return { ...fixture, dropPlayer: () => players[0].call('dropSession', { params: { id } }) };
+  }
+
+  it("tells the admin of a name-only player's promotion", async () => {
+    const { admin, dropPlayer } = await createStandbyFixture();
+
+    await dropPlayer();
+
+    expect((await admin.call('listNotices')).items).toMatchObject([
+      { kind: 'nameOnlyPromoted', params: { actorName: 'Khalid' } },
+    ]);
+  });
+
+  it('offers a place to the group when nobody on standby can accept it', async () => {
+    const { players, dropPlayer } = await createStandbyFixture({
+      cutoff: getInstantIn(server, -1),
+    });
+
+    const session = await dropPlayer();
+
+    expect(findSignup(session, players[0].id).offerAudience).toBe('group');
   });
 });
 

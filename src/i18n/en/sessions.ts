@@ -68,7 +68,8 @@ export const sessions = {
       one: '1 player is on standby. You can withdraw the offer until it is taken.',
       other: '%{count} players are on standby. You can withdraw the offer until it is taken.',
     },
-    withoutStandby: 'Nobody is on standby. You can withdraw the offer until it is taken.',
+    withoutStandby:
+      'There is nobody on standby who can take it. You can withdraw the offer until it is taken.',
     toStandby: 'Offer to standby',
     toGroup: 'Offer to the whole group',
     toInvitees: 'Offer to everyone invited',

@@ -1,6 +1,20 @@
 import type { NoticeMap } from '../notices/definitions';
 
 export const nameOnlyPlayerNotices = {
+  nameOnlyPromoted: {
+    path: '/sessions/:sessionId',
+    emailCategory: 'organising',
+    text: {
+      en: {
+        title: 'Tell %{actorName} they have a place',
+        body: "They moved up from standby for %{startAt} at %{clubName}, and aren't on Arba yet.",
+      },
+      ar: {
+        title: 'أبلغ %{actorName} بتأكيد المكان',
+        body: 'تأكّد مكان %{actorName} في جلسة %{startAt} في %{clubName}، ولن يصل إشعار بذلك لعدم وجود حساب.',
+      },
+    },
+  },
   recordMerged: {
     path: '/profile',
     text: {

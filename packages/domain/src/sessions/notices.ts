@@ -138,11 +138,11 @@ export const sessionNotices = {
     text: {
       en: {
         title: 'Your drop is free now',
-        body: 'An admin changed %{startAt} at %{clubName}, so you owe nothing for dropping out.',
+        body: 'The plan for %{startAt} at %{clubName} changed, so you owe nothing for dropping out.',
       },
       ar: {
         title: 'أصبح انسحابك مجانيًا',
-        body: 'عدّل مشرف جلسة %{startAt} في %{clubName}، فليس عليك شيء عن انسحابك.',
+        body: 'عُدّلت جلسة %{startAt} في %{clubName}، فليس عليك شيء عن انسحابك.',
       },
     },
   },

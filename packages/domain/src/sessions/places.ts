@@ -40,6 +40,15 @@ export function getStandbyQueue<Entry extends SignupState>(session: { signups: E
   return session.signups.filter((signup) => signup.status === 'standby').sort(compareByPosition);
 }
 
+/** False for a name-only player, who has neither an account nor a sponsor to act for them. */
+export function isReachable(signup: SignupState): boolean {
+  return !signup.needsRollCall || signup.sponsorId !== null;
+}
+
+export function countReachableStandby(session: { signups: SignupState[] }): number {
+  return getStandbyQueue(session).filter(isReachable).length;
+}
+
 /** The places on offer, oldest first. */
 export function getOffers<Entry extends SignupState>(session: { signups: Entry[] }): Entry[] {
   return getPlaceHolders(session)

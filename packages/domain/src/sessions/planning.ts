@@ -1,14 +1,15 @@
 import { addMinutesTo, getMinutesBetween, isBefore, LIMITS, type Instant } from '../common';
 import { countFreePlaces } from './places';
 import type { Session, SessionPlan, SessionState } from './schemas';
-import { hasStarted, isActive, isPastCutoff } from './timing';
+import { hasStarted, isActive, isPastCutoff, isSignupOpen } from './timing';
 
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
-/** Whether places are still empty between the cut-off and the start. */
+/** Whether open sign-up has left places empty between the cut-off and the start. */
 export function isShortAtCutoff(session: SessionState, now: Instant): boolean {
   return (
     isActive(session) &&
+    isSignupOpen(session, now) &&
     isPastCutoff(session, now) &&
     !hasStarted(session, now) &&
     countFreePlaces(session) > 0

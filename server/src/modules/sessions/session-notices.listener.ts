@@ -6,6 +6,7 @@ import {
   getStandbyQueue,
   hasEnded,
   isListed,
+  isReachable,
   isShortAtCutoff,
   type SessionEvent,
   type SignupState,
@@ -54,6 +55,20 @@ async function findMemberIdsExcept(
   return (await findSessionMemberIds(db, session)).filter((userId) => !excludedIds.has(userId));
 }
 
+/** A name-only player gets no notices, so the admins are asked to pass the promotion on. */
+async function describePromotion(
+  { db, actorId }: UnitOfWork,
+  session: StoredSession,
+  userId: string,
+): Promise<AddressedNotice> {
+  const signup = findSignup(session, userId);
+  if (!signup || isReachable(signup))
+    return describePlaceChange(session, { type: 'promoted', userId });
+  const adminIds = await findSessionMemberIds(db, session, 'admin');
+  const userIds = adminIds.filter((adminId) => adminId !== actorId);
+  return { kind: 'nameOnlyPromoted', userIds, actorId: userId };
+}
+
 async function describeShortSession(
   { db, now }: UnitOfWork,
   session: StoredSession,
@@ -79,6 +94,7 @@ async function toNotice(
   const excludeActor = (userIds: string[]): string[] => userIds.filter((id) => id !== work.actorId);
   switch (event.type) {
     case 'promoted':
+      return describePromotion(work, session, event.userId);
     case 'demoted':
     case 'offerExpired':
     case 'feeReleased':

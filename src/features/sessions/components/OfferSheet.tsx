@@ -1,4 +1,4 @@
-import { getStandbyQueue, type OfferAudience, type Session } from '@arba/domain';
+import { countReachableStandby, type OfferAudience, type Session } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Banner, Button, Column, Sheet, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
@@ -13,7 +13,7 @@ interface OfferSheetProps {
 export function OfferSheet({ session, onOffer, onClose }: OfferSheetProps): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
-  const standbyCount = getStandbyQueue(session).length;
+  const standbyCount = countReachableStandby(session);
   return (
     <Sheet title={t('sessions.offer.title')} onClose={onClose}>
       <Banner

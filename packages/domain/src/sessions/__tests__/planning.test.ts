@@ -20,6 +20,10 @@ it('calls a session short only from the cut-off to the start', () => {
   ]);
 });
 
+it('is not short at a cut-off that precedes the opening of sign-up', () => {
+  expect(isShortAtCutoff(createSession('', { opensAt: START }), CUTOFF)).toBe(false);
+});
+
 it('keeps the cost per court when a court is released', () => {
   expect(getCourtChanges(createSession('', { courts: 3, courtCostFils: 10_000 }), 2)).toEqual({
     courts: 2,

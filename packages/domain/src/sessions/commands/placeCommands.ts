@@ -1,10 +1,10 @@
 import { getEarlier, isBefore } from '../../common';
 import {
   canDropFree,
+  countReachableStandby,
   findOfferOpenTo,
   findSignup,
   getOffers,
-  getStandbyQueue,
   holdsPlace,
   isListed,
 } from '../places';
@@ -76,7 +76,7 @@ function dropAfterCutoff(
     return;
   }
   signup.status = 'offered';
-  signup.offerAudience = getStandbyQueue(session).length > 0 ? audience : 'group';
+  signup.offerAudience = countReachableStandby(session) > 0 ? audience : 'group';
   Object.assign(signup, NO_CHECK_IN);
   events.push({ type: 'offered', userId, audience: signup.offerAudience });
   if (tappedAt && isBefore(tappedAt, session.cutoff)) {

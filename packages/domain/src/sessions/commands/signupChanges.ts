@@ -1,6 +1,7 @@
 import { LIMITS } from '../../common';
 import {
   countFreePlaces,
+  countReachableStandby,
   findSignup,
   getOffers,
   getPlaceHolders,
@@ -111,9 +112,9 @@ export function widenOffer({ events }: SessionDraft, offer: SignupState): void {
   events.push({ type: 'offerWidened', userId: offer.userId });
 }
 
-/** With nobody on standby, every offer goes to the whole group. */
+/** With nobody on standby who can accept, every offer goes to the whole group. */
 export function widenUnreachableOffers(draft: SessionDraft): void {
-  if (getStandbyQueue(draft.session).length > 0) return;
+  if (countReachableStandby(draft.session) > 0) return;
   getOffers(draft.session).forEach((offer) => widenOffer(draft, offer));
 }
 
