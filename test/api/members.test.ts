@@ -220,6 +220,41 @@ describe('removal', () => {
     expect(findSignup(await loadSession(), player.id).status).toBe('dropped');
   });
 
+  it('frees the place in a running session of a member who has not checked in', async () => {
+    const fixture = await createMemberFixture();
+    const { admin, player, params } = fixture;
+    const { id } = await createSession(server, fixture, { startsInMin: -5, joiners: [player] });
+
+    await admin.call('removeMember', { params: { ...params, userId: player.id } });
+
+    const session = await admin.call('finishSession', { params: { id } });
+    expect(findSignup(session, player.id).status).toBe('dropped');
+  });
+
+  it('keeps the place in a running session of a member who has checked in', async () => {
+    const fixture = await createMemberFixture();
+    const { admin, player, params } = fixture;
+    const { id } = await createSession(server, fixture, { startsInMin: -5, joiners: [player] });
+    await player.call('checkIn', { params: { id } });
+
+    await admin.call('removeMember', { params: { ...params, userId: player.id } });
+
+    const session = await admin.call('finishSession', { params: { id } });
+    expect(findSignup(session, player.id).status).toBe('confirmed');
+  });
+
+  it("hides a later move from the removed member's notices", async () => {
+    const { admin, player, params, sessionParams, loadSession } = await createLockedFixture();
+    const { start } = await loadSession();
+    await admin.call('removeMember', { params: { ...params, userId: player.id } });
+
+    const body = { start: getInstantIn(server, 5 * 24 * 60) };
+    await admin.call('updateSession', { params: sessionParams, body });
+
+    const { items } = await player.call('listNotices');
+    expect(items.find(({ kind }) => kind === 'removed').params.startAt).toBe(start);
+  });
+
   it('hides the group from the removed member', async () => {
     const { admin, player, params } = await createMemberFixture();
 

@@ -49,7 +49,7 @@ export class GameDeparturesService {
     if (isHost && !nextHostId) {
       await this.sessionCommands.applyCommands(context, gameId, { type: 'cancel' });
     } else if (isBefore(now, game.start)) {
-      const commands = getDepartureCommands(game, userId, 'drop');
+      const commands = getDepartureCommands(game, userId);
       await this.sessionCommands.applyCommands(context, gameId, ...commands);
     }
   }

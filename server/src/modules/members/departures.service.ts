@@ -1,8 +1,13 @@
 import {
+  addMinutesTo,
+  FINISH_AFTER_END_MIN,
   getDepartureCommands,
   getDepartureFeeFils,
+  getRemovalCommands,
   isActive,
+  LIMITS,
   sumBy,
+  type Instant,
   type ResponseOf,
   type SessionCommand,
 } from '@arba/domain';
@@ -14,6 +19,7 @@ import { lockGroup } from '#modules/groups/lock-group';
 import { MembershipEntity } from '#modules/groups/membership.entity';
 import { MembershipsService } from '#modules/groups/memberships.service';
 import { NoticesService } from '#modules/notices/notices.service';
+import { snapshotNotices } from '#modules/notices/snapshot-notices';
 import { SessionCommandsService } from '#modules/sessions/session-commands.service';
 import { lockSession, type StoredSession } from '#modules/sessions/session-storage';
 import { SessionEntity } from '#modules/sessions/session.entity';
@@ -22,25 +28,29 @@ import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import type { RequestContext } from '#platform/http/route';
 
-/** The group's sessions that have not started, in the order in which their locks are taken. */
-function selectComingSessions(
-  { db, now }: UnitOfWork,
+const MAX_CHECK_IN_DELAY_MIN = LIMITS.maxDurationMin + FINISH_AFTER_END_MIN;
+
+/** The group's active sessions after `startsAfter`, in the order in which their locks are taken. */
+function selectActiveSessions(
+  db: EntityManager,
   groupId: string,
+  startsAfter: Instant,
 ): SelectQueryBuilder<StoredSession> {
   return db
     .createQueryBuilder<StoredSession>(SessionEntity, 'session')
     .innerJoinAndSelect('session.rules', 'rules')
-    .where({ groupId, start: MoreThan(now), state: In(['open', 'locked']) })
+    .where({ groupId, start: MoreThan(startsAfter), state: In(['open', 'locked']) })
     .orderBy('session.id');
 }
 
-/** The coming sessions that list `userId` or their guests, each with those signups only. */
+/** The active sessions that list `userId` or their guests, each with those signups only. */
 function findListingSessions(
-  work: UnitOfWork,
+  db: EntityManager,
   groupId: string,
   userId: string,
+  startsAfter: Instant,
 ): Promise<StoredSession[]> {
-  return selectComingSessions(work, groupId)
+  return selectActiveSessions(db, groupId, startsAfter)
     .innerJoinAndMapMany(
       'session.signups',
       SignupEntity,
@@ -78,7 +88,7 @@ export class DeparturesService {
   ): Promise<ResponseOf<'previewLeavingGroup'>> {
     const { db, now, userId, params } = context;
     const group = await db.findOneByOrFail(GroupEntity, params);
-    const sessions = await findListingSessions(context, group.id, userId);
+    const sessions = await findListingSessions(db, group.id, userId, now);
     return {
       mustHandOver: await mustHandOver(db, group, userId),
       sessionCount: sessions.length,
@@ -97,21 +107,29 @@ export class DeparturesService {
     }
     await this.endMembership(work, groupId, userId, 'member.left');
     if (group.ownerId === userId) {
-      const sessions = await selectComingSessions(work, groupId).getMany();
+      const sessions = await selectActiveSessions(work.db, groupId, work.now).getMany();
       await this.applyToEach(work, sessions, () => [{ type: 'cancel' }]);
     } else {
-      await this.releasePlaces(work, groupId, userId, 'drop');
+      const sessions = await findListingSessions(work.db, groupId, userId, work.now);
+      await this.applyToEach(work, sessions, (session) => getDepartureCommands(session, userId));
     }
+    await snapshotNotices(work.db, groupId, userId);
   }
 
   async removeMember(context: RequestContext<'removeMember'>): Promise<void> {
+    const { db, now } = context;
     const { id: groupId, userId } = context.params;
-    const group = await lockGroup(context.db, groupId);
+    const group = await lockGroup(db, groupId);
     if (userId === group.ownerId) throw new ApiError('owner_protected');
     if (userId === context.userId) throw new ApiError('cannot_remove_self');
 
     await this.endMembership(context, groupId, userId, 'member.removed');
-    await this.releasePlaces(context, groupId, userId, 'removePlayer');
+    const startsAfter = addMinutesTo(now, -MAX_CHECK_IN_DELAY_MIN);
+    const sessions = await findListingSessions(db, groupId, userId, startsAfter);
+    await this.applyToEach(context, sessions, (session) =>
+      getRemovalCommands(session, userId, now),
+    );
+    await snapshotNotices(db, groupId, userId);
     await this.notices.sendNotice(context, [userId], { kind: 'removedFromGroup', groupId });
   }
 
@@ -130,18 +148,6 @@ export class DeparturesService {
       subjectId: userId,
       before: { role },
     });
-  }
-
-  private async releasePlaces(
-    work: UnitOfWork,
-    groupId: string,
-    userId: string,
-    type: 'drop' | 'removePlayer',
-  ): Promise<void> {
-    const sessions = await findListingSessions(work, groupId, userId);
-    await this.applyToEach(work, sessions, (session) =>
-      getDepartureCommands(session, userId, type),
-    );
   }
 
   /** Chooses each session's commands from its state under the lock. */
