@@ -239,6 +239,15 @@ describe('deleting an account', () => {
     });
   });
 
+  it('declines the unanswered requests of a club that has no other staff', async () => {
+    const fixture = await createClubFixture(server);
+    const { id } = await createRequest(server, fixture);
+
+    await fixture.staff.call('deleteMe');
+
+    expect((await fixture.admin.call('getRequest', { params: { id } })).state).toBe('declined');
+  });
+
   it('cancels a hosted game that nobody else plays in, with its booking', async () => {
     const fixture = await createClubFixture(server);
     const { id } = await createRequest(server, fixture, { groupId: undefined });

@@ -10,6 +10,7 @@ import { lockAccount } from '#modules/users/lock-account';
 import { UserEntity } from '#modules/users/user.entity';
 import type { RequestContext } from '#platform/http/route';
 import { LiveUpdates } from '#platform/live/live-updates';
+import { ClubDeparturesService } from './club-departures.service';
 import { GameDeparturesService } from './game-departures.service';
 import { DELETED_PERSON, anonymizeStoredResponses } from './stored-responses';
 import { USER_REFERENCES } from './user-references';
@@ -57,6 +58,7 @@ export class AccountDeletionService {
     private readonly memberRoles: MemberRolesService,
     private readonly departures: DeparturesService,
     private readonly gameDepartures: GameDeparturesService,
+    private readonly clubDepartures: ClubDeparturesService,
     private readonly live: LiveUpdates,
   ) {}
 
@@ -72,6 +74,7 @@ export class AccountDeletionService {
     });
     for (const { groupId } of memberships) await this.leaveGroup(context, groupId);
     await this.gameDepartures.leaveGames(context);
+    await this.clubDepartures.leaveClubs(context);
 
     await erasePersonalData(db, user, linkedUserIds);
     this.live.reconnectUser(context, userId);
