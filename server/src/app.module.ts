@@ -12,7 +12,7 @@ export class AppModule {
       imports: [
         TypeOrmModule.forRootAsync({
           useFactory: () => ({ retryAttempts: 0 }),
-          dataSourceFactory: () => connectDatabase(options.settings),
+          dataSourceFactory: () => connectDatabase(options.settings, options.logger),
         }),
         PlatformModule.register(options),
         ...Object.values(featureModules),

@@ -1,6 +1,8 @@
+import type { ClientBase } from 'pg';
 import { DataSource, type DataSourceOptions } from 'typeorm';
 import { PreparingClient } from '#platform/database/prepared-statements';
-import { KEEP_ALIVE_OPTIONS } from '#platform/database/side-pool';
+import { KEEP_ALIVE_OPTIONS, createConnectionErrorListener } from '#platform/database/side-pool';
+import type { Logger } from '#platform/logger';
 import type { Settings } from '#platform/settings';
 import * as entities from './entities';
 import * as migrations from './migrations';
@@ -53,7 +55,7 @@ export async function runMigrations(databaseUrl: string): Promise<void> {
   }
 }
 
-export function connectDatabase(settings: Settings): Promise<DataSource> {
+export function connectDatabase(settings: Settings, logger: Logger): Promise<DataSource> {
   const { databaseUrl, databasePoolSize, databaseTimeoutMs } = settings;
   return new DataSource({
     ...createDataSourceOptions(databaseUrl),
@@ -62,6 +64,7 @@ export function connectDatabase(settings: Settings): Promise<DataSource> {
     extra: {
       ...KEEP_ALIVE_OPTIONS,
       Client: PreparingClient,
+      onConnect: (client: ClientBase) => client.on('error', createConnectionErrorListener(logger)),
       lock_timeout: Math.ceil(databaseTimeoutMs / 2),
       statement_timeout: databaseTimeoutMs,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

@@ -1,10 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it, onTestFinished } from 'vitest';
 import { startMailbox, type Mailbox } from '../../dev/mailbox/mailbox';
 import { countLiveListeners, cutDatabaseConnections } from '../support/cutConnections';
 import { startCluster, type Cluster } from './startCluster';
 import { startWriters, type Writers } from './startWriters';
 
-const CUT_COUNT = 5;
+const CUT_BURST_COUNT = 5;
+/** The later cuts of a burst meet the connections that are being opened after the first. */
+const CUT_DELAYS_MS = [0, 10, 20, 40, 80];
 
 /** Stands in for the two minutes after which a job that nobody finished is given to another worker. */
 async function expireJobLocks({ database }: Cluster) {
@@ -63,13 +66,18 @@ it('loses nothing when database connections are cut again and again', async () =
   const cluster = await startCluster();
   const writers = await startWriters(cluster);
 
-  for (let cutIndex = 0; cutIndex < CUT_COUNT; cutIndex += 1) {
-    await writers.waitForRounds(2);
-    expect(await cutDatabaseConnections(cluster)).toBeGreaterThan(0);
+  let cutCount = 0;
+  for (let burstIndex = 0; burstIndex < CUT_BURST_COUNT; burstIndex += 1) {
+    await writers.waitForRounds(3);
+    for (const delayMs of CUT_DELAYS_MS) {
+      await sleep(delayMs);
+      cutCount += await cutDatabaseConnections(cluster, 0);
+    }
   }
   await writers.stop();
   await expireJobLocks(cluster);
 
+  expect(cutCount).toBeGreaterThan(CUT_BURST_COUNT);
   await expectEachWriteStoredOnce(cluster, writers);
   await expectEachPromotionMailed(cluster.mailbox, writers);
   await expectBothProcessesHealthy(cluster);

@@ -144,6 +144,16 @@ describe('a request answers 503', async () => {
   });
 });
 
+it('survives the loss of a connection that has left the pool and is not yet in use', async () => {
+  const server = await startServerForTest();
+  const [client, release] = await server.app.get(DataSource).driver.obtainMasterConnection();
+  onTestFinished(() => release(true));
+
+  await server.database.query('SELECT pg_terminate_backend($1)', [client.processID]);
+
+  await expect.poll(() => server.logLines.join()).toContain('Database connection lost');
+});
+
 describe('a sweep', () => {
   /** Adds a report's job and, in the same transaction, applies the SQL `assignments` to it. */
   async function insertJob(server: TestServer, assignments: string) {
