@@ -2,7 +2,6 @@ import {
   MAX_OPENS_DAYS_BEFORE,
   WEEKDAYS,
   findFirstSeriesDate,
-  getCapacity,
   getMinutesBetween,
   getSignupOpening,
   isBefore,
@@ -14,14 +13,9 @@ import { useWatch } from 'react-hook-form';
 import { DateTimeField, FormField, StepperField } from '@/components/inputs';
 import { Banner } from '@/components/ui';
 import { formatWeekday } from '@/features/clubs/clubText';
-import { ClubField } from '@/features/clubs/components/ClubField';
 import { MultiChipField } from '@/features/clubs/components/MultiChipField';
-import {
-  CourtCostField,
-  CourtsField,
-  DurationField,
-  FieldRow,
-} from '@/features/sessionForm/components/PlanInputs';
+import { CourtPlanFields } from '@/features/sessionForm/components/CourtPlanFields';
+import { FieldRow } from '@/features/sessionForm/components/PlanInputs';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import type { SeriesApiForm } from '../seriesFormValues';
@@ -61,8 +55,6 @@ function FirstSessionPreview({ form, rules }: SeriesFieldsProps): ReactNode {
 export function SeriesFields({ form, rules }: SeriesFieldsProps): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
-  const courts = useWatch({ control: form.control, name: 'courts' });
-  const placeCount = t('sessionForm.placeCount', { count: getCapacity({ courts, rules }) });
   const weekdayOptions = WEEKDAYS.map((value) => ({
     value,
     label: formatWeekday(translator, value),
@@ -87,22 +79,7 @@ export function SeriesFields({ form, rules }: SeriesFieldsProps): ReactNode {
           {(field) => <DateTimeField {...field} mode="date" label={t('series.form.from')} />}
         </FormField>
       </FieldRow>
-      <FormField form={form} name="durationMin">
-        {(field) => <DurationField {...field} />}
-      </FormField>
-      <FormField form={form} name="clubId">
-        {(field) => (
-          <ClubField {...field} label={t('sessionForm.club')} hint={t('series.form.clubHint')} />
-        )}
-      </FormField>
-      <FieldRow>
-        <FormField form={form} name="courts">
-          {(field) => <CourtsField {...field} hint={placeCount} />}
-        </FormField>
-        <FormField form={form} name="courtCostFils">
-          {(field) => <CourtCostField {...field} courts={courts} rules={rules} />}
-        </FormField>
-      </FieldRow>
+      <CourtPlanFields form={form} rules={rules} clubHint={t('series.form.clubHint')} />
       <FormField form={form} name="opensDaysBefore">
         {(field) => (
           <StepperField
