@@ -88,3 +88,22 @@ test('an unreadable start time is kept, and nothing is saved in its place', asyn
   const entries = (await admin.call('listSessionAudit', { params })).items;
   expect(entries.map((entry) => entry.action)).toEqual(['session.updated', 'session.created']);
 });
+
+test("a new session starts from the group's recent club, courts and cost", async ({
+  server,
+  openApp,
+}) => {
+  const { admin, session } = await createJoinedSession(server, { joinerCount: 0, courts: 2 });
+  const { groupId, clubId, courts, courtCostFils } = session;
+  const page = await openApp(admin, `/sessions/new?groupId=${groupId}`);
+
+  await getButton(page, 'Club: Al Quoz Courts').waitFor();
+  await getButton(page, 'Create session').click();
+
+  await expect(page.getByRole('heading', { name: 'Tomorrow, 19:00' })).toBeVisible();
+  expect((await admin.call('listSessions')).items[0]).toMatchObject({
+    clubId,
+    courts,
+    courtCostFils,
+  });
+});

@@ -16,6 +16,7 @@ import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
+import { useGroupDefaults } from '../hooks/useGroupDefaults';
 import {
   createBlankFormInput,
   createSessionFormSchema,
@@ -76,6 +77,7 @@ export function NewSessionForm({ initialGroup, source }: NewSessionFormProps): R
     onSuccess: (session) => router.replace(`/sessions/${session.id}`),
   });
   useDiscardGuard(form);
+  useGroupDefaults(form, source ? undefined : group?.id);
 
   return (
     <Screen
