@@ -94,3 +94,23 @@ it('lets only the host invite', async () => {
     (await coPlayer.request('inviteCoPlayer', { params, body: { userId: host.id } })).status,
   ).toBe(403);
 });
+
+it("takes a declined game off the invitee's schedule", async () => {
+  const { host, coPlayer, game, params } = await createGame();
+  await host.call('inviteCoPlayer', { params, body: { userId: coPlayer.id } });
+
+  await coPlayer.call('declineGameInvitation', { params });
+
+  const { items } = await coPlayer.call('listSessions');
+  expect(items.map(({ id }) => id)).not.toContain(game.id);
+});
+
+it('refuses to decline a game in which the invitee has a place', async () => {
+  const { host, coPlayer, params } = await createGame();
+  await host.call('inviteCoPlayer', { params, body: { userId: coPlayer.id } });
+  await coPlayer.call('joinSession', { params });
+
+  const response = await coPlayer.request('declineGameInvitation', { params });
+
+  expect(response.data.code).toBe('still_signed_up');
+});

@@ -8,4 +8,10 @@ export const friendGames: Translation<typeof source> = {
   inviteNamed: 'دعوة %{name}',
   invited: 'مدعو',
   noCoPlayers: 'سيظهر هنا من لعبت معهم. يمكنك الآن إرسال رابط.',
+  decline: {
+    action: 'رفض الدعوة',
+    title: 'هل ترفض هذه الدعوة؟',
+    message: 'ستختفي المباراة من صفحتك الرئيسية، وستحتاج إلى دعوة للعودة إليها.',
+    confirm: 'رفض',
+  },
 };

@@ -5,4 +5,10 @@ export const friendGames = {
   inviteNamed: 'Invite %{name}',
   invited: 'Invited',
   noCoPlayers: 'People you have played with will show here. For now, send a link.',
+  decline: {
+    action: 'Decline invitation',
+    title: 'Decline this game?',
+    message: "It leaves your Home. You'll need an invite to come back.",
+    confirm: 'Decline',
+  },
 };

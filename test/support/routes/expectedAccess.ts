@@ -74,6 +74,10 @@ const POLICIES = {
     names: `correctSession listSessionAudit setSessionPayee settleDeskReceipts settleCharge
       waiveCharge`,
   },
+  "a friend game's invitees": {
+    statuses: createStatuses(404, { member: 200, admin: 403 }),
+    names: 'declineGameInvitation',
+  },
   "the guest's sponsor": {
     statuses: createStatuses(404, { member: 200, admin: 403 }),
     names: 'actForGuest',

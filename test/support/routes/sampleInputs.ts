@@ -84,6 +84,7 @@ function getInviteInputs({ invite, friendGame, nameOnlyPlayer, peer }: Tenant) {
     createGameInvite: {},
     listGameInvites: {},
     listCoPlayers: {},
+    declineGameInvitation: {},
     inviteCoPlayer: { body: { userId: peer.id } },
   };
   const playerInputs = {

@@ -17,6 +17,7 @@ export const sessionErrors = {
   standby_full: { status: 409, message: 'The standby list has reached its limit.' },
   no_free_place: { status: 409, message: 'Every place in the session is taken.' },
   not_signed_up: { status: 409, message: 'The player has no active signup in the session.' },
+  still_signed_up: { status: 409, message: 'The caller or a guest of theirs is on the list.' },
   not_confirmed: { status: 409, message: "The player's signup is not confirmed." },
   already_checked_in: {
     status: 409,

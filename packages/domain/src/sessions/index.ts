@@ -3,6 +3,7 @@ export * from './commands';
 export * from './endpoints';
 export * from './errors';
 export * from './guestNotices';
+export * from './invitations';
 export * from './notices';
 export * from './places';
 export * from './planning';

@@ -98,4 +98,11 @@ export const sessionPlayerEndpoints = {
     body: userIdSchema,
     response: emptySchema,
   },
+  declineGameInvitation: {
+    method: 'DELETE',
+    path: '/sessions/:id/invitation',
+    summary: "Take a friend game off the caller's schedule",
+    params: idParamsSchema,
+    response: emptySchema,
+  },
 } satisfies EndpointMap;

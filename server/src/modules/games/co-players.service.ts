@@ -1,4 +1,4 @@
-import { hasEnded, isActive, type ResponseOf } from '@arba/domain';
+import { canDeclineInvitation, hasEnded, isActive, type ResponseOf } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import { In, type SelectQueryBuilder } from 'typeorm';
 import { findBlockerIds } from '#modules/moderation/blocked-ids';
@@ -69,5 +69,15 @@ export class CoPlayersService {
       actorId: context.userId,
     });
     await this.commands.publishSession(context, session);
+  }
+
+  async declineInvitation(context: RequestContext<'declineGameInvitation'>): Promise<void> {
+    const { db, params, userId } = context;
+    const session = await lockSession(db, params.id);
+    if (!canDeclineInvitation(session, userId)) throw new ApiError('still_signed_up');
+
+    // Published first, so that the recipients include the caller's other devices.
+    await this.commands.publishSession(context, session);
+    await db.delete(GameMembershipEntity, { sessionId: session.id, userId });
   }
 }

@@ -25,4 +25,11 @@ export class GamesController {
   inviteCoPlayer(@Context() context: RequestContext<'inviteCoPlayer'>): Promise<void> {
     return this.coPlayers.inviteCoPlayer(context);
   }
+
+  @Route('declineGameInvitation', allowGame('player'))
+  declineGameInvitation(
+    @Context() context: RequestContext<'declineGameInvitation'>,
+  ): Promise<void> {
+    return this.coPlayers.declineInvitation(context);
+  }
 }

@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui';
 import { LatestAnnouncement } from '@/features/announcements/components/LatestAnnouncement';
 import { BookingCard } from '@/features/bookings/components/BookingCard';
 import { DrawCard } from '@/features/draws/components/DrawCard';
+import { DeclineInvitationButton } from '@/features/friendGames/components/DeclineInvitationButton';
 import { InviteFriendsButton } from '@/features/friendGames/components/InviteFriendsButton';
 import { SessionMoneyCard } from '@/features/ledger/components/SessionMoneyCard';
 import { UnseenPromotions } from '@/features/inbox/components/UnseenPromotions';
@@ -52,6 +53,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
       <SessionSummary session={session} />
       <BookingCard session={session} />
       <InviteFriendsButton session={session} />
+      <DeclineInvitationButton session={session} />
       <ChatButtons session={session} />
       <DrawCard session={session} />
       <SessionCourts session={session} />

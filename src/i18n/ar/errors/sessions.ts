@@ -15,6 +15,7 @@ export const sessionErrors: Translation<typeof source> = {
   standby_full: 'قائمة الانتظار ممتلئة، وحدّها %{limit}.',
   no_free_place: 'كل الأماكن محجوزة.',
   not_signed_up: 'لم يعد هذا اللاعب في القائمة.',
+  still_signed_up: 'ما زلت أنت أو أحد ضيوفك في القائمة. انسحب أولًا.',
   not_confirmed: 'هذا يحتاج إلى مكان مؤكد.',
   already_checked_in: 'سجّلت حضورك وبدأ اللعب. اطلب من مشرف إزالتك.',
   cutoff_not_reached: 'يمكنك الانسحاب مباشرة قبل انتهاء المهلة.',

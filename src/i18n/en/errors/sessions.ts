@@ -12,6 +12,7 @@ export const sessionErrors = {
   standby_full: 'Standby is full. It holds %{limit} players.',
   no_free_place: 'Every place is taken.',
   not_signed_up: 'That player is no longer on the list.',
+  still_signed_up: 'You or a guest of yours is still on the list. Drop out first.',
   not_confirmed: 'That needs a confirmed place.',
   already_checked_in: "You've checked in and play has started. Ask an admin to take you off.",
   cutoff_not_reached: 'Before the cut-off you can simply drop out.',
