@@ -279,6 +279,18 @@ describe('a connected club', () => {
     ]);
   });
 
+  it('no longer sets the cost once the series moves to a venue', async () => {
+    const fixture = await createClubFixture(server, { rateFils: 16_000 });
+    const { sessionParams, updateSeries } = await createSeries(fixture);
+    const [params] = sessionParams;
+    const { request } = await fixture.admin.call('getSessionRequest', { params });
+    await fixture.staff.call('confirmRequest', { params: { id: request.id } });
+
+    await updateSeries({ clubId: fixture.venue.id, courtCostFils: 40_000 });
+
+    expect((await fixture.admin.call('getSession', { params })).courtCostFils).toBe(40_000);
+  });
+
   it('is asked when the series moves to it', async () => {
     const { updateSeries } = await createSeries(await createClubFixture(server));
     const { club } = await createConnectedClub(server);

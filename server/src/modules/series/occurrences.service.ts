@@ -128,7 +128,10 @@ export class OccurrencesService {
       changes.durationMin ||
       changes.courts
     );
-    if (keepsBooking && (await isCostFixedByClub(db, sessionId))) delete changes.courtCostFils;
+    // A confirmed price differs from the plan without being an edit, and lapses with its booking.
+    if (await isCostFixedByClub(db, sessionId)) {
+      changes.courtCostFils = keepsBooking ? session.courtCostFils : plan.courtCostFils;
+    }
 
     await this.commands.applyCommands(work, sessionId, { type: 'update', changes });
     if (changes.clubId) await this.requestCourtsIfConnected(work, sessionId, changes.clubId);
