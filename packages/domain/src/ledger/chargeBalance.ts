@@ -1,12 +1,5 @@
 import { sumBy } from '../common';
-import type {
-  ChargeBalance,
-  ChargeEntry,
-  ChargeState,
-  ChargeStatus,
-  ChargeSums,
-  DeskReceipt,
-} from './schemas';
+import type { ChargeBalance, ChargeState, ChargeStatus, ChargeSums, DeskReceipt } from './schemas';
 
 type PlayerKey = Pick<ChargeState, 'sessionId' | 'playerId'>;
 
