@@ -7,12 +7,13 @@ import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
 const INITIALS_TONES: Tone[] = ['accent', 'info', 'warning', 'success'];
+const INITIALS_VARIANTS = { 28: 'micro', 36: 'label', 44: 'strong', 72: 'title' } as const;
 
 export type AvatarPerson = Pick<Person, 'id' | 'displayName' | 'avatarId' | 'photoUrl'>;
 
 interface AvatarProps {
   person: AvatarPerson;
-  size?: 28 | 36 | 44 | 72;
+  size?: keyof typeof INITIALS_VARIANTS;
 }
 
 function getInitials(displayName: string): string {
@@ -37,7 +38,7 @@ export function Avatar({ person, size = 36 }: AvatarProps): ReactNode {
       {person.avatarId ? (
         <AvatarArt avatarId={person.avatarId} size={size} />
       ) : (
-        <Text variant={size > 36 ? 'strong' : 'micro'} color={tone} allowFontScaling={false}>
+        <Text variant={INITIALS_VARIANTS[size]} color={tone} allowFontScaling={false}>
           {getInitials(person.displayName)}
         </Text>
       )}

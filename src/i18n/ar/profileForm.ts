@@ -3,7 +3,7 @@ import type { Translation } from '@/i18n/types';
 
 export const profileForm: Translation<typeof source> = {
   welcomeTitle: 'أهلًا بك في أربعة',
-  welcomeSubtitle: 'هكذا ستراك مجموعتك.',
+  welcomeSubtitle: 'هكذا سيراك الآخرون.',
   name: 'اسمك',
   picture: 'صورتك',
   addPhoto: 'استخدم صورة شخصية',

@@ -1,6 +1,6 @@
 export const profileForm = {
   welcomeTitle: 'Welcome to Arba',
-  welcomeSubtitle: 'This is how your group will see you.',
+  welcomeSubtitle: 'This is how others will see you.',
   name: 'Your name',
   picture: 'Your picture',
   addPhoto: 'Use a photo',

@@ -15,7 +15,14 @@ export function AvatarPicker({ avatarId: selectedId, onChange }: AvatarPickerPro
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Row wrap gap="none" justify="center" role="radiogroup" aria-label={t('profileForm.avatar')}>
+    <Row
+      wrap
+      gap="none"
+      justify="center"
+      role="radiogroup"
+      aria-label={t('profileForm.avatar')}
+      style={styles.grid}
+    >
       {AVATAR_IDS.map((avatarId) => {
         const isSelected = avatarId === selectedId;
         return (
@@ -41,6 +48,8 @@ export function AvatarPicker({ avatarId: selectedId, onChange }: AvatarPickerPro
 }
 
 const useStyles = createStyles((palette) => ({
+  // At most six to a row, so that a wide screen shows two full rows.
+  grid: { maxWidth: 6 * 52, alignSelf: 'center' },
   option: { padding: 2, borderWidth: 2, borderRadius: RADIUS.card, borderColor: palette.card },
   selected: { borderColor: palette.accent },
   badge: {
