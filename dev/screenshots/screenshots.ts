@@ -1,4 +1,4 @@
-import type { InputOf } from '@arba/domain';
+import type { Account } from '@arba/domain';
 import type { ViewportSize } from '@playwright/test';
 import type { SeededData } from '../seed/seedDatabase';
 import type { SeedUser } from '../seed/seedServer';
@@ -6,13 +6,15 @@ import type { SeedUser } from '../seed/seedServer';
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1024, height: 768 };
 
-export interface Screenshot extends Pick<InputOf<'updateMe'>['body'], 'look' | 'locale'> {
+export interface Screenshot {
   name: string;
   user: SeedUser;
   path: string;
   /** Text that the screen shows only once its data has loaded. */
   readyText: string;
   viewport: ViewportSize;
+  look: Account['look'];
+  locale?: Account['locale'];
 }
 
 export function listScreenshots({ people, sessionIds }: SeededData): Screenshot[] {

@@ -1,4 +1,5 @@
 import type { bootstrap as Bootstrap } from '@arba/server/bootstrap';
+import type { readSettings as ReadSettings } from '@arba/server/platform/settings';
 import getPort from 'get-port';
 import { createApiClient } from '../../dev/support/apiClient';
 import { TestClock } from './testClock';
@@ -12,7 +13,7 @@ export interface TestServerOptions {
 
 /** Starts the real server in this process, with a database, a mailbox and a clock of its own. */
 export async function startTestServer(
-  entry: { bootstrap: typeof Bootstrap; readSettings },
+  entry: { bootstrap: typeof Bootstrap; readSettings: typeof ReadSettings },
   { webDirectory, variables }: TestServerOptions = {},
 ) {
   const environment = await createTestEnvironment();

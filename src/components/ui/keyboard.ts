@@ -14,6 +14,4 @@ export const SEARCH_LIST_PROPS = {
 } as const;
 
 /** A phone activates the focused control from a hardware keyboard by itself. */
-export function getSpaceKeyProps(_onPress: () => void): object {
-  return {};
-}
+export const getSpaceKeyProps: (onPress: () => void) => object = () => ({});
