@@ -1,4 +1,4 @@
-import { isFinished, type Session } from '@arba/domain';
+import { isFinished, isListed, type Session } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui';
 import { LatestAnnouncement } from '@/features/announcements/components/LatestAnnouncement';
@@ -30,6 +30,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
   const translator = useTranslation();
   const now = useNow();
   const hasActions = useOwnActions(session).length > 0;
+  const hasPlayers = session.signups.some(isListed);
   useMarkPromotionSeen(session.id);
   return (
     <Screen
@@ -51,14 +52,15 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
       <SessionMoneyCard session={session} />
       <UnseenPromotions session={session} />
       <SessionSummary session={session} />
+      <DrawCard session={session} />
       <BookingCard session={session} />
       <InviteFriendsButton session={session} />
       <DeclineInvitationButton session={session} />
-      <ChatButtons session={session} />
-      <DrawCard session={session} />
+      {!hasPlayers && <ChatButtons session={session} />}
       <SessionCourts session={session} />
       <StandbyList session={session} />
       <NoShowList session={session} />
+      {hasPlayers && <ChatButtons session={session} />}
       <GuestSection session={session} />
       <SessionLinks session={session} />
     </Screen>
