@@ -73,6 +73,7 @@ module.exports = defineConfig([
   restrictImports(['index.ts'], []),
   restrictImports(['server/src/**'], ['../../*']),
   restrictImports(['app/**', 'src/**'], ['@/infrastructure/*', '../../*']),
+  restrictImports(['app/(signed-in)/**'], ['@/infrastructure/*', '../../*', '**/screens/*']),
   restrictImports(['src/{components,hooks,store,theme,i18n}/**'], [...APP_LAYERS, '../../*']),
   restrictImports(['src/core/**'], [...APP_LAYERS, '@/components/*', '@/hooks/*', '@/store/*']),
   restrictImports(['src/infrastructure/**'], ['@/features/*', '@/components/*', '@/hooks/*']),

@@ -10,16 +10,25 @@ const MAX_TOTAL_JSON_LENGTH = 900_000;
 const MAX_SNAPSHOT_COUNT = 60;
 const NO_ACCESS_STATUSES = [403, 404];
 
+const jsonLengths = new WeakMap<Snapshot, number>();
+
 export function findSnapshot({ snapshots }: Stores, key: ApiQueryKey): Snapshot | undefined {
   const keyHash = hashKey(key);
   return snapshots.getState().snapshots.find((snapshot) => hashKey(snapshot.key) === keyHash);
+}
+
+/** Measured once for each snapshot, because every response checks the size of all of them. */
+function getJsonLength(snapshot: Snapshot): number {
+  const length = jsonLengths.get(snapshot) ?? JSON.stringify(snapshot).length;
+  jsonLengths.set(snapshot, length);
+  return length;
 }
 
 /** Keeps snapshots from the front of the list while they fit in the storage limits. */
 function limitSize(snapshots: Snapshot[]): Snapshot[] {
   let remainingLength = MAX_TOTAL_JSON_LENGTH;
   return snapshots.slice(0, MAX_SNAPSHOT_COUNT).filter((snapshot) => {
-    const { length } = JSON.stringify(snapshot);
+    const length = getJsonLength(snapshot);
     if (length > remainingLength) return false;
     remainingLength -= length;
     return true;

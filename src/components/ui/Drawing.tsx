@@ -1,12 +1,18 @@
 import type { AvatarId } from '@arba/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AVATAR_DRAWINGS } from '@/theme/avatarDrawings';
 import { DRAWING_SIZE, toPathProps, type Shape } from '@/theme/drawing';
 import { LOGO_SHAPES } from '@/theme/logo';
 
-function Drawing({ shapes, size }: { shapes: Shape[]; size: number }): ReactNode {
+const Drawing = memo(function Drawing({
+  shapes,
+  size,
+}: {
+  shapes: Shape[];
+  size: number;
+}): ReactNode {
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${DRAWING_SIZE} ${DRAWING_SIZE}`}>
       {shapes.map((shape, index) => (
@@ -14,7 +20,7 @@ function Drawing({ shapes, size }: { shapes: Shape[]; size: number }): ReactNode
       ))}
     </Svg>
   );
-}
+});
 
 export function AvatarArt({ avatarId, size }: { avatarId: AvatarId; size: number }): ReactNode {
   return (

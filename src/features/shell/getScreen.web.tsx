@@ -19,6 +19,9 @@ function loadChunk(): void {
   );
 }
 
+// Any page but an invite needs the chunk at once, so it downloads in parallel with the fonts.
+if (!location.pathname.startsWith('/join/')) loadChunk();
+
 function ChunkLoader(): ReactNode {
   const { t } = useTranslation();
   const hasFailed = useStore(chunk, (state) => state.hasFailed);

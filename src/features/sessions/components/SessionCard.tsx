@@ -9,7 +9,7 @@ import {
   type Session,
 } from '@arba/domain';
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Card, Column, Row, Text, Touchable } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
@@ -52,7 +52,11 @@ function formatHint(
 }
 
 /** A session in a list, with the caller's unsent actions applied and their next step as a button. */
-export function SessionCard({ session: snapshot }: { session: Session }): ReactNode {
+export const SessionCard = memo(function SessionCard({
+  session: snapshot,
+}: {
+  session: Session;
+}): ReactNode {
   const translator = useTranslation();
   const router = useRouter();
   const now = useNow();
@@ -81,4 +85,4 @@ export function SessionCard({ session: snapshot }: { session: Session }): ReactN
       <CardShortcut session={session} />
     </Card>
   );
-}
+});
