@@ -1,7 +1,19 @@
-import { addDaysTo, formatGstDay, toGstDate, type Instant, type Person } from '@arba/domain';
+import {
+  addDaysTo,
+  formatGst,
+  formatGstDay,
+  formatGstDayAndTime,
+  toGstDate,
+  toGstTime,
+  toInstant,
+  type Instant,
+  type Interval,
+  type Person,
+} from '@arba/domain';
 import type { Translator } from './translator';
 
 const MINUTES_PER_DAY = 24 * 60;
+const REFERENCE_SUNDAY = '2027-01-03';
 
 /** "Today", "Tomorrow" or a date such as "Fri 8 Jan", by the GST calendar. */
 export function formatRelativeDay(
@@ -28,6 +40,32 @@ export function formatDuration({ t }: Translator, totalMinutes: number): string 
   return parts.join(t('common.durationSeparator'));
 }
 
+/** For example "Fri 8 Jan, 19:30", with the year unless it is the current one. */
+export function formatPastInstant(
+  { t, locale }: Translator,
+  instant: Instant,
+  now: Instant,
+): string {
+  const year = formatGst(instant, 'yyyy');
+  if (year === formatGst(now, 'yyyy')) return formatGstDayAndTime(instant, locale);
+  const day = formatGstDay(instant, locale);
+  return t('common.instantWithYear', { day, year, time: toGstTime(instant) });
+}
+
+export function formatTimeRange({ t }: Translator, { start, end }: Interval): string {
+  return t('common.timeRange', { from: toGstTime(start), to: toGstTime(end) });
+}
+
+export function formatWeekday({ locale }: Translator, weekday: number): string {
+  const instant = toInstant(addDaysTo(REFERENCE_SUNDAY, weekday));
+  return formatGst(instant, locale === 'ar' ? 'EEEE' : 'EEE', locale);
+}
+
 export function formatPersonName({ t }: Translator, person: Pick<Person, 'displayName'>): string {
   return person.displayName || t('common.unnamedPerson');
+}
+
+/** Joins the truthy `details` into one line. */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
 }

@@ -1,3 +1,4 @@
 export * from './format';
+export * from './ranges';
 export * from './translator';
 export * from './useTranslation';

@@ -1,3 +1,4 @@
+import { LIMITS } from '@arba/domain';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTranslation } from '@/i18n';
@@ -52,6 +53,13 @@ export function TextField({ hint, ...props }: TextFieldProps): ReactNode {
 /** For dirhams; validate its text with `amountTextSchema`. */
 export function AmountField(props: TextFieldProps): ReactNode {
   return <TextField inputMode="decimal" autoCorrect={false} selectTextOnFocus {...props} />;
+}
+
+/** For searching by name. */
+export function SearchField(props: TextFieldProps): ReactNode {
+  return (
+    <TextField inputMode="search" autoCorrect={false} maxLength={LIMITS.nameLength} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,12 +7,7 @@ import {
   type Session,
   type Signup,
 } from '@arba/domain';
-import type { Translator } from '@/i18n';
-
-/** Joins the parts that apply into one line. */
-export function joinDetails(parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import { joinDetails, type Translator } from '@/i18n';
 
 /** For example "Arrived 19:42, 12 min late". */
 export function formatArrival(
@@ -32,7 +27,7 @@ export function formatRecord(translator: Translator, session: Session, signup: S
   const { t } = translator;
   const { checkInAt, checkInMethod, dropTappedAt, offeredAt } = signup;
   const receivedAt = getDelayedCheckInReceipt(signup);
-  return joinDetails([
+  return joinDetails(
     checkInAt && formatArrival(translator, session, checkInAt),
     receivedAt && t('attendance.received', { time: toGstTime(receivedAt) }),
     checkInMethod && checkInMethod !== 'geofence' && t(`attendance.methods.${checkInMethod}`),
@@ -40,5 +35,5 @@ export function formatRecord(translator: Translator, session: Session, signup: S
       (dropTappedAt && isBefore(dropTappedAt, session.cutoff)
         ? t('attendance.dropReceivedLate', { dropTappedAt, offeredAt })
         : t('attendance.dropped', { offeredAt })),
-  ]);
+  );
 }

@@ -1,6 +1,6 @@
 import { formatGstDay, toInterval, type BookingEvent } from '@arba/domain';
-import { formatCourts, formatTimeRange, joinDetails } from '@/features/clubs/clubText';
-import type { Translator } from '@/i18n';
+import { formatCourts } from '@/features/clubs/clubText';
+import { formatTimeRange, joinDetails, type Translator } from '@/i18n';
 
 /** For example "Thu 4 Mar · 19:00–20:30". */
 export function formatBookingTime(

@@ -6,11 +6,8 @@ import {
   type DrawnSignup,
   type Session,
 } from '@arba/domain';
+import { formatSessionSubtitle } from '@/features/sessions/sessionText';
 import { formatPersonName, type Translator } from '@/i18n';
-
-export function formatOccasion({ t }: Translator, session: Session): string {
-  return t('draws.occasion', { startAt: session.start, clubName: session.club.name });
-}
 
 /** A round as plain text for a group chat. Levels are left out, as the chat may include outsiders. */
 export function formatDrawText(translator: Translator, session: Session, draw: Draw): string {
@@ -24,7 +21,7 @@ export function formatDrawText(translator: Translator, session: Session, draw: D
       .join(t('draws.text.teamSeparator'));
 
   const lines = [
-    formatOccasion(translator, session),
+    formatSessionSubtitle(translator, session),
     t('draws.round', { round: draw.round }),
     '',
     ...courts.map(({ court, teamA, teamB }) =>
@@ -32,7 +29,7 @@ export function formatDrawText(translator: Translator, session: Session, draw: D
     ),
   ];
   if (resting.length > 0) {
-    const names = resting.map(formatName).join(t('draws.text.listSeparator'));
+    const names = resting.map(formatName).join(t('common.listSeparator'));
     lines.push(t('draws.text.rotating', { names }));
   }
   return lines.join('\n');

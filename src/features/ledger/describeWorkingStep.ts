@@ -30,7 +30,7 @@ export function describeWorkingStep(
       return t('working.equalShare', { ...step, count: step.playerCount });
     case 'oddFils': {
       const sentence = t('working.oddFils', { count: step.count });
-      const names = step.userIds.map(getName).join(t('working.listSeparator'));
+      const names = step.userIds.map(getName).join(t('common.listSeparator'));
       return names ? `${sentence} ${t('working.oddFilsPayers', { names })}` : sentence;
     }
     default:

@@ -1,12 +1,8 @@
 import {
   formatGst,
-  formatGstDay,
-  formatGstDayAndTime,
   getMonthStart,
-  toGstTime,
   type Charge,
   type GstMonth,
-  type Instant,
   type LedgerFilter,
   type PaymentStatus,
   type Person,
@@ -24,18 +20,6 @@ export const PAYMENT_TONES: Record<PaymentStatus, Tone> = {
   waived: 'neutral',
   free: 'neutral',
 };
-
-/** For example "Fri 8 Jan, 19:30", with the year unless it is the current one. */
-export function formatPastInstant(
-  { t, locale }: Translator,
-  instant: Instant,
-  now: Instant,
-): string {
-  const year = formatGst(instant, 'yyyy');
-  if (year === formatGst(now, 'yyyy')) return formatGstDayAndTime(instant, locale);
-  const day = formatGstDay(instant, locale);
-  return t('ledger.instantWithYear', { day, year, time: toGstTime(instant) });
-}
 
 /** The member who is owed or, without one, the desk of `clubName`. */
 export function formatPayee(

@@ -15,8 +15,7 @@ import {
   type Session,
   type Signup,
 } from '@arba/domain';
-import { joinDetails } from '@/features/clubs/clubText';
-import { formatPersonName, type Translator } from '@/i18n';
+import { formatPersonName, joinDetails, type Translator } from '@/i18n';
 
 export interface ShareLinks {
   sessionUrl: string;

@@ -1,6 +1,5 @@
 import type { SeriesTimes } from '@arba/domain';
-import { formatWeekdays, joinDetails } from '@/features/clubs/clubText';
-import type { Translator } from '@/i18n';
+import { formatWeekdays, joinDetails, type Translator } from '@/i18n';
 
 /** For example "Mon, Thu · 19:00". */
 export function formatSeriesTitle(translator: Translator, { weekdays, time }: SeriesTimes): string {

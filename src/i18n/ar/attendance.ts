@@ -28,7 +28,6 @@ export const attendance: Translation<typeof source> = {
   saveArrival: 'حفظ وقت الوصول',
   removeCheckIn: 'إلغاء تسجيل الحضور',
   checkInRemoved: 'أُلغي تسجيل الحضور',
-  undo: 'تراجع',
   remove: 'إزالة من الجلسة',
   removeTitle: 'إزالة %{name}؟',
   removeMessage: 'سيُبلَّغ اللاعب، ولن يكون عليه أي مبلغ عن هذه الجلسة.',
@@ -56,7 +55,6 @@ export const attendance: Translation<typeof source> = {
     few: 'سيُسجَّل غياب %{count} لاعبين: %{names}',
     other: 'سيُسجَّل غياب %{count} لاعبًا: %{names}',
   },
-  nameSeparator: '، ',
   finish: 'إنهاء وتقسيم التكلفة',
   saveCorrection: 'حفظ وإعادة التقسيم',
   claim: {

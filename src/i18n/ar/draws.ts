@@ -3,7 +3,6 @@ import type { Translation } from '@/i18n/types';
 
 export const draws: Translation<typeof source> = {
   title: 'القرعة',
-  occasion: '%{startAt} · %{clubName}',
   rounds: 'الجولات',
   round: 'الجولة %{round}',
   court: 'الملعب %{court}',
@@ -117,6 +116,5 @@ export const draws: Translation<typeof source> = {
     court: 'الملعب %{court}: %{teamA} ضد %{teamB}',
     rotating: 'يدخلون بالتناوب: %{names}',
     teamSeparator: ' + ',
-    listSeparator: '، ',
   },
 };

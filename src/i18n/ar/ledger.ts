@@ -4,7 +4,6 @@ import type { Translation } from '@/i18n/types';
 export const ledger: Translation<typeof source> = {
   title: 'دفتر الحسابات',
   desk: 'استقبال %{clubName}',
-  instantWithYear: '%{day} %{year}، %{time}',
   kinds: { share: 'حصة الملعب', late: 'رسم التأخير', noShow: 'رسم الغياب' },
   guestCharge: '%{kind} عن %{name}',
   chargeCount: {
@@ -36,7 +35,6 @@ export const ledger: Translation<typeof source> = {
   settledAsPayee: 'سُدِّد بدفع تكلفة الملعب',
   settle: 'تسوية',
   waive: 'إعفاء',
-  undo: 'تراجع',
   undone: 'تم التراجع',
   chargeSettled: 'تمت تسوية البند',
   chargeWaived: 'تم الإعفاء من البند',

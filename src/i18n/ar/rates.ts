@@ -18,7 +18,6 @@ export const rates: Translation<typeof source> = {
   add: 'إضافة سعر',
   edit: 'تعديل السعر',
   removed: 'أُزيل السعر',
-  undo: 'تراجع',
   emptyTitle: 'سعر واحد للجميع',
   emptyMessage: 'أضف سعرًا لساعات الذروة، أو سعرًا خاصًا لمجموعة دائمة.',
 };

@@ -3,7 +3,6 @@ import type { Translation } from '@/i18n/types';
 
 export const working: Translation<typeof source> = {
   someone: 'أحد اللاعبين',
-  listSeparator: '، ',
   cost: 'تكلفة الملعب %{costFils}.',
   lateFee: 'تأخير %{name}: %{minutesLate} د. الرسم ابتداءً من %{afterMin} د هو %{feeFils}.',
   noShowFee: 'غياب %{name}: رسم الغياب %{feeFils}.',

@@ -25,7 +25,6 @@ export const attendance = {
   saveArrival: 'Save arrival time',
   removeCheckIn: 'Remove check-in',
   checkInRemoved: 'Check-in removed',
-  undo: 'Undo',
   remove: 'Remove from session',
   removeTitle: 'Remove %{name}?',
   removeMessage: 'They are told, and owe nothing for this session.',
@@ -51,7 +50,6 @@ export const attendance = {
     one: '%{names} will be a no-show',
     other: '%{count} will be no-shows: %{names}',
   },
-  nameSeparator: ', ',
   finish: 'Finish and split',
   saveCorrection: 'Save and split again',
   claim: {

@@ -1,6 +1,5 @@
 export const draws = {
   title: 'Draw',
-  occasion: '%{startAt} · %{clubName}',
   rounds: 'Rounds',
   round: 'Round %{round}',
   court: 'Court %{court}',
@@ -90,6 +89,5 @@ export const draws = {
     court: 'Court %{court}: %{teamA} vs %{teamB}',
     rotating: 'Rotating in: %{names}',
     teamSeparator: ' & ',
-    listSeparator: ', ',
   },
 };

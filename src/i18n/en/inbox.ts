@@ -9,7 +9,6 @@ export const inbox = {
     one: "%{names} moved up from standby and hasn't seen it yet.",
     other: "%{names} moved up from standby and haven't seen it yet.",
   },
-  nameSeparator: ', ',
   settings: {
     title: 'E-mail notices',
     intro: 'Every notice reaches your Inbox. Choose which ones also come by e-mail.',

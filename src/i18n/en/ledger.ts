@@ -1,7 +1,6 @@
 export const ledger = {
   title: 'Ledger',
   desk: '%{clubName} desk',
-  instantWithYear: '%{day} %{year}, %{time}',
   kinds: { share: 'Court share', late: 'Late fee', noShow: 'No-show fee' },
   guestCharge: '%{kind} for %{name}',
   chargeCount: { one: '1 charge', other: '%{count} charges' },
@@ -27,7 +26,6 @@ export const ledger = {
   settledAsPayee: 'Settled by paying for the court',
   settle: 'Settle',
   waive: 'Waive',
-  undo: 'Undo',
   undone: 'Undone',
   chargeSettled: 'Charge settled',
   chargeWaived: 'Charge waived',

@@ -15,7 +15,6 @@ export const rates = {
   add: 'Add a rate',
   edit: 'Edit rate',
   removed: 'Rate removed',
-  undo: 'Undo',
   emptyTitle: 'One price for everyone',
   emptyMessage: 'Add a rate for peak hours, or a better one for a regular group.',
 };

@@ -1,6 +1,5 @@
 export const working = {
   someone: 'A player',
-  listSeparator: ', ',
   cost: 'The court cost %{costFils}.',
   lateFee: '%{name} was %{minutesLate} min late. From %{afterMin} min the fee is %{feeFils}.',
   noShowFee: "%{name} didn't play. The no-show fee is %{feeFils}.",

@@ -1,7 +1,7 @@
 import { formatGstDayAndTime, type Announcement } from '@arba/domain';
 import type { ReactNode } from 'react';
+import { PersonItem } from '@/components/lists';
 import { Card, EmptyState, ListScreen, Text } from '@/components/ui';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useTranslation } from '@/i18n';
 import {

@@ -26,7 +26,7 @@ export function CheckInEditor({ session, signup, onSaved }: CheckInEditorProps):
     if (!result.ok) return;
     onSaved();
     toast.showSuccess(t('attendance.checkInRemoved'), {
-      label: t('attendance.undo'),
+      label: t('common.undo'),
       onPress: () =>
         correctCheckIn.sendWithToast({ params, body: { checkInAt: signup.checkInAt } }),
     });

@@ -1,11 +1,9 @@
 import type { Person } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
+import { PeopleSearch, PersonItem } from '@/components/lists';
 import { Button, ListItem, Sheet } from '@/components/ui';
 import { NameOnlyPlayerSheet } from '@/features/groups/components/NameOnlyPlayerSheet';
-import { PeopleSearch } from '@/features/sessions/components/PeopleSearch';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useCandidateSearch } from '@/features/sessions/hooks/useCandidateSearch';
 import { useTranslation } from '@/i18n';
 
 interface MemberPickerSheetProps {
@@ -21,18 +19,12 @@ export function MemberPickerSheet({
   onClose,
 }: MemberPickerSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const candidates = usePagedQuery('listSessionCandidates', {
-    params: { id: sessionId },
-    query: { search: useDebouncedValue(search) },
-  });
+  const candidateSearch = useCandidateSearch(sessionId);
   return (
     <Sheet title={t('attendance.addPlayer')} onClose={onClose}>
       <PeopleSearch
-        search={search}
-        onSearchChange={setSearch}
-        query={candidates}
+        {...candidateSearch}
         emptyMessage={t('attendance.noCandidates')}
         renderPerson={(person) => (
           <PersonItem
@@ -60,7 +52,7 @@ export function MemberPickerSheet({
       {isCreating && (
         <NameOnlyPlayerSheet
           scope={{ sessionId }}
-          defaultName={search}
+          defaultName={candidateSearch.search}
           onCreated={onSelect}
           onClose={() => setIsCreating(false)}
         />

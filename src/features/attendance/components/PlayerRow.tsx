@@ -1,12 +1,12 @@
 import { isInCheckInWindow, type Session, type Signup } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
+import { PersonItem } from '@/components/lists';
 import { Button, Icon } from '@/components/ui';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
 import { formatSponsor } from '@/features/sessions/sessionText';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useNow } from '@/hooks/useNow';
-import { formatPersonName, useTranslation } from '@/i18n';
-import { formatRecord, joinDetails } from '../attendanceText';
+import { formatPersonName, joinDetails, useTranslation } from '@/i18n';
+import { formatRecord } from '../attendanceText';
 import { PlayerSheet } from './PlayerSheet';
 
 export function PlayerRow({ session, signup }: { session: Session; signup: Signup }): ReactNode {
@@ -22,13 +22,13 @@ export function PlayerRow({ session, signup }: { session: Session; signup: Signu
     <>
       <PersonItem
         person={user}
-        subtitle={joinDetails([
+        subtitle={joinDetails(
           signup.status === 'offered' && t('sessions.status.offered'),
           formatSponsor(translator, session, signup),
           user.kind === 'nameOnly' && t('attendance.nameOnly'),
           signup.isRunningLate && t('sessions.seat.runningLate'),
           formatRecord(translator, session, signup),
-        ])}
+        )}
         detail={signup.isCheckedIn && <Icon name="check-circle" color="success" />}
         action={
           canCheckIn && (

@@ -1,7 +1,7 @@
 import { isActive, type Session } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
+import { PagedSection } from '@/components/lists';
 import { Button } from '@/components/ui';
-import { PagedSection } from '@/features/sessions/components/PagedSection';
 import { useTranslation } from '@/i18n';
 import type { RollCall, RollCallEntry } from '../hooks/useRollCall';
 import { MemberPickerSheet } from './MemberPickerSheet';

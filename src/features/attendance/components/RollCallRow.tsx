@@ -1,10 +1,10 @@
 import type { AttendanceMark, Session } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
+import { PersonItem } from '@/components/lists';
 import { Icon, Touchable } from '@/components/ui';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
-import { formatPersonName, useTranslation, type Translator } from '@/i18n';
+import { formatPersonName, joinDetails, useTranslation, type Translator } from '@/i18n';
 import { MIN_TARGET_SIZE, RADIUS, createStyles } from '@/theme';
-import { formatArrival, formatRecord, joinDetails } from '../attendanceText';
+import { formatArrival, formatRecord } from '../attendanceText';
 import type { RollCallEntry } from '../hooks/useRollCall';
 import { MarkSheet } from './MarkSheet';
 
@@ -12,7 +12,7 @@ function formatEntry(translator: Translator, session: Session, entry: RollCallEn
   const { signup, attendance, checkInAt } = entry;
   const record = signup && !entry.isMarked && formatRecord(translator, session, signup);
   if (attendance !== 'present') {
-    return joinDetails([translator.t(`attendance.marks.${attendance}`), record]);
+    return joinDetails(translator.t(`attendance.marks.${attendance}`), record);
   }
   if (record) return record;
   return checkInAt === session.start

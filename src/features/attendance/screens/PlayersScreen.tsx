@@ -8,8 +8,8 @@ import {
 } from '@arba/domain';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { PagedSection } from '@/components/lists';
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { PagedSection } from '@/features/sessions/components/PagedSection';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
 import { formatSessionSubtitle } from '@/features/sessions/sessionText';
 import { useTranslation } from '@/i18n';

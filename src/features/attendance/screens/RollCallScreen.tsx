@@ -21,7 +21,7 @@ function NoShowWarning({ entries }: { entries: RollCallEntry[] }): ReactNode {
       <Text variant="label" color="warning" align="center" numberOfLines={2} aria-live="polite">
         {t('attendance.noShowWarning', {
           count: names.length,
-          names: names.join(t('attendance.nameSeparator')),
+          names: names.join(t('common.listSeparator')),
         })}
       </Text>
     )

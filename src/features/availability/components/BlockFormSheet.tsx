@@ -10,7 +10,7 @@ import {
 } from '@/components/inputs';
 import { Button, Sheet } from '@/components/ui';
 import type { ApiResult } from '@/core/api';
-import { CourtNumbersField } from '@/features/clubs/components/MultiChipField';
+import { CourtNumbersField } from '@/features/clubs/components/CourtNumbersField';
 import { TimeRangeField } from '@/features/clubs/components/TimeRangeField';
 import { useWorkplace } from '@/features/clubs/hooks/useWorkplace';
 import { useApiCommand } from '@/hooks/useApiCommand';

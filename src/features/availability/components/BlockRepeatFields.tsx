@@ -9,8 +9,7 @@ import {
 } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DateTimeField, FormField, SwitchField } from '@/components/inputs';
-import { MultiChipField } from '@/features/clubs/components/MultiChipField';
+import { DateTimeField, FormField, MultiChipField, SwitchField } from '@/components/inputs';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import type { BlockForm } from '../blockForm';

@@ -9,14 +9,15 @@ import {
 } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Column, Pill, Row, Text } from '@/components/ui';
+import { formatCourts } from '@/features/clubs/clubText';
+import { useNow } from '@/hooks/useNow';
 import {
-  formatCourts,
   formatTimeRange,
   formatWeekday,
   joinDetails,
-} from '@/features/clubs/clubText';
-import { useNow } from '@/hooks/useNow';
-import { useTranslation, type Translator } from '@/i18n';
+  useTranslation,
+  type Translator,
+} from '@/i18n';
 
 function formatBlockTime(translator: Translator, block: CourtBlock): string {
   const { t, locale } = translator;
@@ -50,7 +51,7 @@ export function BlockSummary({ block }: { block: CourtBlock }): ReactNode {
       t('blocks.since', { day: formatDate(firstDate) }),
     lastDate && t('blocks.until', { day: formatDate(lastDate) }),
     skippedDays.length > 0 &&
-      t('blocks.skips', { days: skippedDays.join(t('clubs.listSeparator')) }),
+      t('blocks.skips', { days: skippedDays.join(t('common.listSeparator')) }),
     groupName && t('blocks.keptFor', { name: groupName }),
     rateFils !== null && t('rates.perHour', { rateFils }),
   );

@@ -2,13 +2,8 @@ import type { GridEntry, Interval } from '@arba/domain';
 import { memo, type ReactNode } from 'react';
 import { Pressable, type ViewStyle } from 'react-native';
 import { Icon, Pill, Row, Text, type IconName } from '@/components/ui';
-import {
-  formatCourts,
-  formatTimeRange,
-  groupConsecutive,
-  joinDetails,
-} from '@/features/clubs/clubText';
-import { useTranslation } from '@/i18n';
+import { formatCourts } from '@/features/clubs/clubText';
+import { formatTimeRange, groupConsecutive, joinDetails, useTranslation } from '@/i18n';
 import { RADIUS, SPACING, createStyles, type Tone } from '@/theme';
 import { HOUR_HEIGHT, MAX_GRID_FONT_SCALE, getVerticalFrame } from '../gridGeometry';
 

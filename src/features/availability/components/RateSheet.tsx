@@ -48,7 +48,7 @@ export function RateSheet({ rate, onClose }: { rate?: ClubRate; onClose: () => v
     if (!(await deleteRate.sendWithToast({ params: { id, rateId } })).ok) return;
     onClose();
     toast.showSuccess(t('rates.removed'), {
-      label: t('rates.undo'),
+      label: t('common.undo'),
       onPress: () => createRate.sendWithToast({ params: { id }, body }),
     });
   }

@@ -9,7 +9,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { AmountField, FormField, SubmitButton } from '@/components/inputs';
 import { Button, Card, QueryView, Screen, Section } from '@/components/ui';
-import { CourtNumbersField } from '@/features/clubs/components/MultiChipField';
+import { CourtNumbersField } from '@/features/clubs/components/CourtNumbersField';
 import { formatSessionSubtitle } from '@/features/sessions/sessionText';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useApiForm } from '@/hooks/useApiForm';

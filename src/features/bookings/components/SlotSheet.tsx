@@ -11,7 +11,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { ChipField, DateTimeField } from '@/components/inputs';
 import { Button, Column, QueryView, Row, Sheet, Text } from '@/components/ui';
-import { CourtNumbersField } from '@/features/clubs/components/MultiChipField';
+import { CourtNumbersField } from '@/features/clubs/components/CourtNumbersField';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useTranslation } from '@/i18n';

@@ -1,6 +1,6 @@
-import { LIMITS, type Club } from '@arba/domain';
+import type { Club } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
-import { TextField } from '@/components/inputs';
+import { SearchField } from '@/components/inputs';
 import { Button, ListItem, QueryView, Section, Sheet, ShowMoreButton, Text } from '@/components/ui';
 import { usePagedQuery, type PagedQuery } from '@/hooks/useApiQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -42,14 +42,7 @@ export function ClubPickerSheet({ onSelect, onClose }: ClubPickerSheetProps): Re
 
   return (
     <Sheet title={t('clubPicker.title')} onClose={onClose}>
-      <TextField
-        label={t('clubPicker.search')}
-        value={searchText}
-        onChange={setSearchText}
-        maxLength={LIMITS.nameLength}
-        inputMode="search"
-        autoCorrect={false}
-      />
+      <SearchField label={t('clubPicker.search')} value={searchText} onChange={setSearchText} />
       <Button
         variant="outlined"
         icon="plus"

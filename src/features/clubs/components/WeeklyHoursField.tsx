@@ -1,9 +1,8 @@
-import { WEEKDAYS, type WeeklyHours } from '@arba/domain';
+import type { WeeklyHours } from '@arba/domain';
 import type { ReactNode } from 'react';
+import { WeekdaysField } from '@/components/inputs';
 import { Column } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { formatWeekday } from '../clubText';
-import { MultiChipField } from './MultiChipField';
 import { TimeRangeField } from './TimeRangeField';
 
 interface WeeklyHoursFieldProps {
@@ -12,16 +11,14 @@ interface WeeklyHoursFieldProps {
 }
 
 export function WeeklyHoursField({ value, onChange }: WeeklyHoursFieldProps): ReactNode {
-  const translator = useTranslation();
-  const { t, describeError } = translator;
+  const { t, describeError } = useTranslation();
   return (
     <Column gap="md">
-      <MultiChipField<number>
+      <WeekdaysField
         label={t('clubs.days')}
         error={
           value.weekdays.length === 0 ? describeError({ code: 'weekday_required' }) : undefined
         }
-        options={WEEKDAYS.map((day) => ({ value: day, label: formatWeekday(translator, day) }))}
         value={value.weekdays}
         onChange={(weekdays) => onChange({ ...value, weekdays })}
       />

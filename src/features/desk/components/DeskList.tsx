@@ -9,9 +9,9 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { Column, SEARCH_LIST_PROPS, Text } from '@/components/ui';
-import { formatCourts, formatTimeRange, joinDetails } from '@/features/clubs/clubText';
+import { formatCourts } from '@/features/clubs/clubText';
 import { useNow } from '@/hooks/useNow';
-import { useTranslation } from '@/i18n';
+import { formatTimeRange, joinDetails, useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
 import { DeskPlayerRow } from './DeskPlayerRow';
 

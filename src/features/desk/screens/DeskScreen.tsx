@@ -1,7 +1,7 @@
 import { searchDeskBookings, sortDeskBookings } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TextField } from '@/components/inputs';
+import { SearchField } from '@/components/inputs';
 import { Column, EmptyState, IconButton, QueryView, Row, ScreenFrame } from '@/components/ui';
 import { DayPicker } from '@/features/clubs/components/DayPicker';
 import { SidePane } from '@/features/clubs/components/SidePane';
@@ -39,12 +39,10 @@ export function DeskScreen(): ReactNode {
           <DayPicker selection={daySelection} />
           <Row align="flex-end">
             <Column grow>
-              <TextField
+              <SearchField
                 label={t('desk.search')}
                 value={search}
                 onChange={setSearch}
-                inputMode="search"
-                autoCorrect={false}
                 selectTextOnFocus
               />
             </Column>

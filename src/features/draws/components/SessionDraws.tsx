@@ -2,9 +2,10 @@ import { DRAW_ROUNDS, isActive, type Draw, type DrawRound, type Session } from '
 import { useState, type ReactNode } from 'react';
 import { SegmentedTabs } from '@/components/inputs';
 import { IconButton, Screen } from '@/components/ui';
+import { formatSessionSubtitle } from '@/features/sessions/sessionText';
 import { useShare } from '@/hooks/useShare';
 import { useTranslation } from '@/i18n';
-import { formatDrawText, formatOccasion } from '../formatDrawText';
+import { formatDrawText } from '../formatDrawText';
 import { useSwaps } from '../hooks/useSwaps';
 import { DrawActions } from './DrawActions';
 import { DrawnRound } from './DrawnRound';
@@ -24,7 +25,7 @@ export function SessionDraws({ session, draws }: { session: Session; draws: Draw
   return (
     <Screen
       title={t('draws.title')}
-      subtitle={formatOccasion(translator, session)}
+      subtitle={formatSessionSubtitle(translator, session)}
       parentHref={`/sessions/${session.id}`}
       actions={
         draw && (

@@ -1,8 +1,7 @@
 import type { PageItemOf } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
+import { PeopleSearch, PersonItem } from '@/components/lists';
 import { Button, Pill } from '@/components/ui';
-import { PeopleSearch } from '@/features/sessions/components/PeopleSearch';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';

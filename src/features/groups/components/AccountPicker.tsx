@@ -1,8 +1,8 @@
 import type { Person } from '@arba/domain';
 import type { ReactNode } from 'react';
-import { TextField } from '@/components/inputs';
+import { SearchField } from '@/components/inputs';
+import { PersonItem } from '@/components/lists';
 import { Column, QueryView, ShowMoreButton, Text } from '@/components/ui';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
 import { useTranslation } from '@/i18n';
 import { useMemberSearch } from '../hooks/useMemberSearch';
 
@@ -22,7 +22,7 @@ export function AccountPicker({
   const { members, searchField } = useMemberSearch(groupId, 'account');
   return (
     <>
-      <TextField {...searchField} />
+      <SearchField {...searchField} />
       <QueryView query={members}>
         {(items) => {
           const candidates = items.filter((member) => member.userId !== excludedUserId);

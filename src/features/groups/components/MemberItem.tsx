@@ -1,7 +1,7 @@
 import type { Group, Member } from '@arba/domain';
 import type { ReactNode } from 'react';
+import { PersonItem } from '@/components/lists';
 import { Pill } from '@/components/ui';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
 import { useAccount } from '@/hooks/useAccount';
 import { useTranslation } from '@/i18n';
 

@@ -1,4 +1,4 @@
-import { LIMITS, type Member } from '@arba/domain';
+import type { Member } from '@arba/domain';
 import { useState } from 'react';
 import type { TextFieldProps } from '@/components/inputs';
 import { usePagedQuery, type PagedQuery } from '@/hooks/useApiQuery';
@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n';
 
 interface MemberSearch {
   members: PagedQuery<Member>;
-  /** The props of the `TextField` whose text filters `members`. */
+  /** The props of the `SearchField` whose text filters `members`. */
   searchField: TextFieldProps;
 }
 
@@ -17,13 +17,6 @@ export function useMemberSearch(groupId: string, kind?: 'account'): MemberSearch
   const search = useDebouncedValue(searchText);
   return {
     members: usePagedQuery('listMembers', { params: { id: groupId }, query: { search, kind } }),
-    searchField: {
-      label: t('members.search'),
-      value: searchText,
-      onChange: setSearchText,
-      maxLength: LIMITS.nameLength,
-      inputMode: 'search',
-      autoCorrect: false,
-    },
+    searchField: { label: t('members.search'), value: searchText, onChange: setSearchText },
   };
 }

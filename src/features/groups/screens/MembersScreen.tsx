@@ -1,6 +1,6 @@
 import type { Group, Member } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
-import { TextField } from '@/components/inputs';
+import { SearchField } from '@/components/inputs';
 import { EmptyState, ListScreen } from '@/components/ui';
 import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { useTranslation } from '@/i18n';
@@ -38,7 +38,7 @@ function MemberList({ group }: { group: Group }): ReactNode {
         title={t('members.title')}
         subtitle={t('groups.memberCount', { count: group.memberCount })}
         parentHref={`/groups/${group.id}`}
-        listHeader={<TextField {...searchField} />}
+        listHeader={<SearchField {...searchField} />}
         query={members}
         getKey={(member) => member.userId}
         renderItem={(member) => (

@@ -24,7 +24,7 @@ export function UnseenPromotions({ session }: { session: Session }): ReactNode {
       icon="eye-off"
       message={t('inbox.unseenPromotions', {
         count: names.length,
-        names: names.join(t('inbox.nameSeparator')),
+        names: names.join(t('common.listSeparator')),
       })}
     />
   );

@@ -49,7 +49,7 @@ export function ChargeCard({ ledgerId, charge, title, note }: ChargeCardProps): 
             <Button
               isCompact
               variant="plain"
-              label={t('ledger.undo')}
+              label={t('common.undo')}
               isBusy={isUndoing}
               onPress={() => undoEntries(lastEntry)}
             />

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { QueryView, ShowMoreButton, Text } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
-import { useTranslation } from '@/i18n';
-import { formatChargeTitle, formatPastInstant, formatPayee } from '../ledgerText';
+import { formatPastInstant, useTranslation } from '@/i18n';
+import { formatChargeTitle, formatPayee } from '../ledgerText';
 import { ChargeCard } from './ChargeCard';
 
 interface LedgerChargeListProps {

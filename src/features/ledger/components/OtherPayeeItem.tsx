@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { PeopleSearch, PersonItem } from '@/components/lists';
 import { ListItem } from '@/components/ui';
-import { PeopleSearch } from '@/features/sessions/components/PeopleSearch';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useCandidateSearch } from '@/features/sessions/hooks/useCandidateSearch';
 import { useTranslation } from '@/i18n';
 
 interface OtherPayeeItemProps {
@@ -15,12 +13,7 @@ interface OtherPayeeItemProps {
 export function OtherPayeeItem({ sessionId, onSelect }: OtherPayeeItemProps): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [search, setSearch] = useState('');
-  const candidates = usePagedQuery(
-    'listSessionCandidates',
-    { params: { id: sessionId }, query: { search: useDebouncedValue(search) } },
-    { enabled: isExpanded },
-  );
+  const candidateSearch = useCandidateSearch(sessionId, { enabled: isExpanded });
   if (!isExpanded) {
     return (
       <ListItem
@@ -32,9 +25,7 @@ export function OtherPayeeItem({ sessionId, onSelect }: OtherPayeeItemProps): Re
   }
   return (
     <PeopleSearch
-      search={search}
-      onSearchChange={setSearch}
-      query={candidates}
+      {...candidateSearch}
       emptyMessage={t('split.payee.noOthers')}
       renderPerson={(person) => (
         <PersonItem key={person.id} person={person} onPress={() => onSelect(person.id)} />

@@ -2,8 +2,7 @@ import { summarizePayment, type SessionSums } from '@arba/domain';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';
-import { useTranslation } from '@/i18n';
-import { formatPastInstant } from '../ledgerText';
+import { formatPastInstant, useTranslation } from '@/i18n';
 import { MoneyRow } from './MoneyRow';
 
 interface SessionMoneyRowProps {

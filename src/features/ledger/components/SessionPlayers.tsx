@@ -9,8 +9,8 @@ import {
 } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { Avatar, Section, Text } from '@/components/ui';
-import { formatRecord, joinDetails } from '@/features/attendance/attendanceText';
-import { formatPersonName, useTranslation } from '@/i18n';
+import { formatRecord } from '@/features/attendance/attendanceText';
+import { formatPersonName, joinDetails, useTranslation } from '@/i18n';
 import { formatChargeTitle } from '../ledgerText';
 import { ChargeCard } from './ChargeCard';
 import { MoneyRow } from './MoneyRow';
@@ -56,7 +56,7 @@ export function SessionPlayers({ session, charges }: SessionChargesProps): React
           leading={<Avatar person={player.user} />}
           title={formatPersonName(translator, player.user)}
           subtitle={joinDetails(
-            player.charges.map((charge) => formatChargeTitle(translator, charge, people)),
+            ...player.charges.map((charge) => formatChargeTitle(translator, charge, people)),
           )}
           summary={summarizePayment(player.sums)}
           onPress={() => setSelectedId(player.user.id)}

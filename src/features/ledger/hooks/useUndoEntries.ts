@@ -25,7 +25,7 @@ export function useUndoEntries(ledgerId: string): UndoEntries {
   }
 
   function offerUndo(message: string, selection: EntrySelection | undefined): void {
-    const action = selection && { label: t('ledger.undo'), onPress: () => undoEntries(selection) };
+    const action = selection && { label: t('common.undo'), onPress: () => undoEntries(selection) };
     toast.showSuccess(message, action);
   }
 

@@ -13,7 +13,7 @@ import { SessionLoader } from '@/features/sessions/components/SessionLoader';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
-import { useTranslation } from '@/i18n';
+import { formatPastInstant, useTranslation } from '@/i18n';
 import { ClaimButton } from '../components/ClaimButton';
 import { ProvisionalSplit } from '../components/ProvisionalSplit';
 import { SessionMoneyCard } from '../components/SessionMoneyCard';
@@ -21,7 +21,6 @@ import { SessionPlayers } from '../components/SessionPlayers';
 import { SettleReceiptsButton } from '../components/SettleReceiptsButton';
 import { SplitAdminLinks } from '../components/SplitAdminLinks';
 import { SplitWorking } from '../components/SplitWorking';
-import { formatPastInstant } from '../ledgerText';
 
 /** Returns null when there is nothing to do, so that the screen shows no footer. */
 function renderMainAction(session: Session, charges: SessionCharges, userId: string): ReactNode {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Card, ListItem, Sheet } from '@/components/ui';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useToast } from '@/hooks/useToast';
-import { useTranslation } from '@/i18n';
+import { formatPersonName, useTranslation } from '@/i18n';
 import { ReportForm } from './ReportForm';
 
 interface ReportSheetProps {
@@ -15,12 +15,13 @@ interface ReportSheetProps {
 
 /** Offers to report or block another person. */
 export function ReportSheet({ person, messageId, onClose }: ReportSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const toast = useToast();
   const block = useApiCommand('blockPerson');
   const unblock = useApiCommand('unblockPerson');
   const [isReporting, setIsReporting] = useState(false);
-  const name = person.displayName || t('common.unnamedPerson');
+  const name = formatPersonName(translator, person);
   const reportTitle = t(messageId ? 'moderation.reportMessage' : 'moderation.reportPerson');
 
   async function blockPerson(): Promise<void> {

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { Button, Card, Pill, Row } from '@/components/ui';
 import { AmountLine } from '@/features/ledger/components/AmountLine';
 import { ClaimButton } from '@/features/ledger/components/ClaimButton';
-import { PAYMENT_TONES, formatPastInstant, formatPayee } from '@/features/ledger/ledgerText';
+import { PAYMENT_TONES, formatPayee } from '@/features/ledger/ledgerText';
 import { useNow } from '@/hooks/useNow';
-import { useTranslation } from '@/i18n';
+import { formatPastInstant, useTranslation } from '@/i18n';
 
 /** A session in which the signed-in player has open charges. */
 export function OpenSessionCard({ sums }: { sums: SessionSums }): ReactNode {

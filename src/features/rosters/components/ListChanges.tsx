@@ -1,8 +1,7 @@
 import { listRowOptions, type ListChange, type RosterOutcome } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
+import { PagedSection, PersonItem } from '@/components/lists';
 import { Button, ListItem } from '@/components/ui';
-import { PagedSection } from '@/features/sessions/components/PagedSection';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
 import { useTranslation } from '@/i18n';
 import type { RosterReviewState } from '../hooks/useRosterReview';
 import { PlannedPlayerItem } from './PlannedPlayerItem';

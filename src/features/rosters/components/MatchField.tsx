@@ -10,11 +10,9 @@ import {
 } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { RadioField } from '@/components/inputs';
+import { PeopleSearch, PersonItem } from '@/components/lists';
 import { Button, Column, Sheet } from '@/components/ui';
-import { PeopleSearch } from '@/features/sessions/components/PeopleSearch';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useCandidateSearch } from '@/features/sessions/hooks/useCandidateSearch';
 import { useTranslation } from '@/i18n';
 
 interface MatchFieldProps {
@@ -28,11 +26,7 @@ interface MatchFieldProps {
 /** Searches the session's unmatched players and the other members. */
 function PersonPicker({ session, otherRows, onChange }: Omit<MatchFieldProps, 'row'>): ReactNode {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const members = usePagedQuery('listSessionCandidates', {
-    params: { id: session.id },
-    query: { search: useDebouncedValue(search) },
-  });
+  const { search, onSearchChange, query: members } = useCandidateSearch(session.id);
   const listedPeople = session.signups
     .filter(isListed)
     .map((signup) => signup.user)
@@ -44,7 +38,7 @@ function PersonPicker({ session, otherRows, onChange }: Omit<MatchFieldProps, 'r
   return (
     <PeopleSearch<Person>
       search={search}
-      onSearchChange={setSearch}
+      onSearchChange={onSearchChange}
       query={{ ...members, data: people }}
       emptyMessage={t('attendance.noCandidates')}
       renderPerson={(person) => (

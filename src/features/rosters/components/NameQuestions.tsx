@@ -1,7 +1,7 @@
 import { listRowOptions, type ReviewRow } from '@arba/domain';
 import type { ReactNode } from 'react';
+import { PersonItem } from '@/components/lists';
 import { Button, Card, Row, Text } from '@/components/ui';
-import { PersonItem } from '@/features/sessions/components/PersonItem';
 import { useTranslation } from '@/i18n';
 import type { RosterReviewState } from '../hooks/useRosterReview';
 

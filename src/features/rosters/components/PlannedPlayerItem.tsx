@@ -8,8 +8,7 @@ import {
 } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Avatar, IconButton, ListItem, Row } from '@/components/ui';
-import { joinDetails } from '@/features/clubs/clubText';
-import { useTranslation } from '@/i18n';
+import { joinDetails, useTranslation } from '@/i18n';
 import type { RosterReviewState } from '../hooks/useRosterReview';
 
 interface PlannedPlayerItemProps {

@@ -7,9 +7,8 @@ import {
 } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Banner, Button, Card, Text } from '@/components/ui';
-import { joinDetails } from '@/features/clubs/clubText';
 import { useChangeCourts } from '@/features/sessions/hooks/useChangeCourts';
-import { useTranslation } from '@/i18n';
+import { joinDetails, useTranslation } from '@/i18n';
 import type { RosterReviewState } from '../hooks/useRosterReview';
 
 /** Offers the courts that `playerCount` players need, when the session has fewer. */

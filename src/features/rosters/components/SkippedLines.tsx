@@ -2,8 +2,8 @@ import { nameSchema, rosterSectionSchema, suggestPlayerName, type Session } from
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { FormField, SubmitButton, TextField } from '@/components/inputs';
+import { PagedSection } from '@/components/lists';
 import { Button, Row, Sheet, Text } from '@/components/ui';
-import { PagedSection } from '@/features/sessions/components/PagedSection';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useGuardedClose } from '@/hooks/useDiscardGuard';
 import { useTranslation } from '@/i18n';

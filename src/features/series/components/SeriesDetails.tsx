@@ -1,8 +1,7 @@
 import type { SeriesSummary } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Column, Icon, Row, Text, type IconName } from '@/components/ui';
-import { joinDetails } from '@/features/clubs/clubText';
-import { formatDuration, useTranslation } from '@/i18n';
+import { formatDuration, joinDetails, useTranslation } from '@/i18n';
 import { formatOpeningRule } from '../seriesText';
 
 export function SeriesDetails({ series }: { series: SeriesSummary }): ReactNode {

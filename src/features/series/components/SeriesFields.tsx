@@ -1,6 +1,5 @@
 import {
   MAX_OPENS_DAYS_BEFORE,
-  WEEKDAYS,
   findFirstSeriesDate,
   getMinutesBetween,
   getSignupOpening,
@@ -10,12 +9,15 @@ import {
 } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DateTimeField, FormField, StepperField } from '@/components/inputs';
+import {
+  DateTimeField,
+  FieldRow,
+  FormField,
+  StepperField,
+  WeekdaysField,
+} from '@/components/inputs';
 import { Banner } from '@/components/ui';
-import { formatWeekday } from '@/features/clubs/clubText';
-import { MultiChipField } from '@/features/clubs/components/MultiChipField';
 import { CourtPlanFields } from '@/features/sessionForm/components/CourtPlanFields';
-import { FieldRow } from '@/features/sessionForm/components/PlanInputs';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import type { SeriesApiForm } from '../seriesFormValues';
@@ -55,21 +57,11 @@ function FirstSessionPreview({ form, rules }: SeriesFieldsProps): ReactNode {
 export function SeriesFields({ form, rules }: SeriesFieldsProps): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
-  const weekdayOptions = WEEKDAYS.map((value) => ({
-    value,
-    label: formatWeekday(translator, value),
-  }));
 
   return (
     <>
       <FormField form={form} name="weekdays">
-        {(field) => (
-          <MultiChipField<number>
-            {...field}
-            label={t('series.form.days')}
-            options={weekdayOptions}
-          />
-        )}
+        {(field) => <WeekdaysField {...field} label={t('series.form.days')} />}
       </FormField>
       <FieldRow>
         <FormField form={form} name="time">

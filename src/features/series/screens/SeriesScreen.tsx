@@ -1,8 +1,8 @@
 import type { Series } from '@arba/domain';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { PagedSection } from '@/components/lists';
 import { Banner, Button, Card, Screen, Text } from '@/components/ui';
-import { PagedSection } from '@/features/sessions/components/PagedSection';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useTranslation } from '@/i18n';

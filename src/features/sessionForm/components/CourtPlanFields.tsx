@@ -1,12 +1,12 @@
 import { getCapacity, type Rules } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FormField } from '@/components/inputs';
+import { FieldRow, FormField } from '@/components/inputs';
 import { ClubField } from '@/features/clubs/components/ClubField';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { useTranslation } from '@/i18n';
 import type { SessionFormInput } from '../sessionFormValues';
-import { CourtCostField, CourtsField, DurationField, FieldRow } from './PlanInputs';
+import { CourtCostField, CourtsField, DurationField } from './PlanInputs';
 
 type CourtPlanInput = Pick<SessionFormInput, 'durationMin' | 'clubId' | 'courts' | 'courtCostFils'>;
 

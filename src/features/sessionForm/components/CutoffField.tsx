@@ -10,11 +10,10 @@ import {
   type Rules,
 } from '@arba/domain';
 import type { ReactNode } from 'react';
-import { DateTimeField, FieldError, type InputProps } from '@/components/inputs';
+import { DateTimeField, FieldError, FieldRow, type InputProps } from '@/components/inputs';
 import { Column, Text } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatDuration, useTranslation, type Translator } from '@/i18n';
-import { FieldRow } from './PlanInputs';
 
 function formatHint(translator: Translator, cutoff: Instant, start: Instant, now: Instant): string {
   const leadMin = getMinutesBetween(cutoff, start);

@@ -1,24 +1,11 @@
 import { LIMITS, estimateFullShareFils, parseAmount, type Rules } from '@arba/domain';
-import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { AmountField, StepperField, type InputProps } from '@/components/inputs';
-import { Row } from '@/components/ui';
 import { formatDuration, useTranslation } from '@/i18n';
 
 const DURATION_STEP_MIN = 15;
 
 type UnlabelledProps<Value> = Omit<InputProps<Value>, 'label'>;
-
-/** Fields side by side, or stacked where the screen is too narrow. */
-export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row wrap gap="md" align="flex-start">
-      {Children.map(children, (child) => (
-        <View style={styles.cell}>{child}</View>
-      ))}
-    </Row>
-  );
-}
 
 export function DurationField(props: UnlabelledProps<number>): ReactNode {
   const translator = useTranslation();
@@ -57,5 +44,3 @@ export function CourtCostField({ courts, rules, ...field }: CourtCostFieldProps)
     : t('sessionForm.costHint');
   return <AmountField {...field} label={t('sessionForm.cost')} hint={hint} />;
 }
-
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: 150 } });

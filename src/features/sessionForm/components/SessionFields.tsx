@@ -1,12 +1,11 @@
 import { toInstant, type Rules } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DateTimeField, FormField } from '@/components/inputs';
+import { DateTimeField, FieldRow, FormField } from '@/components/inputs';
 import { useTranslation } from '@/i18n';
 import type { SessionForm } from '../sessionFormValues';
 import { CourtPlanFields } from './CourtPlanFields';
 import { CutoffField } from './CutoffField';
-import { FieldRow } from './PlanInputs';
 
 export function SessionFields({ form, rules }: { form: SessionForm; rules: Rules }): ReactNode {
   const { t } = useTranslation();

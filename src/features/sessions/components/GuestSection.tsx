@@ -10,14 +10,13 @@ import {
   type Signup,
 } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
+import { PagedSection, PersonItem } from '@/components/lists';
 import { Button, Column } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { GuestSheet } from './GuestSheet';
-import { PagedSection } from './PagedSection';
-import { PersonItem } from './PersonItem';
 import { PlaceButtons } from './PlaceButtons';
 import { SignupPill } from './SessionStatus';
 

@@ -1,11 +1,10 @@
 import { formatOrdinal, getStandbyQueue, isActive, type Session } from '@arba/domain';
 import type { ReactNode } from 'react';
+import { PagedSection, PersonItem } from '@/components/lists';
 import { Pill } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useTranslation } from '@/i18n';
 import { formatSponsor } from '../sessionText';
-import { PagedSection } from './PagedSection';
-import { PersonItem } from './PersonItem';
 
 export function StandbyList({ session }: { session: Session }): ReactNode {
   const translator = useTranslation();

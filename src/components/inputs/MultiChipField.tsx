@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { Chip, Field, type InputProps, type Option } from '@/components/inputs';
 import { Row } from '@/components/ui';
+import { Chip } from './Chip';
+import type { Option } from './ChipGroup';
+import { Field, type InputProps } from './Field';
 
-interface MultiChipFieldProps<Value> extends InputProps<Value[]> {
+export interface MultiChipFieldProps<Value> extends InputProps<Value[]> {
   options: Option<Value>[];
   /** Once this many are selected, a new choice replaces the oldest. */
   maxCount?: number;
@@ -35,12 +37,4 @@ export function MultiChipField<Value>({
       </Row>
     </Field>
   );
-}
-
-export function CourtNumbersField({
-  courtNumbers,
-  ...props
-}: Omit<MultiChipFieldProps<number>, 'options'> & { courtNumbers: number[] }): ReactNode {
-  const options = courtNumbers.map((court) => ({ value: court, label: String(court) }));
-  return <MultiChipField {...props} options={options} />;
 }

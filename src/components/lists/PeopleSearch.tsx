@@ -1,6 +1,5 @@
-import { LIMITS } from '@arba/domain';
 import type { ReactNode } from 'react';
-import { TextField } from '@/components/inputs';
+import { SearchField } from '@/components/inputs';
 import { Column, QueryView, ShowMoreButton, Text } from '@/components/ui';
 import type { PagedQuery } from '@/hooks/useApiQuery';
 import { useTranslation } from '@/i18n';
@@ -27,14 +26,7 @@ export function PeopleSearch<Item>({
   const { t } = useTranslation();
   return (
     <Column>
-      <TextField
-        label={t('sessions.search.label')}
-        value={search}
-        onChange={onSearchChange}
-        inputMode="search"
-        autoCorrect={false}
-        maxLength={LIMITS.nameLength}
-      />
+      <SearchField label={t('sessions.search.label')} value={search} onChange={onSearchChange} />
       {children}
       <QueryView query={query}>
         {(people) =>

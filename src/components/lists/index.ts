@@ -1,0 +1,3 @@
+export * from './PagedSection';
+export * from './PeopleSearch';
+export * from './PersonItem';
