@@ -5,61 +5,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
 
   public async up(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
-            CREATE TABLE "auth_tokens" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "userId" uuid NOT NULL,
-                "tokenHash" text NOT NULL,
-                "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "UQ_323c4ca6708c6a8b81af2b4ee06" UNIQUE ("tokenHash"),
-                CONSTRAINT "PK_41e9ddfbb32da18c4e85e45c2fd" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_c25fb956ebada4b256501585cc" ON "auth_tokens" ("userId")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_3f15c629d1a555fc924f74d301" ON "auth_tokens" ("expiresAt")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "idempotency_keys" (
-                "userId" uuid NOT NULL,
-                "key" uuid NOT NULL,
-                "requestHash" text NOT NULL,
-                "status" smallint NOT NULL,
-                "body" json NOT NULL,
-                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_9c0cd5f4363be416d112d6ce689" PRIMARY KEY ("userId", "key")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_39829cdd18d40184d32a8a4abe" ON "idempotency_keys" ("createdAt")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "rate_limits" (
-                "key" character varying(255) NOT NULL,
-                "points" integer NOT NULL DEFAULT '0',
-                "expire" bigint,
-                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "rules" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "maxPerCourt" smallint NOT NULL,
-                "cutoffHours" smallint NOT NULL,
-                "lateTiers" jsonb NOT NULL,
-                "noShowFeeFils" integer NOT NULL,
-                "offerWaivesFee" boolean NOT NULL,
-                "allowGuests" boolean NOT NULL,
-                CONSTRAINT "CHK_84fa09f542f9f934a6d4bd252b" CHECK (
-                    "maxPerCourt" BETWEEN 2 AND 6
-                    AND "cutoffHours" >= 0
-                    AND "noShowFeeFils" >= 0
-                ),
-                CONSTRAINT "PK_10fef696a7d61140361b1b23608" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "users" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "kind" text NOT NULL DEFAULT 'account',
@@ -86,17 +31,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             WHERE "mergedIntoId" IS NOT NULL
         `);
     await queryRunner.query(`
-            CREATE TABLE "groups" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "name" text NOT NULL,
-                "ownerId" uuid NOT NULL,
-                "rulesId" uuid NOT NULL,
-                "memberCount" integer NOT NULL DEFAULT '0',
-                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_659d1483316afb28afd3a90646e" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "clubs" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "name" text NOT NULL,
@@ -121,6 +55,34 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_94224c32237e62fdf08a6d7d7a" ON "clubs" ("bookingMode", "name", "id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "rules" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "maxPerCourt" smallint NOT NULL,
+                "cutoffHours" smallint NOT NULL,
+                "lateTiers" jsonb NOT NULL,
+                "noShowFeeFils" integer NOT NULL,
+                "offerWaivesFee" boolean NOT NULL,
+                "allowGuests" boolean NOT NULL,
+                CONSTRAINT "CHK_84fa09f542f9f934a6d4bd252b" CHECK (
+                    "maxPerCourt" BETWEEN 2 AND 6
+                    AND "cutoffHours" >= 0
+                    AND "noShowFeeFils" >= 0
+                ),
+                CONSTRAINT "PK_10fef696a7d61140361b1b23608" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "groups" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text NOT NULL,
+                "ownerId" uuid NOT NULL,
+                "rulesId" uuid NOT NULL,
+                "memberCount" integer NOT NULL DEFAULT '0',
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_659d1483316afb28afd3a90646e" PRIMARY KEY ("id")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "sessions" (
@@ -162,6 +124,109 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_559d858bb552f49a5a56331135" ON "sessions" ("groupId", "start")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "auth_tokens" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "userId" uuid NOT NULL,
+                "tokenHash" text NOT NULL,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_323c4ca6708c6a8b81af2b4ee06" UNIQUE ("tokenHash"),
+                CONSTRAINT "PK_41e9ddfbb32da18c4e85e45c2fd" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_c25fb956ebada4b256501585cc" ON "auth_tokens" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_3f15c629d1a555fc924f74d301" ON "auth_tokens" ("expiresAt")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "rate_limits" (
+                "key" character varying(255) NOT NULL,
+                "points" integer NOT NULL DEFAULT '0',
+                "expire" bigint,
+                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "memberships" (
+                "groupId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "role" text NOT NULL,
+                "foldedName" text NOT NULL DEFAULT '',
+                "joinedAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_1b73e5ee75de28dea0b6172841d" PRIMARY KEY ("groupId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_eb0ed3422aa2370747c2d5bc86" ON "memberships" ("groupId", "role", "foldedName", "userId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "game_memberships" (
+                "sessionId" uuid NOT NULL,
+                "userId" uuid NOT NULL,
+                "role" text NOT NULL,
+                CONSTRAINT "PK_5b365db28810a0aaae2815a7861" PRIMARY KEY ("sessionId", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_95a2fbe9d5e5344bbce7bb3362" ON "game_memberships" ("userId")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "invites" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "sequence" BIGSERIAL NOT NULL,
+                "code" text NOT NULL,
+                "groupId" uuid,
+                "sessionId" uuid,
+                "clubId" uuid,
+                "playerId" uuid,
+                "createdBy" uuid NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "revoked" boolean NOT NULL DEFAULT false,
+                "expiresAt" TIMESTAMP(3) WITH TIME ZONE,
+                CONSTRAINT "UQ_33fd8a248db1cd832baa8aa25bf" UNIQUE ("code"),
+                CONSTRAINT "CHK_2761003735d8f49f84ddbac2c0" CHECK (
+                    num_nonnulls("groupId", "sessionId", "clubId") = 1
+                ),
+                CONSTRAINT "PK_aa52e96b44a714372f4dd31a0af" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_1576d7f69f9332a4bfc230f1e1" ON "invites" ("playerId", "sequence")
+            WHERE NOT revoked
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_d061f5da9dc1025244c89e5451" ON "invites" ("clubId", "sequence")
+            WHERE NOT revoked
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_ab2e684fe1780a84f54b3b1d52" ON "invites" ("sessionId", "sequence")
+            WHERE NOT revoked
+                AND "playerId" IS NULL
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_acd9399f60cbcffed6aa5becda" ON "invites" ("groupId", "sequence")
+            WHERE NOT revoked
+                AND "playerId" IS NULL
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "idempotency_keys" (
+                "userId" uuid NOT NULL,
+                "key" uuid NOT NULL,
+                "requestHash" text NOT NULL,
+                "status" smallint NOT NULL,
+                "body" json NOT NULL,
+                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_9c0cd5f4363be416d112d6ce689" PRIMARY KEY ("userId", "key")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_39829cdd18d40184d32a8a4abe" ON "idempotency_keys" ("createdAt")
         `);
     await queryRunner.query(`
             CREATE TABLE "announcements" (
@@ -410,18 +475,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "memberships" (
-                "groupId" uuid NOT NULL,
-                "userId" uuid NOT NULL,
-                "role" text NOT NULL,
-                "joinedAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_1b73e5ee75de28dea0b6172841d" PRIMARY KEY ("groupId", "userId")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "club_guides" (
                 "groupId" uuid NOT NULL,
                 "clubId" uuid NOT NULL,
@@ -459,44 +512,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_96514329909c945f10974aff5f" ON "images" ("userId")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "invites" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "sequence" BIGSERIAL NOT NULL,
-                "code" text NOT NULL,
-                "groupId" uuid,
-                "sessionId" uuid,
-                "clubId" uuid,
-                "playerId" uuid,
-                "createdBy" uuid NOT NULL,
-                "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-                "revoked" boolean NOT NULL DEFAULT false,
-                "expiresAt" TIMESTAMP(3) WITH TIME ZONE,
-                CONSTRAINT "UQ_33fd8a248db1cd832baa8aa25bf" UNIQUE ("code"),
-                CONSTRAINT "CHK_2761003735d8f49f84ddbac2c0" CHECK (
-                    num_nonnulls("groupId", "sessionId", "clubId") = 1
-                ),
-                CONSTRAINT "PK_aa52e96b44a714372f4dd31a0af" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_1576d7f69f9332a4bfc230f1e1" ON "invites" ("playerId", "sequence")
-            WHERE NOT revoked
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_d061f5da9dc1025244c89e5451" ON "invites" ("clubId", "sequence")
-            WHERE NOT revoked
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_ab2e684fe1780a84f54b3b1d52" ON "invites" ("sessionId", "sequence")
-            WHERE NOT revoked
-                AND "playerId" IS NULL
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_acd9399f60cbcffed6aa5becda" ON "invites" ("groupId", "sequence")
-            WHERE NOT revoked
-                AND "playerId" IS NULL
         `);
     await queryRunner.query(`
             CREATE TABLE "charges" (
@@ -574,6 +589,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "uncoveredFils" integer NOT NULL DEFAULT '0',
                 CONSTRAINT "PK_0e703db71d30b6032eb9a8e53db" PRIMARY KEY ("sessionId")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_26019f1187239fdd596c93b685" ON "splits" ("payeeId")
+            WHERE "payeeId" IS NOT NULL
         `);
     await queryRunner.query(`
             CREATE TABLE "blocked_people" (
@@ -694,17 +713,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "game_memberships" (
-                "sessionId" uuid NOT NULL,
-                "userId" uuid NOT NULL,
-                "role" text NOT NULL,
-                CONSTRAINT "PK_5b365db28810a0aaae2815a7861" PRIMARY KEY ("sessionId", "userId")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_95a2fbe9d5e5344bbce7bb3362" ON "game_memberships" ("userId")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "signups" (
                 "sessionId" uuid NOT NULL,
                 "userId" uuid NOT NULL,
@@ -746,12 +754,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_ce2d5d9af4f54f20629fb7a478" ON "signups" ("userId", "checkInAt")
         `);
     await queryRunner.query(`
-            ALTER TABLE "auth_tokens"
-            ADD CONSTRAINT "FK_c25fb956ebada4b256501585cca" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "users"
             ADD CONSTRAINT "FK_d26cd68a940c92bfa58d6e96aad" FOREIGN KEY ("mergedIntoId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "clubs"
+            ADD CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "groups"
@@ -760,10 +768,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "groups"
             ADD CONSTRAINT "FK_4d8d8897aef1c049336d8dde13f" FOREIGN KEY ("ownerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "clubs"
-            ADD CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "sessions"
@@ -780,6 +784,46 @@ export class CreateSchema1799000000001 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "sessions"
             ADD CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197" FOREIGN KEY ("hostId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "auth_tokens"
+            ADD CONSTRAINT "FK_c25fb956ebada4b256501585cca" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_187d573e43b2c2aa3960df20b78" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "game_memberships"
+            ADD CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "game_memberships"
+            ADD CONSTRAINT "FK_b43feedd38b93f8de00c44e7c63" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_d9cb4151ef228dcbed13cf4eaa8" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_39dd7863d0989c27b8d9399084b" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_52681b93a79937e6be3eab44065" FOREIGN KEY ("playerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_39935db8d0070ca313e387d95e2" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "announcements"
@@ -874,14 +918,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_567003ac08f715d98ee6f387c55" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_187d573e43b2c2aa3960df20b78" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "club_guides"
             ADD CONSTRAINT "FK_f16efb9b3308adb9719c855ae7a" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -904,26 +940,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "images"
             ADD CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites"
-            ADD CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites"
-            ADD CONSTRAINT "FK_d9cb4151ef228dcbed13cf4eaa8" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites"
-            ADD CONSTRAINT "FK_39dd7863d0989c27b8d9399084b" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites"
-            ADD CONSTRAINT "FK_52681b93a79937e6be3eab44065" FOREIGN KEY ("playerId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites"
-            ADD CONSTRAINT "FK_39935db8d0070ca313e387d95e2" FOREIGN KEY ("createdBy") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "charges"
@@ -1018,14 +1034,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_210f4c51c6d1576fdb5293b5c98" FOREIGN KEY ("seriesId") REFERENCES "series"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "game_memberships"
-            ADD CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "game_memberships"
-            ADD CONSTRAINT "FK_b43feedd38b93f8de00c44e7c63" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "signups"
             ADD CONSTRAINT "FK_9fd359062a85542e0c4d54ca8bc" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -1048,12 +1056,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "signups" DROP CONSTRAINT "FK_9fd359062a85542e0c4d54ca8bc"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "game_memberships" DROP CONSTRAINT "FK_b43feedd38b93f8de00c44e7c63"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "game_memberships" DROP CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e"
         `);
     await queryRunner.query(`
             ALTER TABLE "series_occurrences" DROP CONSTRAINT "FK_210f4c51c6d1576fdb5293b5c98"
@@ -1125,21 +1127,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "charges" DROP CONSTRAINT "FK_9f114e14abd63a06db1c09d59cf"
         `);
     await queryRunner.query(`
-            ALTER TABLE "invites" DROP CONSTRAINT "FK_39935db8d0070ca313e387d95e2"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites" DROP CONSTRAINT "FK_52681b93a79937e6be3eab44065"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites" DROP CONSTRAINT "FK_39dd7863d0989c27b8d9399084b"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites" DROP CONSTRAINT "FK_d9cb4151ef228dcbed13cf4eaa8"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "invites" DROP CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "images" DROP CONSTRAINT "FK_52ce8516e5e8f6f1a54e1f58124"
         `);
     await queryRunner.query(`
@@ -1156,12 +1143,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "club_guides" DROP CONSTRAINT "FK_f16efb9b3308adb9719c855ae7a"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_187d573e43b2c2aa3960df20b78"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c"
         `);
     await queryRunner.query(`
             ALTER TABLE "draws" DROP CONSTRAINT "FK_567003ac08f715d98ee6f387c55"
@@ -1233,6 +1214,36 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "announcements" DROP CONSTRAINT "FK_92d72877cc8c092c83f37c62752"
         `);
     await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_39935db8d0070ca313e387d95e2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_52681b93a79937e6be3eab44065"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_39dd7863d0989c27b8d9399084b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_d9cb4151ef228dcbed13cf4eaa8"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_21ee1676d0221799eb71cfc2d3f"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "game_memberships" DROP CONSTRAINT "FK_b43feedd38b93f8de00c44e7c63"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "game_memberships" DROP CONSTRAINT "FK_95a2fbe9d5e5344bbce7bb3362e"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_187d573e43b2c2aa3960df20b78"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_0cd1858e93877b2ef239d4cf92c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "auth_tokens" DROP CONSTRAINT "FK_c25fb956ebada4b256501585cca"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_3d5155f50f52ffdb1b436c62197"
         `);
     await queryRunner.query(`
@@ -1245,19 +1256,16 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_ccfe13cce981f121134eea3c403"
         `);
     await queryRunner.query(`
-            ALTER TABLE "clubs" DROP CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "groups" DROP CONSTRAINT "FK_4d8d8897aef1c049336d8dde13f"
         `);
     await queryRunner.query(`
             ALTER TABLE "groups" DROP CONSTRAINT "FK_403e07041741b687767d76e91d2"
         `);
     await queryRunner.query(`
-            ALTER TABLE "users" DROP CONSTRAINT "FK_d26cd68a940c92bfa58d6e96aad"
+            ALTER TABLE "clubs" DROP CONSTRAINT "FK_fb4bc497bfa8b8d75e67f6049a3"
         `);
     await queryRunner.query(`
-            ALTER TABLE "auth_tokens" DROP CONSTRAINT "FK_c25fb956ebada4b256501585cca"
+            ALTER TABLE "users" DROP CONSTRAINT "FK_d26cd68a940c92bfa58d6e96aad"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_ce2d5d9af4f54f20629fb7a478"
@@ -1267,12 +1275,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "signups"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_95a2fbe9d5e5344bbce7bb3362"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "game_memberships"
         `);
     await queryRunner.query(`
             DROP TABLE "series_occurrences"
@@ -1326,6 +1328,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "blocked_people"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_26019f1187239fdd596c93b685"
+        `);
+    await queryRunner.query(`
             DROP TABLE "splits"
         `);
     await queryRunner.query(`
@@ -1350,21 +1355,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "charges"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_acd9399f60cbcffed6aa5becda"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_ab2e684fe1780a84f54b3b1d52"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_d061f5da9dc1025244c89e5451"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_1576d7f69f9332a4bfc230f1e1"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "invites"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_96514329909c945f10974aff5f"
         `);
     await queryRunner.query(`
@@ -1381,12 +1371,6 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "club_guides"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_187d573e43b2c2aa3960df20b7"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "memberships"
         `);
     await queryRunner.query(`
             DROP TABLE "draws"
@@ -1485,6 +1469,54 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "announcements"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_39829cdd18d40184d32a8a4abe"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "idempotency_keys"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_acd9399f60cbcffed6aa5becda"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_ab2e684fe1780a84f54b3b1d52"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_d061f5da9dc1025244c89e5451"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_1576d7f69f9332a4bfc230f1e1"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "invites"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_95a2fbe9d5e5344bbce7bb3362"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "game_memberships"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_eb0ed3422aa2370747c2d5bc86"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_187d573e43b2c2aa3960df20b7"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "memberships"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "rate_limits"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_3f15c629d1a555fc924f74d301"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c25fb956ebada4b256501585cc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "auth_tokens"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_559d858bb552f49a5a56331135"
         `);
     await queryRunner.query(`
@@ -1500,6 +1532,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "sessions"
         `);
     await queryRunner.query(`
+            DROP TABLE "groups"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "rules"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_94224c32237e62fdf08a6d7d7a"
         `);
     await queryRunner.query(`
@@ -1509,34 +1547,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "clubs"
         `);
     await queryRunner.query(`
-            DROP TABLE "groups"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_dc6119acd12382e13fdcba52a7"
         `);
     await queryRunner.query(`
             DROP TABLE "users"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "rules"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "rate_limits"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_39829cdd18d40184d32a8a4abe"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "idempotency_keys"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_3f15c629d1a555fc924f74d301"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_c25fb956ebada4b256501585cc"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "auth_tokens"
         `);
   }
 }

@@ -1,7 +1,7 @@
 import { isListed, type Announcement, type Page } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
-import { MembershipEntity } from '#modules/groups/membership.entity';
+import { findGroupMemberIds } from '#modules/groups/member-ids';
 import { NoticesService, type NewNotice } from '#modules/notices/notices.service';
 import { findSessionRoomIds } from '#modules/sessions/session-members';
 import { loadSession } from '#modules/sessions/session-storage';
@@ -30,9 +30,8 @@ interface Audience {
 
 async function findAudience(db: EntityManager, scope: AnnouncementScope): Promise<Audience> {
   if ('groupId' in scope) {
-    const memberships = await db.findBy(MembershipEntity, scope);
     return {
-      userIds: memberships.map((membership) => membership.userId),
+      userIds: await findGroupMemberIds(db, scope.groupId),
       roomIds: [scope.groupId],
       notice: { kind: 'groupAnnouncement', ...scope },
     };

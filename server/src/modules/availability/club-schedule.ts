@@ -17,18 +17,23 @@ export function selectBlocksAfter(
     .where({ clubId, expiresAt: Or(IsNull(), MoreThan(instant)) });
 }
 
-/** The requests that book or hold a court between `start` and `end`, or with no `end`, ever after. */
+/**
+ * The requests that book or hold a court between `start` and `end`, or with no `end`, ever after.
+ * With `courts`, only those on one of them.
+ */
 export function selectAllocatedRequests(
   db: EntityManager,
   clubId: string,
   { start, end }: { start: Instant; end: Instant | null },
+  courts: number[] | null = null,
 ): SelectQueryBuilder<CourtRequestEntity> {
   return db
     .createQueryBuilder(CourtRequestEntity, 'request')
     .where(
       `request.id IN (SELECT "requestId" FROM court_allocations
-        WHERE "clubId" = :clubId AND tstzrange(start, "end") && tstzrange(:start, :end))`,
-      { clubId, start, end },
+        WHERE "clubId" = :clubId AND tstzrange(start, "end") && tstzrange(:start, :end)
+          AND (CAST(:courts AS smallint[]) IS NULL OR court = ANY(:courts)))`,
+      { clubId, start, end, courts },
     )
     .orderBy({ 'request.start': 'ASC', 'request.courtNumbers': 'ASC' });
 }

@@ -31,9 +31,12 @@ async function requireNoCollision(
   block: CourtBlockInput,
 ): Promise<void> {
   const range = { start: getLater(block.start, now), end: getBlockExpiry(block) };
-  const requests = await selectAllocatedRequests(db, clubId, range)
-    .andWhere('request.courtNumbers && :courts', { courts: getBlockedCourts(block) })
-    .getMany();
+  const requests = await selectAllocatedRequests(
+    db,
+    clubId,
+    range,
+    getBlockedCourts(block),
+  ).getMany();
   const collisions = requests
     .filter((request) => !isKeptFor(block, request.groupId))
     .flatMap((request) => {

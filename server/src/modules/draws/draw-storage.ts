@@ -36,7 +36,7 @@ export async function loadDrawPlayers(
 
 /**
  * Gives `targetId` the slots of `sourceId` when the two are merged; a draw that has both keeps the
- * slot of `targetId`. It can run before or after the signups are moved.
+ * slot of `targetId`. It must run before the signups are moved.
  */
 export async function replacePlayerInDraws(
   db: EntityManager,
@@ -45,8 +45,8 @@ export async function replacePlayerInDraws(
 ): Promise<void> {
   const draws = await db
     .createQueryBuilder(DrawEntity, 'draw')
-    .where('draw.sessionId IN (SELECT "sessionId" FROM signups WHERE "userId" IN (:...userIds))', {
-      userIds: [sourceId, targetId],
+    .where('draw.sessionId IN (SELECT "sessionId" FROM signups WHERE "userId" = :userId)', {
+      userId: sourceId,
     })
     .andWhere('strpos(concat(draw.courts, draw.resting), :sourceId) > 0', { sourceId })
     .setLock('pessimistic_write')

@@ -5,6 +5,7 @@ import { InstantColumn } from '#platform/database/columns';
 import { GroupEntity } from './group.entity';
 
 @Entity('memberships')
+@Index(['groupId', 'role', 'foldedName', 'userId'])
 export class MembershipEntity {
   @PrimaryColumn('uuid')
   groupId!: string;
@@ -21,6 +22,10 @@ export class MembershipEntity {
 
   @Column('text')
   role!: GroupRole;
+
+  /** The member's folded name, which triggers keep current so that the index can order a page. */
+  @Column({ type: 'text', default: '', select: false, insert: false, update: false })
+  foldedName!: string;
 
   @InstantColumn()
   joinedAt!: Instant;

@@ -1,12 +1,10 @@
 import type { Member, Page } from '@arba/domain';
 import { MembershipEntity } from '#modules/groups/membership.entity';
 import { loadReliability } from '#modules/history/load-reliability';
-import { buildFoldedNameSql, buildNameSearchSql } from '#modules/users/name-search';
+import { buildNameSearchSql } from '#modules/users/name-search';
 import { toPerson } from '#modules/users/user-views';
 import { createPage, decodeCursor, mapPage } from '#platform/database/pagination';
 import type { RequestContext } from '#platform/http/route';
-
-const FOLDED_NAME_SQL = buildFoldedNameSql('"person"."displayName"');
 
 async function loadMemberships({
   db,
@@ -19,7 +17,7 @@ async function loadMemberships({
     .innerJoinAndSelect('membership.user', 'person')
     .where({ groupId: params.id })
     .orderBy('membership.role')
-    .addOrderBy(FOLDED_NAME_SQL)
+    .addOrderBy('membership.foldedName')
     .addOrderBy('membership.userId')
     .limit(limit + 1);
   if (kind) builder.andWhere('person.kind = :kind', { kind });
@@ -27,7 +25,7 @@ async function loadMemberships({
   if (cursor) {
     const [role, name, userId] = decodeCursor(cursor, 3);
     builder.andWhere(
-      `(membership.role, ${FOLDED_NAME_SQL}, membership.userId) > (:role, ${buildFoldedNameSql(':name')}, :userId)`,
+      '(membership.role, membership.foldedName, membership.userId) > (:role, fold_name(:name), :userId)',
       { role, name, userId },
     );
   }

@@ -20,9 +20,9 @@ export function lockPlayerSessions(
     .createQueryBuilder(SessionEntity, 'session')
     .where('groupId' in scope ? scope : { id: scope.sessionId })
     .andWhere(
-      `(EXISTS (
-        SELECT FROM signups WHERE "sessionId" = session.id AND :playerId IN ("userId", "sponsorId")
-      ) OR EXISTS (SELECT FROM splits WHERE "sessionId" = session.id AND "payeeId" = :playerId))`,
+      `session.id = ANY(ARRAY(
+        SELECT "sessionId" FROM signups WHERE :playerId IN ("userId", "sponsorId")
+        UNION SELECT "sessionId" FROM splits WHERE "payeeId" = :playerId))`,
       { playerId },
     )
     .orderBy('session.id')

@@ -6,41 +6,32 @@ import {
   type ReminderSettings,
 } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
-import { In, MoreThan } from 'typeorm';
-import { SessionEntity } from '#modules/sessions/session.entity';
-import { SignupEntity } from '#modules/sessions/signup.entity';
+import { formatInstant, MEMBER_SESSIONS_SQL } from '#modules/sessions/session-view-sql';
+import { markPrepared } from '#platform/database/prepared-statements';
 import type { CallerContext, RequestContext } from '#platform/http/route';
 import { LiveUpdates } from '#platform/live/live-updates';
 import { DeviceRemindersEntity } from './device-reminders.entity';
 import { ReminderSettingsEntity } from './reminder-settings.entity';
 
-async function findRemindedSessions({
-  db,
-  userId,
-  now,
-}: CallerContext): Promise<RemindedSession[]> {
-  const sessions = await db
-    .createQueryBuilder(SessionEntity, 'session')
-    .innerJoin('session.club', 'club')
-    .innerJoin(SignupEntity, 'signup', 'signup.sessionId = session.id')
-    .select(['session.id', 'session.start', 'club.name'])
-    .where({ state: In(['open', 'locked']), start: MoreThan(now) })
-    .andWhere(`signup.userId = :userId AND signup.status = 'confirmed'`, { userId })
-    .orderBy({ 'session.start': 'ASC', 'session.id': 'ASC' })
-    .limit(MAX_PENDING_REMINDERS)
-    .getMany();
-  return sessions.map(({ id, start, club }) => ({ id, start, clubName: club.name }));
-}
+/** Every app reads this after each change to a session. It starts from memberships, not history. */
+const REMINDED_SESSIONS_SQL = markPrepared(`
+  SELECT id, ${formatInstant('start')} AS start,
+    (SELECT name FROM clubs WHERE id = session."clubId") AS "clubName"
+  FROM (${MEMBER_SESSIONS_SQL}) AS session
+  WHERE session.start > $2 AND state IN ('open', 'locked')
+    AND (SELECT status FROM signups WHERE "sessionId" = session.id AND "userId" = $1) = 'confirmed'
+  ORDER BY session.start, id
+  LIMIT ${MAX_PENDING_REMINDERS}`);
 
 @Injectable()
 export class RemindersService {
   constructor(private readonly live: LiveUpdates) {}
 
-  async getReminders(context: CallerContext): Promise<ReminderSchedule> {
-    const { db, userId } = context;
+  async getReminders({ db, userId, now }: CallerContext): Promise<ReminderSchedule> {
     const { offsetHours, alarmTime } =
       (await db.findOneBy(ReminderSettingsEntity, { userId })) ?? DEFAULT_REMINDER_SETTINGS;
-    return { offsetHours, alarmTime, sessions: await findRemindedSessions(context) };
+    const sessions: RemindedSession[] = await db.query(REMINDED_SESSIONS_SQL, [userId, now]);
+    return { offsetHours, alarmTime, sessions };
   }
 
   async updateReminders(context: RequestContext<'updateReminders'>): Promise<ReminderSettings> {

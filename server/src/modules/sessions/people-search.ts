@@ -10,6 +10,7 @@ export async function searchPeople(
   builder: SelectQueryBuilder<UserEntity>,
   query: PageQuery & { search: string },
 ): Promise<Page<Person>> {
-  builder.andWhere(buildNameSearchSql(`${builder.alias}.displayName`), { search: query.search });
+  const { search } = query;
+  if (search) builder.andWhere(buildNameSearchSql(`${builder.alias}.displayName`), { search });
   return mapPage(await loadPage(builder, query, ['displayName', 'id']), toPerson);
 }

@@ -1,6 +1,6 @@
 import type { GroupRole } from '@arba/domain';
 import type { EntityManager } from 'typeorm';
-import { MembershipEntity } from '#modules/groups/membership.entity';
+import { findGroupMemberIds } from '#modules/groups/member-ids';
 import { GameMembershipEntity } from './game-membership.entity';
 import type { SessionEntity } from './session.entity';
 
@@ -12,10 +12,9 @@ export async function findSessionMemberIds(
   session: SessionScope,
   role?: GroupRole,
 ): Promise<string[]> {
-  const roleFilter = role ? { role } : {};
-  const memberships = session.groupId
-    ? await db.findBy(MembershipEntity, { groupId: session.groupId, ...roleFilter })
-    : await db.findBy(GameMembershipEntity, { sessionId: session.id, ...roleFilter });
+  if (session.groupId) return findGroupMemberIds(db, session.groupId, role);
+  const where = { sessionId: session.id, ...(role && { role }) };
+  const memberships = await db.findBy(GameMembershipEntity, where);
   return memberships.map((membership) => membership.userId);
 }
 

@@ -2,7 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { getNextTransitionAt, type SessionState } from '@arba/domain';
 import type { EntityManager } from 'typeorm';
 import { insertRules } from '#modules/rules/insert-rules';
-import { RulesEntity } from '#modules/rules/rules.entity';
+import { markPrepared } from '#platform/database/prepared-statements';
+import { ApiError } from '#platform/http/api-error';
+import { formatInstant } from './session-view-sql';
 import { SessionEntity } from './session.entity';
 import { SignupEntity } from './signup.entity';
 
@@ -10,14 +12,30 @@ import { SignupEntity } from './signup.entity';
 export type StoredSession = SessionState &
   Pick<SessionEntity, 'id' | 'groupId' | 'hostId' | 'rulesId'>;
 
-async function loadState(db: EntityManager, session: SessionEntity): Promise<StoredSession> {
-  const rules = await db.findOneByOrFail(RulesEntity, { id: session.rulesId });
-  const signups = await db.findBy(SignupEntity, { sessionId: session.id });
-  return { ...session, rules, signups };
+function selectInstants(...columns: string[]): string {
+  return columns.map((column) => `${formatInstant(`"${column}"`)} AS "${column}"`).join(', ');
 }
 
+const LOCK_SESSION_SQL = markPrepared('SELECT FROM sessions WHERE id = $1 FOR NO KEY UPDATE');
+
+/** Runs under the lock, where building an entity for each signup would delay every waiting join. */
+const LOAD_SESSION_SQL = markPrepared(`
+  SELECT id, "groupId", "hostId", "clubId", "rulesId", "durationMin", courts, "courtNumbers",
+    "courtCostFils", state, "isRollCallDue", ${selectInstants('start', 'cutoff', 'opensAt')},
+    (SELECT to_json(rules) FROM rules WHERE id = session."rulesId") AS rules,
+    (SELECT COALESCE(json_agg(signup), '[]') FROM (
+      SELECT "userId", "sponsorId", "needsRollCall", status, position, "mayDropFree",
+        "offerAudience", "isReplaced", "checkInMethod", "isRunningLate",
+        ${selectInstants('joinedAt', 'offeredAt', 'dropTappedAt')},
+        ${selectInstants('checkInAt', 'checkInReceivedAt', 'claimedCheckInAt')}
+      FROM signups WHERE "sessionId" = session.id
+    ) AS signup) AS signups
+  FROM sessions AS session WHERE id = $1`);
+
 export async function loadSession(db: EntityManager, sessionId: string): Promise<StoredSession> {
-  return loadState(db, await db.findOneByOrFail(SessionEntity, { id: sessionId }));
+  const [session]: StoredSession[] = await db.query(LOAD_SESSION_SQL, [sessionId]);
+  if (!session) throw new ApiError('not_found');
+  return session;
 }
 
 /**
@@ -25,11 +43,9 @@ export async function loadSession(db: EntityManager, sessionId: string): Promise
  * its signups, draws or charges takes this lock first. The lock order is group, session, club.
  */
 export async function lockSession(db: EntityManager, sessionId: string): Promise<StoredSession> {
-  const session = await db.findOneOrFail(SessionEntity, {
-    where: { id: sessionId },
-    lock: { mode: 'for_no_key_update' },
-  });
-  return loadState(db, session);
+  await db.query(LOCK_SESSION_SQL, [sessionId]);
+  // A second statement, so that it sees what the lock's previous holder committed.
+  return loadSession(db, sessionId);
 }
 
 /** The columns of the sessions table that follow from the state. */
@@ -60,7 +76,7 @@ export async function saveSession(
   const hasChangedColumns = !isDeepStrictEqual(columns, toSessionColumns(before));
   if (hasChangedColumns) await db.update(SessionEntity, { id: after.id }, columns);
 
-  const previousSignups = new Map(before.signups.map((signup) => [signup.userId, { ...signup }]));
+  const previousSignups = new Map(before.signups.map((signup) => [signup.userId, signup]));
   const changedSignups = after.signups
     .filter((signup) => !isDeepStrictEqual(signup, previousSignups.get(signup.userId)))
     .map((signup) => ({ ...signup, sessionId: after.id }));

@@ -14,6 +14,12 @@ export const SESSION_ROLE_SQL = `COALESCE(
       AND (status <> 'dropped' OR "isReplaced")
     LIMIT 1))`;
 
+/** The sessions of the groups and friend games of user `$1`, with their role in each. */
+export const MEMBER_SESSIONS_SQL = `
+  SELECT sessions.*, role FROM memberships JOIN sessions USING ("groupId") WHERE "userId" = $1
+  UNION ALL
+  SELECT sessions.*, role FROM game_memberships JOIN sessions ON id = "sessionId" WHERE "userId" = $1`;
+
 export function formatInstant(column: string): string {
   return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
@@ -88,11 +94,7 @@ const IS_ON_SCHEDULE_SQL = `(
       AND earlier.state <> 'cancelled')))`;
 
 export const LIST_SESSIONS_SQL = selectViews(`
-  SELECT * FROM (
-    SELECT sessions.*, role FROM memberships JOIN sessions USING ("groupId") WHERE "userId" = $1
-    UNION ALL
-    SELECT sessions.*, role FROM game_memberships JOIN sessions ON id = "sessionId" WHERE "userId" = $1
-  ) AS visible
+  SELECT * FROM (${MEMBER_SESSIONS_SQL}) AS visible
   WHERE start >= $3 AND (start, id) > ($3, $4)
     AND ($5::uuid IS NULL OR "groupId" = $5)
     AND ($6 OR ("isRollCallDue" AND role = 'admin')

@@ -25,6 +25,10 @@ const DELETE_FAILED_JOBS_SQL = `
   SELECT graphile_worker.complete_jobs(array_agg(id))
   FROM graphile_worker.jobs WHERE attempts >= max_attempts AND locked_at IS NULL`;
 
+const ADD_JOBS_SQL = `
+  SELECT count(graphile_worker.add_job($1, payload, priority => $3))
+  FROM json_array_elements($2) AS payload`;
+
 export type EnqueueJobs<Payload> = (work: UnitOfWork, payloads: Payload[]) => Promise<void>;
 
 /** Work that must follow a commit and is retried until it succeeds, such as sending e-mail. */
@@ -46,18 +50,19 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
     sweeper.registerCleanup(({ db }) => db.query(DELETE_FAILED_JOBS_SQL));
   }
 
-  /** Registers a handler and returns the function that enqueues its jobs in a transaction. */
+  /**
+   * Registers a handler and returns the function that enqueues its jobs in a transaction. Jobs with
+   * a lower `priority` run first.
+   */
   defineJob<Payload>(
     name: string,
     handle: (work: UnitOfWork, payload: Payload) => Promise<void>,
+    { priority = 0 }: { priority?: number } = {},
   ): EnqueueJobs<Payload> {
     this.taskList[name] = (payload) =>
       handle(this.transactions.createAutocommitWork(null), payload as Payload);
     return async ({ db }, payloads) => {
-      await db.query(
-        'SELECT graphile_worker.add_job($1, payload) FROM json_array_elements($2) AS payload',
-        [name, JSON.stringify(payloads)],
-      );
+      await db.query(ADD_JOBS_SQL, [name, JSON.stringify(payloads), priority]);
     };
   }
 
