@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import {
   Animated,
   Platform,
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -38,12 +37,16 @@ export function Touchable({
     }).start();
   }
 
-  const pressStyle = {
-    opacity: pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, 0.75] }),
-    transform: [
-      { scale: pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedScale] }) },
-    ],
-  };
+  // Opacity stays an animated node while disabled: iOS ignores a plain value once it has animated one.
+  const pressStyle = useMemo(() => {
+    const interpolate = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
+      pressProgress.interpolate({ inputRange: [0, 1], outputRange });
+    return {
+      opacity: interpolate(disabled ? [0.5, 0.5] : [1, 0.75]),
+      transform: [{ scale: interpolate([1, disabled ? 1 : pressedScale]) }],
+    };
+  }, [pressProgress, pressedScale, disabled]);
+
   return (
     <AnimatedPressable
       {...props}
@@ -53,9 +56,7 @@ export function Touchable({
       onPress={() => onPress()}
       onPressIn={() => animateTo(1)}
       onPressOut={() => animateTo(0)}
-      style={[style, disabled ? styles.disabled : pressStyle]}
+      style={[style, pressStyle]}
     />
   );
 }
-
-const styles = StyleSheet.create({ disabled: { opacity: 0.5 } });
