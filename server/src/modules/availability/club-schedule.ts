@@ -32,8 +32,8 @@ export function selectAllocatedRequests(
     .where(
       `request.id IN (SELECT "requestId" FROM court_allocations
         WHERE "clubId" = :clubId AND tstzrange(start, "end") && tstzrange(:start, :end)
-          AND (CAST(:courts AS smallint[]) IS NULL OR court = ANY(:courts)))`,
-      { clubId, start, end, courts },
+          AND (CAST(:allocatedCourts AS smallint[]) IS NULL OR court = ANY(:allocatedCourts)))`,
+      { clubId, start, end, allocatedCourts: courts },
     )
     .orderBy({ 'request.start': 'ASC', 'request.courtNumbers': 'ASC' });
 }
