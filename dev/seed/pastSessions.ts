@@ -9,7 +9,7 @@ const PAST_SESSIONS = [
   { daysAgo: 2, arrivals: [-9, 12, -4, 0, null, -6, 3, -1], isSettled: false },
 ];
 
-async function playSession(
+async function seedFinishedSession(
   group: SeededGroup,
   daysAgo: number,
   arrivals: (number | null)[],
@@ -38,7 +38,7 @@ export async function seedPastSessions(group: SeededGroup): Promise<string> {
   const { lina, sara, raj } = group.people;
   let latestId = '';
   for (const { daysAgo, arrivals, isSettled } of PAST_SESSIONS) {
-    const params = await playSession(group, daysAgo, arrivals);
+    const params = await seedFinishedSession(group, daysAgo, arrivals);
     await lina.call('setSessionPayee', { params, body: { payeeId: lina.id } });
 
     const { items } = await lina.call('getSessionCharges', { params });

@@ -46,7 +46,8 @@ export function createApiClient(origin: string, token?: string): ApiClient {
     request,
     async call(name, input) {
       const { status, data } = await request(name, input);
-      if (status !== 200) throw new Error(`${name} answered ${status}: ${JSON.stringify(data)}`);
+      if (status !== 200)
+        throw new Error(`${name} responded with status ${status}: ${JSON.stringify(data)}`);
       return data;
     },
   };

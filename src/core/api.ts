@@ -26,7 +26,7 @@ export interface ApiCallOptions {
 
 export interface Api {
   baseUrl: string;
-  /** Never rejects. `serverTime` is the server's clock, when it answered. */
+  /** Never rejects. `serverTime` is the server's clock, if a response arrived. */
   call<Name extends EndpointName>(
     name: Name,
     input: InputOf<Name>,

@@ -6,10 +6,10 @@ export interface NetworkMonitor {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-export interface LiveHandlers {
+interface LiveHandlers {
   /** Called after every connection, when changes may have been missed. */
   onReady(): void;
-  /** `audienceSize` is about how many clients were told of the same change. */
+  /** `audienceSize` is about how many clients were notified of the same change. */
   onChange(change: LiveChange, audienceSize: number): void;
   onUnauthenticated(): void;
 }

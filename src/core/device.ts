@@ -10,7 +10,7 @@ export interface Clipboard {
   writeText(text: string): Promise<void>;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mediaType: string;
   content: Uint8Array;

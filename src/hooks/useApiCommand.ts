@@ -5,7 +5,7 @@ import { callApi } from '@/store/callApi';
 import { useStores } from '@/store/useStores';
 import { useToast } from './useToast';
 
-export interface ApiCommand<Name extends EndpointName> {
+interface ApiCommand<Name extends EndpointName> {
   /** Sends the write and leaves a failure to the caller, such as a form. */
   send: (input: InputOf<Name>) => Promise<ApiResult<Name>>;
   /** Sends the write and shows a failure, or `successMessage`, in a toast. */
@@ -25,18 +25,18 @@ export function useApiCommand<Name extends EndpointName>(name: Name): ApiCommand
   const toast = useToast();
   const [pendingCount, setPendingCount] = useState(0);
   // A repeat of a write whose outcome is unknown reuses its key, so the server applies it once.
-  const unansweredKeys = useRef(new Map<string, string>());
+  const pendingKeysByInput = useRef(new Map<string, string>());
 
   async function send(input: InputOf<Name>): Promise<ApiResult<Name>> {
     const serializedInput = serializeInput(input);
-    const key = unansweredKeys.current.get(serializedInput) ?? stores.services.createUuid();
-    unansweredKeys.current.set(serializedInput, key);
+    const key = pendingKeysByInput.current.get(serializedInput) ?? stores.services.createUuid();
+    pendingKeysByInput.current.set(serializedInput, key);
 
     setPendingCount((count) => count + 1);
     const result = await callApi(stores, name, input, key);
     if (result.ok || !isTransientFailure(result.error)) {
       await stores.queryClient.invalidateQueries();
-      unansweredKeys.current.delete(serializedInput);
+      pendingKeysByInput.current.delete(serializedInput);
     }
     setPendingCount((count) => count - 1);
     return result;

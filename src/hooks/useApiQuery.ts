@@ -8,7 +8,7 @@ import type {
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ApiFailure } from '@/core/api';
-import { getPagedQueryOptions, getQueryOptions, type PageOf } from '@/store/apiQueries';
+import { getPagedQueryOptions, getQueryOptions } from '@/store/apiQueries';
 import { useStores } from '@/store/useStores';
 
 /** The part of a query's state that screens render from. */
@@ -20,9 +20,7 @@ export interface ApiQuery<Data> {
   refetch: () => Promise<unknown>;
 }
 
-export interface PagedQuery<Item, Response = unknown> extends ApiQuery<Item[]> {
-  /** The responses loaded so far, for their fields beside `items`. */
-  pages: Response[];
+export interface PagedQuery<Item> extends ApiQuery<Item[]> {
   hasNextPage: boolean;
   loadNextPage: () => void;
 }
@@ -43,7 +41,7 @@ export function usePagedQuery<Name extends PagedEndpointName>(
   name: Name,
   input: InputOf<Name>,
   options?: QueryOptions,
-): PagedQuery<PageItemOf<Name>, PageOf<Name>> {
+): PagedQuery<PageItemOf<Name>> {
   const query = useInfiniteQuery({ ...getPagedQueryOptions(useStores(), name, input), ...options });
   const { error, isFetching, dataUpdatedAt, refetch, hasNextPage, fetchNextPage } = query;
   const pages = query.data?.pages;
@@ -52,14 +50,5 @@ export function usePagedQuery<Name extends PagedEndpointName>(
   function loadNextPage(): void {
     if (hasNextPage && !query.isFetchingNextPage) void fetchNextPage();
   }
-  return {
-    data,
-    pages: pages ?? [],
-    error,
-    isFetching,
-    dataUpdatedAt,
-    refetch,
-    hasNextPage,
-    loadNextPage,
-  };
+  return { data, error, isFetching, dataUpdatedAt, refetch, hasNextPage, loadNextPage };
 }

@@ -1,24 +1,11 @@
-import type { Instant, Session } from '@arba/domain';
+import type { Session } from '@arba/domain';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { applyPendingEntries, enqueueAction } from '@/store/outbox';
+import { applyPendingEntries } from '@/store/outbox';
 import { findScheduledSession } from '@/store/sessionCache';
-import type { OutboxAction, OutboxEntry } from '@/store/state';
 import { useStores } from '@/store/useStores';
 import { useAccount } from './useAccount';
 import { useApiQuery, type ApiQuery } from './useApiQuery';
-
-/** The signed-in account's unsent actions on a session. */
-export function usePendingEntries(sessionId: string | undefined): OutboxEntry[] {
-  const { id: userId } = useAccount();
-  return useStore(
-    useStores().outbox,
-    useShallow(({ entries }) =>
-      entries.filter((entry) => entry.userId === userId && entry.sessionId === sessionId),
-    ),
-  );
-}
+import { usePendingEntries } from './useOutbox';
 
 /** `snapshot` as it will be once the unsent actions have reached the server. */
 export function useSessionWithPending<Snapshot extends Session | undefined>(
@@ -49,16 +36,5 @@ export function useSession(sessionId: string): ApiQuery<Session> {
     error,
     isFetching,
     refetch,
-  };
-}
-
-export function useEnqueueAction(
-  sessionId: string,
-): (action: OutboxAction, tappedAt?: Instant) => void {
-  const stores = useStores();
-  const { id: userId } = useAccount();
-  return (action, tappedAt) => {
-    enqueueAction(stores, userId, sessionId, action, tappedAt);
-    stores.services.haptics.signalSuccess();
   };
 }

@@ -23,13 +23,13 @@ i18n.pluralization.register('ar', (_, count) => [getArabicPluralForm(count), 'ot
 const DIRECTION_MARKS: Record<Locale, string> = { en: '\u200e', ar: '\u200f' };
 
 /** A browser takes a text's direction from its first letter, even from one in an isolated param. */
-function anchorDirection(text: string, locale: Locale): string {
+function addDirectionMark(text: string, locale: Locale): string {
   return text.startsWith('\u2068') ? DIRECTION_MARKS[locale] + text : text;
 }
 
 function createTranslator(locale: Locale): Translator {
   const t = (key: string, params: MessageParams = {}): string =>
-    anchorDirection(i18n.t(key, { ...formatMessageParams(params, locale), locale }), locale);
+    addDirectionMark(i18n.t(key, { ...formatMessageParams(params, locale), locale }), locale);
   return {
     locale,
     isRtl: locale === 'ar',

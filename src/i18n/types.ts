@@ -1,4 +1,4 @@
-export interface PluralForms {
+interface PluralForms {
   zero?: string;
   one?: string;
   two?: string;

@@ -37,7 +37,7 @@ function toRequestConfig(
 
 function toApiFailure({ status, data, config }: AxiosResponse): ApiFailure {
   const body = config.responseType === 'json' ? data : JSON.parse(new TextDecoder().decode(data));
-  // A newer server may send a code that this version of the app has no words for.
+  // A newer server may send a code that this version of the app has no translation for.
   const code = body.code in errors ? body.code : 'invalid_request';
   return { status, code, params: body.params, fields: body.fields };
 }
@@ -50,7 +50,7 @@ export function createHttpApi(baseUrl: string): Api {
       const config = toRequestConfig(endpoints[name], input as AnyInput, options);
       const response = await client.request(config).catch(() => null);
       const serverTime: unknown = response?.headers['x-server-time'];
-      // Without the header, a proxy or a Wi-Fi sign-in page answered instead of the server.
+      // Without the header, a proxy or a Wi-Fi sign-in page responded instead of the server.
       if (!response || typeof serverTime !== 'string') return toFailure(UNREACHABLE);
       if (response.status >= 400) return { ...toFailure(toApiFailure(response)), serverTime };
       const value = config.responseType === 'json' ? response.data : new Uint8Array(response.data);

@@ -4,7 +4,7 @@ import { expireToken } from './account';
 import type { Stores } from './createStores';
 import { recordServerTime } from './serverClock';
 
-/** Calls the API as the signed-in account, and notes what the answer says of clock, link and token. */
+/** Calls the API as the signed-in account, and updates the clock offset, connection and auth state. */
 export async function callApi<Name extends EndpointName>(
   stores: Stores,
   name: Name,

@@ -44,7 +44,7 @@ function applyEntry(
   return { ...session, signups };
 }
 
-/** Lays `user`'s unsent actions over the server's snapshot, by the rules that the server applies. */
+/** Applies `user`'s unsent actions to the server's snapshot, by the same rules as the server. */
 export function applyPendingEntries(
   session: Session,
   entries: OutboxEntry[],

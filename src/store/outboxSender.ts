@@ -60,7 +60,7 @@ async function deliverEntry(stores: Stores, entry: OutboxEntry): Promise<boolean
   // Waits for TanStack Query's notifications, so that no frame shows the old snapshot alone.
   await new Promise<void>((resolve) => notifyManager.schedule(resolve));
   stores.outbox.removeEntry(entry.id);
-  // The answer to a repeated request is the first attempt's, which may be out of date.
+  // The response to a repeated request is the first attempt's, which may be out of date.
   refreshSession(stores, entry.sessionId);
   return true;
 }

@@ -7,7 +7,7 @@ import {
 } from '@arba/domain';
 
 const MIN_WINDOW_MS = 500;
-/** However many clients hear of a change, about 200 a second read it. */
+/** However many clients are notified of a change, about 200 a second read it. */
 const WINDOW_MS_PER_CLIENT = 5;
 
 export type QueryMatcher = (name: EndpointName, input: AnyInput) => boolean;

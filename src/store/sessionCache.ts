@@ -19,13 +19,13 @@ export function findScheduledSession(
   return undefined;
 }
 
-/** Puts a command's answer into every query that shows the session. */
+/** Writes a command's response into every query that shows the session. */
 export async function cacheSession(stores: Stores, session: Session): Promise<void> {
   const { queryClient } = stores;
   const { queryKey } = getQueryOptions(stores, 'getSession', { params: { id: session.id } });
   const listFilter: QueryFilters = { queryKey: ['listSessions', {}, 'paged'] };
 
-  // A read that started before the command would overwrite its answer with older data.
+  // A read that started before the command would overwrite its response with older data.
   await Promise.all([
     queryClient.cancelQueries({ queryKey }),
     queryClient.cancelQueries(listFilter),

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '@/core/device';
 /** Stored with every value. When a stored shape changes, raise it and convert old values in `getItem`. */
 export const DEVICE_FORMAT_VERSION = 1;
 
-export interface VersionedStorage<State> {
+interface VersionedStorage<State> {
   getItem(key: string): Promise<{ state: State; version: number } | null>;
   setItem(key: string, value: { state: State }): Promise<void>;
   removeItem(key: string): Promise<void>;

@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 import type { Palette } from './palettes';
 
-/** Carries the look to what the system draws: pickers, the keyboard and the window's background. */
+/** Applies the look to what the system draws: pickers, the keyboard and the window's background. */
 export function applySystemAppearance({ palette }: { palette: Palette; locale: Locale }): void {
   Appearance.setColorScheme(palette.isDark ? 'dark' : 'light');
   void setBackgroundColorAsync(palette.page);

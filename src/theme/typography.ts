@@ -3,7 +3,7 @@ import { Rubik_600SemiBold } from '@expo-google-fonts/rubik/600SemiBold';
 
 export const FONT_ASSETS = { Rubik_400Regular, Rubik_600SemiBold };
 
-export const FONT_FAMILIES = { regular: 'Rubik_400Regular', strong: 'Rubik_600SemiBold' } as const;
+const FONT_FAMILIES = { regular: 'Rubik_400Regular', strong: 'Rubik_600SemiBold' } as const;
 
 /** iOS scales text by up to 3.6, at which single words no longer fit a phone's width. */
 export const MAX_FONT_SCALE = 2;

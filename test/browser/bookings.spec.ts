@@ -5,7 +5,15 @@ import {
   createRequest,
 } from '../support/clubFactories';
 import { createGroup, createSession } from '../support/factories';
-import { TABLET, expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import {
+  TABLET,
+  expect,
+  expectAccessible,
+  getButton,
+  getVisibleText,
+  readClipboard,
+  test,
+} from './fixtures';
 
 async function sendMessage(page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
@@ -124,9 +132,7 @@ test('copies booking text from an edited template and records the booking', asyn
     .fill('Salam, {courts} on {date} at {start}?');
   await getButton(page, 'Save').click();
   await getButton(page, 'Copy').click();
-  await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toBe('Salam, 1 court on Thu 4 Mar at 19:00?');
+  await expect.poll(() => readClipboard(page)).toBe('Salam, 1 court on Thu 4 Mar at 19:00?');
 
   await page.getByRole('checkbox', { name: '7' }).click();
   await page.getByRole('textbox', { name: 'Court cost (AED)' }).fill('275.50');

@@ -1,5 +1,12 @@
 import { createJoinedSession } from '../support/sessionFactories';
-import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getVisibleText,
+  readClipboard,
+  test,
+} from './fixtures';
 
 test('a player copies their calendar link, then turns it off', async ({ server, openApp }) => {
   const { players, params } = await createJoinedSession(server, { joinerCount: 1 });
@@ -9,7 +16,7 @@ test('a player copies their calendar link, then turns it off', async ({ server, 
   await getButton(page, 'Create my calendar link').click();
   await getButton(page, 'Copy link').click();
   await expectAccessible(page);
-  const url = await page.evaluate(() => navigator.clipboard.readText());
+  const url = await readClipboard(page);
   expect(await (await fetch(url)).text()).toContain(`UID:${params.id}`);
 
   await getButton(page, 'Turn off').click();

@@ -1,5 +1,12 @@
 import { createDrawSession } from '../support/drawFactories';
-import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getVisibleText,
+  readClipboard,
+  test,
+} from './fixtures';
 
 /** Tall enough to show two courts at once. */
 const TALL_PHONE = { width: 390, height: 1100 };
@@ -156,7 +163,7 @@ test('the draw is shared as text', async ({ server, openApp }) => {
   await getButton(page, 'Share the draw').click();
 
   await expect(getVisibleText(page, 'Copied')).toBeVisible();
-  expect((await page.evaluate(() => navigator.clipboard.readText())).split('\n')).toEqual([
+  expect((await readClipboard(page)).split('\n')).toEqual([
     'Thu 4 Mar, 12:00 · Al Quoz Courts',
     'Round 1',
     '',

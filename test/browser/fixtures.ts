@@ -17,7 +17,7 @@ export { expect };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
 
-/** Chromium logs each 4xx answer and each connection that fails while a test is offline. */
+/** Chromium logs each 4xx response and each connection that fails while a test is offline. */
 const NETWORK_LOG = /Failed to load resource|WebSocket connection to/;
 
 interface OpenOptions extends BrowserContextOptions {
@@ -103,6 +103,14 @@ export function getButton(page: Pick<Page, 'getByRole'>, name: string | RegExp) 
 /** Screens lower in the stack stay in the page, hidden, so only visible text counts. */
 export function getVisibleText(page: Pick<Page, 'getByText'>, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
+}
+
+export function readClipboard(page: Page) {
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
+export function writeClipboard(page: Page, text: string) {
+  return page.evaluate((value) => navigator.clipboard.writeText(value), text);
 }
 
 export async function expectAccessible(page: Page) {

@@ -27,7 +27,7 @@ function getTripSwitch(page) {
 }
 
 /** Waits for each point to become a reading, because the browser drops a fix that is replaced. */
-async function driveThrough(page, distancesM: number[]) {
+async function emitLocationFixes(page, distancesM: number[]) {
   for (const northM of distancesM) {
     const coordinates = createCoordinates(northM);
     await page.context().setGeolocation(coordinates);
@@ -149,12 +149,12 @@ test.describe('trip mode', () => {
   }) => {
     const { page } = await openGameDay({ server, openApp }, 2_000);
     await startTrip(page);
-    await driveThrough(page, [2_000, 2_200, 2_400]);
+    await emitLocationFixes(page, [2_000, 2_200, 2_400]);
     await page.reload();
     await expect(getTripSwitch(page)).toBeChecked();
     await expect(getVisibleText(page, 'Wrong way?')).toBeHidden();
 
-    await driveThrough(page, [2_600]);
+    await emitLocationFixes(page, [2_600]);
 
     await expect(page.getByRole('status').getByText('heading away from Al Quoz')).toBeVisible();
     await expect(getVisibleText(page, 'Wrong way?')).toBeVisible();

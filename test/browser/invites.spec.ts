@@ -1,6 +1,14 @@
 import { createGroup } from '../support/factories';
 import { createAttendedSession, createNameOnlyPlayer } from '../support/nameOnlyFactories';
-import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getVisibleText,
+  readClipboard,
+  test,
+  writeClipboard,
+} from './fixtures';
 import { createProfile, signInByEmail } from './signInSteps';
 
 test('acceptance 7: a revoked link shows "Invite no longer valid"', async ({ server, openApp }) => {
@@ -46,7 +54,7 @@ test('a pasted message leads into the group', async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), '/groups');
   await getButton(page, 'Paste invite link').click();
   const message = `Join us: ${invite.url.toLowerCase()}.`;
-  await page.evaluate((text) => navigator.clipboard.writeText(text), message);
+  await writeClipboard(page, message);
 
   await getButton(page, 'Paste from clipboard').click();
   await getButton(page, 'Join group').click();
@@ -117,7 +125,7 @@ test('a personal link brings a name-only player their history and balance', asyn
   await getButton(adminPage, 'Copy link').click();
   await expectAccessible(adminPage);
 
-  const page = await openApp(null, await adminPage.evaluate(() => navigator.clipboard.readText()));
+  const page = await openApp(null, await readClipboard(adminPage));
   await getButton(page, "I'm Khalid").click();
   await signInByEmail(page, server.mailbox, 'khalid@example.com');
   await createProfile(page, 'Khalid');

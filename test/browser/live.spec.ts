@@ -32,7 +32,7 @@ test('a drop shows in a browser that is attached to another process', async ({ p
   await expect(getVisibleText(pages.standbyPage, "You're in")).toBeVisible();
 });
 
-test('changes cross processes after many cuts of the database connections', async ({
+test('changes cross processes after repeated database disconnections', async ({
   server,
   pages,
 }) => {

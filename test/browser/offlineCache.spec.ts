@@ -31,7 +31,7 @@ test('a cold start without a network shows the schedule and its age', async ({
   await expect(getVisibleText(page, /Last updated 2 h \d+ min ago/)).toBeVisible();
 });
 
-test('a slow server shows the saved schedule, tagged until it answers', async ({
+test('a slow server shows the saved schedule, tagged until it responds', async ({
   server,
   openApp,
 }) => {

@@ -21,7 +21,7 @@ export function getPendingTag(page: Page) {
   return getVisibleText(page, /^Pending$/);
 }
 
-/** Cuts the network once Home has loaded, and taps the first Join. */
+/** Goes offline once Home has loaded, and taps the first Join. */
 export async function joinOffline(page: Page) {
   await getButton(page, 'Join').first().waitFor();
   await page.context().setOffline(true);

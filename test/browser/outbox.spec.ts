@@ -15,7 +15,7 @@ import { signInByEmail } from './signInSteps';
 
 const HOUR_MS = 60 * 60_000;
 
-/** Collects the last path segment of each write that the server answers. */
+/** Collects the last path segment of each write that gets a response. */
 function recordWrites(page: Page) {
   const actions: string[] = [];
   page.on('response', (response) => {
@@ -88,7 +88,7 @@ test('a queued join survives a reload without a network', async ({ server, openA
   expect(await readSignup(player)).toMatchObject({ status: 'confirmed' });
 });
 
-test('a join whose answer was lost is not applied a second time', async ({ server, openApp }) => {
+test('a join whose response was lost is not applied a second time', async ({ server, openApp }) => {
   const { player, params, readSignup } = await createOpenSession(server);
   const page = await openApp(player);
   const writes = recordWrites(page);
@@ -149,7 +149,7 @@ test("an offline check-in has the server's time on a device that is an hour behi
   const page = await openApp(player);
   await page.clock.setSystemTime(Date.now() - HOUR_MS);
   await page.reload();
-  // The Check in button shows only after an answer that the device received with its wrong clock.
+  // The Check in button shows only after a response that the device received with its wrong clock.
   await player.call('joinSession', { params });
   await getButton(page, 'Check in').waitFor();
   await page.context().setOffline(true);

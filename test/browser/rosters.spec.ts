@@ -3,7 +3,15 @@ import type { Page } from '@playwright/test';
 import { createGroup, createSession } from '../support/factories';
 import { createAttendedSession, createNameOnlyPlayer } from '../support/nameOnlyFactories';
 import { createJoinedSession } from '../support/sessionFactories';
-import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getVisibleText,
+  readClipboard,
+  test,
+  writeClipboard,
+} from './fixtures';
 import { createInviteLink, getVisibleField, openAdminTool } from './sessionSteps';
 import { createProfile, signInByEmail } from './signInSteps';
 
@@ -30,10 +38,6 @@ Reserves:
 async function submitList(page: Page, text: string) {
   await getVisibleField(page, 'The list').fill(text);
   await getButton(page, 'Check the list').click();
-}
-
-function writeClipboard(page: Page, text: string) {
-  return page.evaluate((value) => navigator.clipboard.writeText(value), text);
 }
 
 /** Copies `text` and taps "Paste a list" on the session's screen. */
@@ -173,7 +177,7 @@ test('a player previews and copies a call for one more', async ({ server, openAp
   await getButton(page, 'Copy').click();
 
   await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .poll(() => readClipboard(page))
     .toMatch(new RegExp(`We need 1 more!.*${server.origin}/sessions/${params.id}$`, 's'));
 });
 

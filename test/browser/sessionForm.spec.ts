@@ -20,7 +20,7 @@ test('a session made for 00:30 in Los Angeles shows as 00:30 on that day', async
   expect((await admin.call('listSessions')).items[0].start).toBe('2027-03-04T20:30:00.000Z');
 });
 
-test('each wrong field gets its message and keeps the typing', async ({ server, openApp }) => {
+test('each wrong field gets its message and keeps the input', async ({ server, openApp }) => {
   const { admin, path } = await createJoinedSession(server, { joinerCount: 0 });
   const page = await openApp(admin, `${path}/edit`);
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './fixtures';
+import { getButton, readClipboard } from './fixtures';
 
 interface SessionFormText {
   date: string;
@@ -11,7 +11,7 @@ export function getVisibleField(page: Page, label: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });
 }
 
-/** Fills the open session form, and adds its venue on the spot. */
+/** Fills the open session form, and adds its venue from the club picker. */
 export async function fillSessionForm(page: Page, { date, time, cost }: SessionFormText) {
   await getVisibleField(page, 'Date').fill(date);
   await getVisibleField(page, 'Start (GST)').fill(time);
@@ -34,5 +34,5 @@ export async function createInviteLink(page: Page) {
   await getButton(page, 'Create link').click();
   await getButton(page, 'Copy link').click();
   await page.getByText('Copied').waitFor();
-  return page.evaluate(() => navigator.clipboard.readText());
+  return readClipboard(page);
 }

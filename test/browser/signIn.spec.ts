@@ -11,7 +11,7 @@ test('an opened link survives sign-in and profile creation', async ({ server, op
   await expect(page).toHaveURL('/groups');
 });
 
-test('a wrong field gets its message and keeps the typing', async ({ openApp }) => {
+test('a wrong field gets its message and keeps the input', async ({ openApp }) => {
   const page = await openApp(null);
 
   await page.getByLabel('E-mail').fill('lina@');

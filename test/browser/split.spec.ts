@@ -15,7 +15,7 @@ async function setUpSplit(server) {
   return { ...fixture, session, path: `/sessions/${session.id}/split` };
 }
 
-async function callRoll(page: Page, presentNames: string[]) {
+async function submitRollCall(page: Page, presentNames: string[]) {
   for (const name of presentNames)
     await page.getByRole('checkbox', { name: `${name} came` }).click();
   await getButton(page, 'Finish and split').click();
@@ -53,7 +53,7 @@ test('acceptance 4: 10,000 fils less 1,000 in fees is 3,000 for each of three, w
   });
   const page = await openApp(admin, `${path}/roll-call`);
 
-  await callRoll(page, ['Omar', 'Sara', 'Raj']);
+  await submitRollCall(page, ['Omar', 'Sara', 'Raj']);
 
   await expect(getButton(page, /Court share.*30\.00/)).toHaveCount(3);
   await expect(page.getByRole('listitem')).toContainText([
@@ -73,7 +73,7 @@ test('acceptance 5: 1,000 fils among three is 334, 333 and 333', async ({ server
   });
   const page = await openApp(admin, `${path}/roll-call`);
 
-  await callRoll(page, ['Omar', 'Sara', 'Raj']);
+  await submitRollCall(page, ['Omar', 'Sara', 'Raj']);
 
   await expect(getButton(page, /AED\s3\.34/)).toHaveCount(1);
   await expect(getButton(page, /AED\s3\.33/)).toHaveCount(2);

@@ -15,7 +15,7 @@ function createMemoryStorage() {
   };
 }
 
-/** A phone whose services are in memory and whose network, which a test can cut, leads to `server`. */
+/** A phone with in-memory services, connected to `server` unless a test takes it offline. */
 export function createFakeDevice(server: FakeServer, overrides: Partial<Services> = {}) {
   const networkListeners = new Set<(isOnline: boolean) => void>();
   const storage = createMemoryStorage();

@@ -6,19 +6,19 @@ import { createTripTracker } from '@/infrastructure/createTripTracker';
 
 interface PermissionOptions {
   permission?: PermissionState;
-  /** The permission after the user has answered the prompt. */
-  answer?: PermissionState;
+  /** The permission after the user responds to the prompt. */
+  promptResult?: PermissionState;
 }
 
 function createPermissionGate({
   permission = 'undetermined',
-  answer = 'granted',
+  promptResult = 'granted',
 }: PermissionOptions) {
   let state = permission;
   return {
     getPermission: async () => state,
     requestPermission: jest.fn(async () => {
-      if (state === 'undetermined') state = answer;
+      if (state === 'undetermined') state = promptResult;
       return state;
     }),
   };

@@ -41,7 +41,7 @@ interface SessionOptions extends Partial<Omit<StoredSession, 'rules'>> {
   rules?: Partial<Rules>;
 }
 
-/** The API in memory. It decides by the domain's rules and answers with the server's status codes. */
+/** The API in memory. It decides by the domain's rules and returns the server's status codes. */
 export function createFakeServer() {
   const clock = new TestClock();
   const state = createState(() => clock.getNow());
@@ -74,7 +74,7 @@ export function createFakeServer() {
     };
   }
 
-  /** A one-court, 90-minute group session costing AED 300, three days ahead unless told otherwise. */
+  /** A one-court, 90-minute group session costing AED 300, three days ahead by default. */
   function createSession({
     admin,
     members = [],

@@ -3,7 +3,7 @@ import { Column, Icon, Row, Text } from '@/components/ui';
 import { useScreenReaderAlert } from '@/hooks/useScreenReaderAlert';
 import { RADIUS, TEXT_VARIANTS, createStyles } from '@/theme';
 
-export interface FieldProps {
+interface FieldProps {
   label: string;
   hint?: string;
   error?: string;

@@ -7,7 +7,7 @@ interface PersonItemProps extends Omit<ListItemProps, 'title' | 'leading'> {
   person: Person;
 }
 
-/** A person's face and name, over their level unless a `subtitle` is given. */
+/** A person's avatar and name, above their level unless a `subtitle` is given. */
 export function PersonItem({ person, subtitle, ...item }: PersonItemProps): ReactNode {
   const translator = useTranslation();
   return (

@@ -7,7 +7,7 @@ import { Avatar, type AvatarPerson } from './Avatar';
 import { Text } from './Text';
 
 interface CourtProps {
-  /** What stands on each side of the net, usually `CourtSeat`s. */
+  /** The content on each side of the net, usually `CourtSeat`s. */
   sideA?: ReactNode;
   sideB?: ReactNode;
 }
@@ -35,7 +35,7 @@ export function Court({ sideA, sideB }: CourtProps): ReactNode {
 interface CourtSeatProps {
   /** Null draws an empty place. */
   person: AvatarPerson | null;
-  /** A small face without a name, for cards. */
+  /** A small avatar without a name, for cards. */
   isCompact?: boolean;
   /** A second line under the name, such as the level or "Checked in". */
   caption?: string;

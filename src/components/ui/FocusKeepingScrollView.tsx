@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 import { SPACING } from '@/theme';
 
-/** Room under the focused field, for its hint or error. */
+/** Space under the focused field, for its hint or error. */
 const FIELD_CLEARANCE = SPACING.xxl;
 
 /** A scroll view that keeps the focused field visible while the keyboard makes it shorter. */

@@ -41,7 +41,7 @@ export function FailureState({ failure, onRetry }: FailureStateProps): ReactNode
   );
 }
 
-/** The query's data, unless the server has since refused it. Cached data outlives a lost connection. */
+/** The query's data, unless the server has since refused it. Cached data stays usable offline. */
 export function getUsableData<Data>({ data, error }: ApiQuery<Data>): Data | undefined {
   return error && !isTransientFailure(error) ? undefined : data;
 }

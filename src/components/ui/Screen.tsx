@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from './keyboard';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { getScrollContentStyle } from './scrollContent';
 
-/** Room between the keyboard and the focused field, for the footer and the field's error. */
+/** Space between the keyboard and the focused field, for the footer and the field's error. */
 const KEYBOARD_CLEARANCE = 120;
 
 /** A screen whose content scrolls and keeps the focused field above the keyboard. */

@@ -1,8 +1,8 @@
 import { use, useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { DirectionRoot } from './DirectionRoot';
 import { Portal, PortalContext, PortalHost } from './Portal';
-import { useReducedMotion } from './useReducedMotion';
 
 export interface SheetProps {
   title: string;

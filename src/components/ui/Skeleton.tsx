@@ -8,7 +8,7 @@ import { Column, Row } from './Layout';
 
 export type SkeletonShape = 'rows' | 'courts';
 
-/** Stands in for content that is loading, in that content's shape. */
+/** A placeholder for loading content, in that content's shape. */
 export function Skeleton({ shape = 'rows' }: { shape?: SkeletonShape }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -20,7 +20,7 @@ const ARABIC_LETTER = /[\u0621-\u064a]/;
 
 export type TextColor = Tone | 'text' | 'quiet' | 'onAccent' | 'court';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
   align?: 'start' | 'center' | 'end';
@@ -34,7 +34,7 @@ export function getTextColor(palette: Palette, color: TextColor): string {
 }
 
 /** Aligns by the layout's direction, not the text's own. Phones mirror left and right; browsers do not. */
-export function useTextAlign(align: NonNullable<TextProps['align']>): 'left' | 'center' | 'right' {
+function useTextAlign(align: NonNullable<TextProps['align']>): 'left' | 'center' | 'right' {
   const isMirrored = useTranslation().isRtl && Platform.OS === 'web';
   if (align === 'center') return align;
   return (align === 'start') === isMirrored ? 'right' : 'left';

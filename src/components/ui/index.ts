@@ -1,5 +1,4 @@
 export * from './Avatar';
-export * from './AvatarStack';
 export * from './Banner';
 export * from './Button';
 export * from './Card';

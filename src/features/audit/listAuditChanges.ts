@@ -17,10 +17,10 @@ export interface AuditChange {
   after: string;
 }
 
-/** A label and its value in words, which is undefined where the values lack that field. */
-type Fact = [label: string, text: string | undefined];
+/** A label and its formatted value, which is undefined where the values lack that field. */
+type FormattedField = [label: string, text: string | undefined];
 
-function listRulesFacts(translator: Translator, values: AuditValues): Fact[] {
+function formatRulesFields(translator: Translator, values: AuditValues): FormattedField[] {
   const { data: rules } = rulesSchema.safeParse(values.rules ?? values);
   if (!rules) return [];
   return describeRules(translator, rules).map(({ title, sentences }) => [
@@ -29,7 +29,11 @@ function listRulesFacts(translator: Translator, values: AuditValues): Fact[] {
   ]);
 }
 
-function listFacts(translator: Translator, entry: AuditEntry, values: AuditValues): Fact[] {
+function formatFields(
+  translator: Translator,
+  entry: AuditEntry,
+  values: AuditValues,
+): FormattedField[] {
   const { t, locale } = translator;
   const formatName = (id: string): string => formatAuditName(translator, entry, id);
   const formatInstant = (instant: Instant): string => formatGstDayAndTime(instant, locale);
@@ -72,16 +76,16 @@ function listFacts(translator: Translator, entry: AuditEntry, values: AuditValue
     [t('audit.fields.name'), values.name],
     [t('audit.fields.owner'), formatField(values.ownerId, formatName)],
     [t('audit.fields.role'), formatField(values.role, (role) => t(`audit.roles.${role}`))],
-    ...listRulesFacts(translator, values),
+    ...formatRulesFields(translator, values),
   ];
 }
 
-/** What differs between an entry's `before` and `after`, in words. */
+/** The formatted fields that differ between an entry's `before` and `after`. */
 export function listAuditChanges(translator: Translator, entry: AuditEntry): AuditChange[] {
   if (!entry.before || !entry.after) return [];
-  const previousFacts = new Map(listFacts(translator, entry, entry.before));
-  return listFacts(translator, entry, entry.after).flatMap(([label, after]) => {
-    const before = previousFacts.get(label);
+  const previousFields = new Map(formatFields(translator, entry, entry.before));
+  return formatFields(translator, entry, entry.after).flatMap(([label, after]) => {
+    const before = previousFields.get(label);
     return before && after && before !== after ? [{ label, before, after }] : [];
   });
 }

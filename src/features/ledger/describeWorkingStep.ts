@@ -3,7 +3,7 @@ import { formatPersonName, type Translator } from '@/i18n';
 
 export type NamedPerson = Pick<Person, 'id' | 'displayName'>;
 
-/** Words one step of a split. A line about someone who is not in `people` stays unnamed. */
+/** Describes one step of a split. A line about someone who is not in `people` stays unnamed. */
 export function describeWorkingStep(
   translator: Translator,
   step: WorkingStep,

@@ -17,7 +17,7 @@ export const seriesFormSchema = seriesPlanSchema
   .extend({ clubId: z.string().min(1), courtCostFils: amountTextSchema, fromDate: gstDateSchema })
   .check(opensBeforeStartCheck);
 
-export type SeriesFormInput = z.input<typeof seriesFormSchema>;
+type SeriesFormInput = z.input<typeof seriesFormSchema>;
 export type SeriesApiForm = ApiForm<SeriesFormInput, z.output<typeof seriesFormSchema>>;
 
 export function createBlankSeriesInput(now: Instant): SeriesFormInput {

@@ -34,7 +34,7 @@ const sessionFormSchema = sessionPlanSchema.pick({ durationMin: true, courts: tr
 });
 
 export type SessionFormInput = z.input<typeof sessionFormSchema>;
-export type SessionFormValues = z.output<typeof sessionFormSchema>;
+type SessionFormValues = z.output<typeof sessionFormSchema>;
 export type SessionForm = ApiForm<SessionFormInput, SessionFormValues>;
 
 type PlanRequest = Omit<SessionPlan, 'cutoff'> & Partial<SessionPlan>;

@@ -4,9 +4,9 @@ import { locator } from '../locator';
 
 jest.mock('expo-location');
 
-function setPermission(status, answer = status) {
+function setPermission(status, promptResult = status) {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status });
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: answer });
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: promptResult });
 }
 
 beforeEach(() => {

@@ -14,7 +14,7 @@ const PLAN = {
 const startedTasks = new Set();
 const showNow = jest.fn();
 
-/** Evaluates the adapter afresh, as a start of the app does, over the same storage and system. */
+/** Reloads the adapter module, as a start of the app does, over the same storage and system. */
 function launchApp() {
   const defineTask = jest.fn();
   jest.resetModules();

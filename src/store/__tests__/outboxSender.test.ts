@@ -126,7 +126,7 @@ it("sends nothing with another account's token", async () => {
   expect(getWrites()).toEqual([]);
 });
 
-it('does not cache an answer that arrives after sign-out', async () => {
+it('does not cache a response that arrives after sign-out', async () => {
   const { stores, player, enqueueActions } = await startSender();
 
   enqueueActions('join');

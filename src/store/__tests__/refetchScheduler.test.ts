@@ -38,7 +38,7 @@ it('refetches once for several changes', () => {
   expect(refetch).toHaveBeenCalledTimes(1);
 });
 
-it("does not hold a personal change back for a large audience's delay", () => {
+it("does not delay a personal change by a large audience's window", () => {
   const { addChange, refetch } = createScheduler();
 
   addChange(CHANGE, 1_000);

@@ -29,10 +29,10 @@ function toResult(handle: () => unknown) {
   }
 }
 
-/** Checks the token, the input and the idempotency key. A call without a handler answers 404. */
+/** Checks the token, the input and the idempotency key. A call without a handler returns 404. */
 export function createRequestPipeline(state: FakeState, handlers: Handlers) {
   const firstResponses = new Map();
-  const refuse = (code) => toFailure(new RefusalError(code).failure);
+  const createRefusal = (code) => toFailure(new RefusalError(code).failure);
 
   return (name: EndpointName, input: AnyInput, { token, idempotencyKey }: ApiCallOptions) => {
     const endpoint: Endpoint = endpoints[name];
@@ -40,11 +40,11 @@ export function createRequestPipeline(state: FakeState, handlers: Handlers) {
     const runHandler = () =>
       toResult(() => handlers[name](state, { ...parseInput(endpoint, input), userId }));
 
-    if (!handlers[name]) return refuse('not_found');
+    if (!handlers[name]) return createRefusal('not_found');
     if (name in signInHandlers) return runHandler();
-    if (!userId) return refuse('unauthenticated');
+    if (!userId) return createRefusal('unauthenticated');
     if (endpoint.method === 'GET') return runHandler();
-    if (!idempotencyKey) return refuse('idempotency_key_required');
+    if (!idempotencyKey) return createRefusal('idempotency_key_required');
 
     const key = `${userId} ${idempotencyKey}`;
     const serializedRequest = JSON.stringify([name, input]);
@@ -53,6 +53,6 @@ export function createRequestPipeline(state: FakeState, handlers: Handlers) {
     const first = firstResponses.get(key);
     return first.serializedRequest === serializedRequest
       ? first.result
-      : refuse('idempotency_key_reused');
+      : createRefusal('idempotency_key_reused');
   };
 }

@@ -33,7 +33,7 @@ const HIDDEN_ARRIVAL = {
   checkInMethod: null,
 };
 
-/** Answers 404 to a non-member, and 403 to a member without `requiredRole`. */
+/** Responds with 404 to a non-member, and 403 to a member without `requiredRole`. */
 export function requireSession(
   state: FakeState,
   { userId, params }: SessionRequest,

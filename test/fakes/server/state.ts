@@ -42,14 +42,14 @@ export function createState(getNow: () => Instant) {
 
 export type FakeState = ReturnType<typeof createState>;
 
-export type Handler<Name extends EndpointName> = (
+type Handler<Name extends EndpointName> = (
   state: FakeState,
   request: ParsedInputOf<Name> & { userId: string },
 ) => ResponseOf<Name>;
 
 export type Handlers = { [Name in EndpointName]?: Handler<Name> };
 
-/** Thrown by a handler to answer with `code` and the status that the real server gives it. */
+/** Thrown by a handler to respond with `code` and the status that the real server gives it. */
 export class RefusalError extends Error {
   readonly failure;
 

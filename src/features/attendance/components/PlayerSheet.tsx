@@ -57,7 +57,7 @@ export function PlayerSheet({ session, signup, onClose }: PlayerSheetProps): Rea
   const record = formatRecord(translator, session, signup);
   const hasOpenPlace = countFreePlaces(session) > 0 || getOffers(session).length > 0;
 
-  async function confirmAndRemove(): Promise<void> {
+  async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('attendance.removeTitle', { name }),
       message: t('attendance.removeMessage'),
@@ -83,7 +83,7 @@ export function PlayerSheet({ session, signup, onClose }: PlayerSheetProps): Rea
         variant="danger"
         label={t('attendance.remove')}
         isBusy={removePlayer.isPending}
-        onPress={confirmAndRemove}
+        onPress={confirmRemoval}
       />
     </Sheet>
   );

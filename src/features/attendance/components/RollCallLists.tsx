@@ -20,7 +20,7 @@ export function RollCallLists({ session, rollCall }: RollCallListsProps): ReactN
     ({ signup, isMarked }) => signup?.status === 'confirmed' && !signup.isCheckedIn && !isMarked,
   );
 
-  function markRestPresent(): void {
+  function markRemainingHoldersPresent(): void {
     setMarks(unmarkedHolders.map(({ person }) => ({ userId: person.id, attendance: 'present' })));
   }
 
@@ -49,7 +49,7 @@ export function RollCallLists({ session, rollCall }: RollCallListsProps): ReactN
               variant="plain"
               label={t('attendance.markAllPresent')}
               disabled={unmarkedHolders.length === 0}
-              onPress={markRestPresent}
+              onPress={markRemainingHoldersPresent}
             />
           )
         }

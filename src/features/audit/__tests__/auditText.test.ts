@@ -8,7 +8,7 @@ function createEntry(overrides) {
   return { actorId: 'lina', subjectId: 'omar', before: null, after: null, names, ...overrides };
 }
 
-it.each(LOCALES)('words every action in %s with no placeholder left', (locale) => {
+it.each(LOCALES)('describes every action in %s with no placeholder left', (locale) => {
   const sentences = AUDIT_ACTIONS.map((action) =>
     describeAuditEntry(TRANSLATORS[locale], createEntry({ action })),
   );
@@ -34,7 +34,7 @@ it('lists only the rule that changed', () => {
   ]);
 });
 
-it('words a missing payee as the club desk', () => {
+it('describes a missing payee as the club desk', () => {
   const entry = createEntry({ before: { payeeId: null }, after: { payeeId: 'omar' } });
 
   expect(listAuditChanges(TRANSLATORS.en, entry)).toEqual([

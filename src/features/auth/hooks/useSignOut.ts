@@ -10,7 +10,7 @@ import { useStores } from '@/store/useStores';
 
 /**
  * Returns a function that signs out and removes the account's data from this device, after asking
- * if any action is unsent. `here` works offline; `everywhere` needs the server's answer.
+ * if any action is unsent. `here` works offline; `everywhere` needs the server's response.
  */
 export function useSignOut(): (scope: 'here' | 'everywhere') => Promise<void> {
   const { t } = useTranslation();

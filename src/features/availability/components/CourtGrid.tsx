@@ -33,7 +33,7 @@ function getInitialInstant(date: GstDate, entries: GridEntry[], now: Instant): I
   return entries.map((entry) => entry.start).reduce(getEarlier, toInstant(date, EVENING_START));
 }
 
-/** Courts against time for one day. Give it `date` as its key, so that each day scrolls afresh. */
+/** Courts against time for one day. Use `date` as its key, so that each day resets the scroll. */
 export function CourtGrid({
   date,
   entries,

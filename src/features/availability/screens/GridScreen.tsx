@@ -21,7 +21,7 @@ import { CourtGrid } from '../components/CourtGrid';
 import type { FreeSlot } from '../components/GridSurface';
 import { GridLegend } from '../components/GridTiles';
 
-/** Stands in for the day's requests that have no free court to be drawn on. */
+/** Counts the day's requests that have no free court to be drawn on. */
 function UnplacedRequestsButton({ entries }: { entries: GridEntry[] }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();

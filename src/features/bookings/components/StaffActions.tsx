@@ -19,7 +19,7 @@ export function StaffActions({ request }: { request: CourtRequest }): ReactNode 
   const isFitting = fit?.availability === 'free';
   const closeSheet = (): void => setSheet(null);
 
-  function confirmAsShown(): void {
+  function confirmShownSlot(): void {
     void confirmRequest.sendWithToast(
       { params: { id }, body: { expectedStart: start, courtNumbers: fit?.courtNumbers } },
       t('requestInbox.confirmed', { name: partyName }),
@@ -34,7 +34,7 @@ export function StaffActions({ request }: { request: CourtRequest }): ReactNode 
           isCompact
           label={t('requestInbox.confirm')}
           isBusy={confirmRequest.isPending}
-          onPress={confirmAsShown}
+          onPress={confirmShownSlot}
         />
       )}
       <Button

@@ -21,7 +21,7 @@ export interface OutgoingMessages {
   discardMessage: (message: OutgoingMessage) => void;
 }
 
-/** Unconfirmed messages live in the mutation cache, so they outlast a visit to another screen. */
+/** Unconfirmed messages live in the mutation cache, so they persist across navigation. */
 export function useOutgoingMessages(requestId: string): OutgoingMessages {
   const stores = useStores();
   const toast = useToast();

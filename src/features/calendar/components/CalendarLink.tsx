@@ -19,7 +19,7 @@ function RevokeButton({ kind }: { kind: keyof typeof REVOCATIONS }): ReactNode {
   const command = useApiCommand(endpoint);
   const label = t(`calendar.revoke.${kind}.action`);
 
-  async function confirmAndRevoke(): Promise<void> {
+  async function confirmRevocation(): Promise<void> {
     const isConfirmed = await confirm({
       title: t(`calendar.revoke.${kind}.title`),
       message: t('calendar.revokeMessage'),
@@ -30,7 +30,12 @@ function RevokeButton({ kind }: { kind: keyof typeof REVOCATIONS }): ReactNode {
   }
 
   return (
-    <Button variant={variant} label={label} isBusy={command.isPending} onPress={confirmAndRevoke} />
+    <Button
+      variant={variant}
+      label={label}
+      isBusy={command.isPending}
+      onPress={confirmRevocation}
+    />
   );
 }
 

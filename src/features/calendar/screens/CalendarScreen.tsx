@@ -25,7 +25,7 @@ function SubscribeButton({ url }: { url: string }): ReactNode {
   const { externalApps, clipboard } = useServices();
   const toast = useToast();
 
-  async function copyInstead(): Promise<void> {
+  async function copyFeedUrl(): Promise<void> {
     await clipboard.writeText(url);
     toast.showToast({ message: t('calendar.noApp'), tone: 'warning' });
   }
@@ -35,7 +35,7 @@ function SubscribeButton({ url }: { url: string }): ReactNode {
       icon="calendar"
       label={t('calendar.subscribe')}
       onPress={() =>
-        externalApps.openCalendarFeed(url.replace(/^https?:/, 'webcal:')).catch(copyInstead)
+        externalApps.openCalendarFeed(url.replace(/^https?:/, 'webcal:')).catch(copyFeedUrl)
       }
     />
   );

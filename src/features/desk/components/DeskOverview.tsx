@@ -1,39 +1,10 @@
-import { formatFils, toGstTime, type DeskBooking, type DeskDay } from '@arba/domain';
+import { toGstTime, type DeskBooking, type DeskDay } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Card, ListItem, Row, Text, type TextColor } from '@/components/ui';
+import { ListItem, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
-
-interface AmountRowProps {
-  label: string;
-  amountFils: number;
-  color?: TextColor;
-}
-
-function AmountRow({ label, amountFils, color }: AmountRowProps): ReactNode {
-  return (
-    <Row accessible>
-      <Text grow color="quiet">
-        {label}
-      </Text>
-      <Text variant="strong" color={color}>
-        {formatFils(amountFils)}
-      </Text>
-    </Row>
-  );
-}
-
-export function DeskTotals({ day: { collectedFils, dueFils } }: { day: DeskDay }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Card gap="xs">
-      <AmountRow label={t('desk.collected')} amountFils={collectedFils} color="success" />
-      <AmountRow label={t('desk.toCollect')} amountFils={dueFils} />
-      <AmountRow label={t('desk.total')} amountFils={collectedFils + dueFils} />
-    </Card>
-  );
-}
+import { DeskTotals } from './DeskTotals';
 
 interface DeskOverviewProps {
   day: DeskDay;

@@ -31,7 +31,7 @@ function ArrivalControl({ requestId, player, isCheckInOpen }: DeskPlayerProps): 
   );
 }
 
-function PaidTick({ requestId, player }: DeskPlayerProps): ReactNode {
+function PaidCheckbox({ requestId, player }: DeskPlayerProps): ReactNode {
   const styles = useStyles();
   const translator = useTranslation();
   const recordReceipt = useApiCommand('recordDeskReceipt');
@@ -59,7 +59,7 @@ function PaidTick({ requestId, player }: DeskPlayerProps): ReactNode {
           ? removeReceipt.sendWithToast({ params })
           : recordReceipt.sendWithToast({ params, body: { amountFils } })
       }
-      style={[styles.amount, styles.tick, isPaid && styles.paidTick]}
+      style={[styles.amount, styles.checkbox, isPaid && styles.paidCheckbox]}
     >
       <Icon name={isPaid ? 'check-square' : 'square'} color={isPaid ? 'success' : 'quiet'} />
       <Column gap="none" align="flex-end">
@@ -93,7 +93,7 @@ export function DeskPlayerRow(props: DeskPlayerProps): ReactNode {
       </Column>
       <Row justify="space-between" style={styles.controls}>
         <ArrivalControl {...props} />
-        <PaidTick {...props} />
+        <PaidCheckbox {...props} />
       </Row>
     </Row>
   );
@@ -114,7 +114,7 @@ const useStyles = createStyles((palette) => ({
   name: { flexGrow: 1_000, flexShrink: 1, flexBasis: 90 },
   controls: { flexGrow: 1 },
   amount: { minWidth: 128 },
-  tick: {
+  checkbox: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
@@ -125,5 +125,5 @@ const useStyles = createStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.outline,
   },
-  paidTick: { borderColor: palette.tones.success.text },
+  paidCheckbox: { borderColor: palette.tones.success.text },
 }));

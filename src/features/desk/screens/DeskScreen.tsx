@@ -13,7 +13,8 @@ import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
 import { DeskList } from '../components/DeskList';
-import { DeskOverview, DeskTotals } from '../components/DeskOverview';
+import { DeskOverview } from '../components/DeskOverview';
+import { DeskTotals } from '../components/DeskTotals';
 
 export function DeskScreen(): ReactNode {
   const { t } = useTranslation();

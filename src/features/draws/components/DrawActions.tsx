@@ -9,7 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { Button, Row } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { useDrawing } from '../hooks/useDrawing';
+import { useDrawRequest } from '../hooks/useDrawRequest';
 import type { Swaps } from '../hooks/useSwaps';
 import { PresenceSheet } from './PresenceSheet';
 import { SwapPrompt } from './SwapPrompt';
@@ -25,12 +25,12 @@ interface DrawActionsProps {
 
 export function DrawActions({ session, draws, draw, swaps, onDrawn }: DrawActionsProps): ReactNode {
   const { t } = useTranslation();
-  const drawing = useDrawing(session, draws, onDrawn);
+  const drawRequest = useDrawRequest(session, draws, onDrawn);
   if (swaps?.selected)
     return <SwapPrompt person={swaps.selected} onCancel={swaps.clearSelection} />;
 
   const nextRound = DRAW_ROUNDS.at(draws.length);
-  const hasTooFew =
+  const hasTooFewPlayers =
     countMissingPlayers(getPlaceHolders(session).length, session.rules.maxPerCourt) > 0;
   return (
     <>
@@ -42,9 +42,9 @@ export function DrawActions({ session, draws, draw, swaps, onDrawn }: DrawAction
             variant="outlined"
             icon="refresh-cw"
             label={t('draws.actions.redraw')}
-            isBusy={drawing.pendingRound === draw.round}
+            isBusy={drawRequest.pendingRound === draw.round}
             disabled={swaps.isPending}
-            onPress={() => drawing.requestDraw(draw.round)}
+            onPress={() => drawRequest.requestDraw(draw.round)}
           />
           {draw.canUndoSwap && (
             <Button
@@ -63,18 +63,18 @@ export function DrawActions({ session, draws, draw, swaps, onDrawn }: DrawAction
         <Button
           icon="shuffle"
           label={t(`draws.actions.round${nextRound}`)}
-          isBusy={drawing.pendingRound === nextRound}
-          disabled={hasTooFew}
-          onPress={() => drawing.requestDraw(nextRound)}
+          isBusy={drawRequest.pendingRound === nextRound}
+          disabled={hasTooFewPlayers}
+          onPress={() => drawRequest.requestDraw(nextRound)}
         />
       )}
-      {drawing.isAskingPresence && (
+      {drawRequest.isAskingPresence && (
         <PresenceSheet
           session={session}
           reshuffle={draws.find(({ round }) => round === 2)}
-          isBusy={drawing.pendingRound === 2}
-          onConfirm={(userIds) => drawing.sendDraw(2, userIds)}
-          onClose={drawing.dismissPresence}
+          isBusy={drawRequest.pendingRound === 2}
+          onConfirm={(userIds) => drawRequest.sendDraw(2, userIds)}
+          onClose={drawRequest.dismissPresence}
         />
       )}
     </>

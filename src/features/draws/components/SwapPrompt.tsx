@@ -1,7 +1,7 @@
 import type { Person } from '@arba/domain';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { Avatar, Button, Row, Text } from '@/components/ui';
+import { useScreenReaderAlert } from '@/hooks/useScreenReaderAlert';
 import { formatPersonName, useTranslation } from '@/i18n';
 
 /** Asks for the second player of a swap. It sits in the footer, to stay visible while scrolling. */
@@ -14,7 +14,7 @@ export function SwapPrompt({
 }): ReactNode {
   const translator = useTranslation();
   const prompt = translator.t('draws.swap.prompt', { name: formatPersonName(translator, person) });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(prompt), [prompt]);
+  useScreenReaderAlert(prompt);
   return (
     <Row>
       <Avatar person={person} />

@@ -6,7 +6,7 @@ import { formatPersonName, useTranslation } from '@/i18n';
 export interface Swaps {
   /** The first player of a swap by two taps. */
   selected: Person | undefined;
-  /** A swap that the server has not answered yet, and that the screen already shows. */
+  /** A swap that the server has not confirmed yet, and that the screen already shows. */
   pendingSwap: DrawSwap | undefined;
   isPending: boolean;
   /** Selects `person`, or swaps them with the selected player. Selecting them again clears it. */
@@ -16,7 +16,7 @@ export interface Swaps {
   undoSwap: () => void;
 }
 
-/** An unfinished swap. It lapses when the draw on screen is no longer that `version`. */
+/** An unfinished swap. It is ignored once the draw on screen is no longer that `version`. */
 interface SwapProgress {
   version: string;
   selected?: Person;

@@ -131,7 +131,7 @@ describe('trip mode', () => {
   });
 
   it('is disabled once location is refused', async () => {
-    await openGameDay({ locator: createFakeLocator({ answer: 'denied' }) });
+    await openGameDay({ locator: createFakeLocator({ promptResult: 'denied' }) });
     await userEvent.press(getTripSwitch());
     expect(await screen.findByRole('button', { name: 'Open location settings' })).toBeOnTheScreen();
     expect(getTripSwitch()).toBeDisabled();

@@ -36,7 +36,7 @@ function TripSessionSync({ sessionId }: { sessionId: string }): ReactNode {
   return session && !isOver && <TripPlanSync session={session} />;
 }
 
-/** Keeps the current trip in step with its session, and reports its events on any screen. */
+/** Keeps the current trip in sync with its session, and reports its events on any screen. */
 export function TripMonitor(): ReactNode {
   const { t } = useTranslation();
   const { tripTracker } = useServices();

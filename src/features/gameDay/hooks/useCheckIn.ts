@@ -1,6 +1,6 @@
 import { getClubPoint, getDistanceM, isInsideGeofence, type Session } from '@arba/domain';
 import { useState } from 'react';
-import { useEnqueueAction } from '@/hooks/useSession';
+import { useEnqueueAction } from '@/hooks/useOutbox';
 import { useToast } from '@/hooks/useToast';
 import { useTranslation } from '@/i18n';
 import { getServerNow } from '@/store/serverClock';

@@ -17,7 +17,7 @@ export function HandOverPanel({ group, onDone }: HandOverPanelProps): ReactNode 
   const confirm = useConfirm();
   const handOver = useApiCommand('handOverGroup');
 
-  async function handOverTo(person: Person): Promise<void> {
+  async function transferOwnership(person: Person): Promise<void> {
     const name = formatPersonName(translator, person);
     const isConfirmed = await confirm({
       title: t('groups.handOver.title', { name }),
@@ -33,7 +33,11 @@ export function HandOverPanel({ group, onDone }: HandOverPanelProps): ReactNode 
   return (
     <>
       <Text color="quiet">{t('groups.handOver.question')}</Text>
-      <AccountPicker groupId={group.id} excludedUserId={group.ownerId} onSelect={handOverTo} />
+      <AccountPicker
+        groupId={group.id}
+        excludedUserId={group.ownerId}
+        onSelect={transferOwnership}
+      />
     </>
   );
 }

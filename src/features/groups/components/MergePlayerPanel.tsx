@@ -18,7 +18,7 @@ export function MergePlayerPanel({ groupId, player, onMerged }: MergePlayerPanel
   const confirm = useConfirm();
   const mergePlayer = useApiCommand('mergeNameOnlyPlayer');
 
-  async function mergeInto(member: Person): Promise<void> {
+  async function mergeIntoMember(member: Person): Promise<void> {
     const names = { name: player.displayName, memberName: formatPersonName(translator, member) };
     const isConfirmed = await confirm({
       title: t('nameOnlyPlayers.merge.title', names),
@@ -34,7 +34,7 @@ export function MergePlayerPanel({ groupId, player, onMerged }: MergePlayerPanel
   return (
     <>
       <Text color="quiet">{t('nameOnlyPlayers.merge.question', { name: player.displayName })}</Text>
-      <AccountPicker groupId={groupId} onSelect={mergeInto} />
+      <AccountPicker groupId={groupId} onSelect={mergeIntoMember} />
     </>
   );
 }

@@ -31,7 +31,7 @@ export function InboxScreen(): ReactNode {
   const router = useRouter();
   const now = useNow();
   const query = usePagedQuery('listNotices', {});
-  // A newer server may send a kind that this version of the app has no words for.
+  // A newer server may send a kind that this version of the app has no translation for.
   const notices = query.data?.filter((notice) => notice.kind in noticeDefinitions);
 
   function renderNotice(notice: Notice, index: number): ReactElement {

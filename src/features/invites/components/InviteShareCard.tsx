@@ -10,7 +10,7 @@ import type { InviteTarget } from '../inviteTargets';
 
 const QR_CODE_SIZE = 168;
 
-/** Scanners expect dark modules on a light ground, so every look draws the code in Daylight. */
+/** Scanners expect dark modules on a light background, so every look draws the code in Daylight. */
 const QR_PALETTE = PALETTES[2];
 
 interface InviteShareCardProps {

@@ -18,7 +18,7 @@ export function SettleReceiptsButton({
   const settleReceipts = useApiCommand('settleDeskReceipts');
   const { offerUndo } = useUndoEntries(getLedgerId(session));
 
-  async function settleAll(): Promise<void> {
+  async function settleAllReceipts(): Promise<void> {
     const result = await settleReceipts.sendWithToast({ params: { id: session.id } });
     if (result.ok) offerUndo(t('split.receiptsSettled'), result.value);
   }
@@ -27,7 +27,7 @@ export function SettleReceiptsButton({
     <Button
       label={t('split.settleReceipts', { count: receiptCount })}
       isBusy={settleReceipts.isPending}
-      onPress={settleAll}
+      onPress={settleAllReceipts}
     />
   );
 }

@@ -14,10 +14,10 @@ import { useAccount } from '@/hooks/useAccount';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { formatPastInstant, useTranslation } from '@/i18n';
+import { BilledPlayers } from '../components/BilledPlayers';
 import { ClaimButton } from '../components/ClaimButton';
 import { ProvisionalSplit } from '../components/ProvisionalSplit';
 import { SessionMoneyCard } from '../components/SessionMoneyCard';
-import { SessionPlayers } from '../components/SessionPlayers';
 import { SettleReceiptsButton } from '../components/SettleReceiptsButton';
 import { SplitAdminLinks } from '../components/SplitAdminLinks';
 import { SplitWorking } from '../components/SplitWorking';
@@ -63,7 +63,7 @@ function SessionSplit({ session }: { session: Session }): ReactNode {
             <SessionMoneyCard session={session} />
             {isActive(session) && <ProvisionalSplit session={session} charges={charges} />}
             {isAdmin && isFinished(session) && (
-              <SessionPlayers session={session} charges={charges} />
+              <BilledPlayers session={session} charges={charges} />
             )}
             {charges.working.length > 0 && (
               <Section title={t('split.working')}>

@@ -10,7 +10,12 @@ import { publishChange } from '@test/fakes/server/state';
 
 const START = toInstant('2027-03-05', '06:00');
 
-async function startApp({ path = '/', answer = 'granted', hasJoined = true, launchPath } = {}) {
+async function startApp({
+  path = '/',
+  promptResult = 'granted',
+  hasJoined = true,
+  launchPath,
+} = {}) {
   const server = createFakeServer();
   const user = server.createUser();
   const joiners = hasJoined ? [user] : [];
@@ -27,7 +32,7 @@ async function startApp({ path = '/', answer = 'granted', hasJoined = true, laun
     updateReminders: (_, { body }) => Object.assign(settings, body),
     reportDeviceReminders: (_, { body }) => Object.assign(report, body),
   });
-  const scheduler = createFakeScheduler({ answer, launchPath });
+  const scheduler = createFakeScheduler({ promptResult, launchPath });
   const pushGateway = createRecordingPushGateway();
   const device = createFakeDevice(server, { notifications: scheduler, pushGateway });
   const app = await renderApp(path, { device, user });
@@ -125,7 +130,7 @@ describe('device reminders', () => {
   });
 
   it("are left to the server's e-mail when permission is refused", async () => {
-    const { scheduler, report } = await startApp({ answer: 'denied' });
+    const { scheduler, report } = await startApp({ promptResult: 'denied' });
     expect(scheduler.pending).toEqual([]);
     expect(report.reminderIds).toEqual([]);
   });
@@ -155,7 +160,7 @@ describe('the settings screen', () => {
   });
 
   it("leads to the system's settings when permission is refused", async () => {
-    const { device } = await startApp({ path, answer: 'denied' });
+    const { device } = await startApp({ path, promptResult: 'denied' });
     expect(screen.getByText(/The alarm won't ring/)).toBeOnTheScreen();
     await userEvent.press(screen.getByRole('button', { name: 'Open notification settings' }));
     expect(device.services.externalApps.openAppSettings).toHaveBeenCalled();
@@ -175,8 +180,8 @@ describe('the push gateway', () => {
   it.each([
     ['denied', 1],
     ['granted', 0],
-  ])('with notifications %s gives %i toasts for a message', async (answer, toastCount) => {
-    const { pushGateway } = await startApp({ answer });
+  ])('with notifications %s gives %i toasts for a message', async (promptResult, toastCount) => {
+    const { pushGateway } = await startApp({ promptResult });
     act(() => pushGateway.emitMessage(message));
     await advanceTime(100);
     expect(screen.queryAllByText(/It is off/)).toHaveLength(toastCount);

@@ -57,7 +57,7 @@ export function MatchField({ session, otherRows, row, onChange }: MatchFieldProp
   const isCandidate = alternatives.some(({ id }) => id === selected?.id);
   const people = selected && !isCandidate ? [selected, ...alternatives] : alternatives;
 
-  function selectAndClose(match: ReviewRow['match']): void {
+  function selectSearchResult(match: ReviewRow['match']): void {
     onChange(match);
     setIsSearching(false);
   }
@@ -86,7 +86,7 @@ export function MatchField({ session, otherRows, row, onChange }: MatchFieldProp
       />
       {isSearching && (
         <Sheet title={t('rosters.row.search')} onClose={() => setIsSearching(false)}>
-          <PersonPicker session={session} otherRows={otherRows} onChange={selectAndClose} />
+          <PersonPicker session={session} otherRows={otherRows} onChange={selectSearchResult} />
         </Sheet>
       )}
     </Column>

@@ -46,7 +46,7 @@ export function ReviewRowSheet({ session, review, row, onClose }: ReviewRowSheet
     send: async (changes) => toSuccess(review.updateRow(row.key, changes)),
     onSuccess: onClose,
   });
-  const close = useGuardedClose(form, onClose);
+  const closeSheet = useGuardedClose(form, onClose);
   const { value: match, onChange } = useController({ control: form.control, name: 'match' }).field;
 
   function changeMatch(nextMatch: ReviewRow['match']): void {
@@ -56,7 +56,7 @@ export function ReviewRowSheet({ session, review, row, onClose }: ReviewRowSheet
   }
 
   return (
-    <Sheet title={row.name} onClose={close}>
+    <Sheet title={row.name} onClose={closeSheet}>
       <MatchField
         session={session}
         otherRows={review.list.rows.filter(({ key }) => key !== row.key)}

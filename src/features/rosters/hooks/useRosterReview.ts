@@ -23,7 +23,7 @@ import { useToast } from '@/hooks/useToast';
 import { useTranslation, type Translator } from '@/i18n';
 import type { PastedList } from '../pastedList';
 
-/** Leaves room in a guest's name for the words around the sponsor's. */
+/** Reserves characters in a guest's name for the text around the sponsor's name. */
 const MAX_SPONSOR_NAME_LENGTH = LIMITS.nameLength - 15;
 
 const reviewFormSchema = z.object({ list: z.custom<PastedList>() });

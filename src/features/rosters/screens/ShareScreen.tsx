@@ -2,22 +2,12 @@ import type { Session } from '@arba/domain';
 import { useState, type ReactNode } from 'react';
 import { SegmentedTabs, SwitchField } from '@/components/inputs';
 import { Button, Card, EmptyState, QueryView, Row, Screen, Text } from '@/components/ui';
-import { INVITE_TARGETS } from '@/features/invites/inviteTargets';
+import { useInviteUrl } from '@/features/invites/hooks/useInviteUrl';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
-import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useShare } from '@/hooks/useShare';
 import { useTranslation } from '@/i18n';
 import { useShareMessages, type ShareMessage } from '../hooks/useShareMessages';
-
-/** The newest valid invite to the session's group or friend game, which only admins can read. */
-function useInviteUrl({ id, groupId, role }: Session): string | undefined {
-  const invites = usePagedQuery(
-    INVITE_TARGETS[groupId ? 'group' : 'game'].list,
-    { params: { id: groupId ?? id } },
-    { enabled: role === 'admin' },
-  );
-  return invites.data?.[0]?.url;
-}
 
 function SharePreview({
   session,

@@ -44,7 +44,7 @@ function OccurrenceMenu({ series, occurrence }: OccurrenceProps): ReactNode {
     router.push(href);
   }
 
-  async function confirmAndSkip(): Promise<void> {
+  async function skipOccurrence(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('series.occurrence.skipTitle', { startAt }),
       message: t('series.occurrence.skipMessage'),
@@ -79,7 +79,7 @@ function OccurrenceMenu({ series, occurrence }: OccurrenceProps): ReactNode {
             variant="danger"
             label={t('series.occurrence.skip')}
             isBusy={skip.isPending}
-            onPress={confirmAndSkip}
+            onPress={skipOccurrence}
           />
         </Sheet>
       )}

@@ -28,7 +28,7 @@ interface SeriesFieldsProps {
   rules: Rules;
 }
 
-/** Works the form's times out for the first session, so that a mistake shows before it is saved. */
+/** Computes the form's times for the first session, so that a mistake shows before it is saved. */
 function FirstSessionPreview({ form, rules }: SeriesFieldsProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();

@@ -16,7 +16,7 @@ function EndSeriesButton({ seriesId }: { seriesId: string }): ReactNode {
   const confirm = useConfirm();
   const endSeries = useApiCommand('endSeries');
 
-  async function confirmAndEnd(): Promise<void> {
+  async function confirmSeriesEnd(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('series.end.title'),
       message: t('series.end.message'),
@@ -31,7 +31,7 @@ function EndSeriesButton({ seriesId }: { seriesId: string }): ReactNode {
       variant="danger"
       label={t('series.end.action')}
       isBusy={endSeries.isPending}
-      onPress={confirmAndEnd}
+      onPress={confirmSeriesEnd}
     />
   );
 }

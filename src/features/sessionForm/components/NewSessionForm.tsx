@@ -54,7 +54,7 @@ function GroupField({ value, onChange }: GroupFieldProps): ReactNode {
   );
 }
 
-export interface NewSessionFormProps {
+interface NewSessionFormProps {
   /** Without one, the form starts as a friend game. */
   initialGroup?: Group;
   /** The session to repeat. */

@@ -1,50 +1,16 @@
-import { LIMITS, hasStarted, isActive, isFinished, type Session } from '@arba/domain';
+import { hasStarted, isActive, isFinished, type Session } from '@arba/domain';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, IconButton, ListItem, Row, Section, Sheet } from '@/components/ui';
+import { Button, Card, IconButton, ListItem, Sheet } from '@/components/ui';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
-import { useChangeCourts } from '../hooks/useChangeCourts';
+import { CourtButtons } from './CourtButtons';
 
 interface AdminSheetProps {
   session: Session;
   onClose: () => void;
-}
-
-function CourtButtons({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation();
-  const { changeCourts, isPending } = useChangeCourts(session);
-  return (
-    <Section
-      title={t('sessions.admin.courtsAndCost', {
-        count: session.courts,
-        costFils: session.courtCostFils,
-      })}
-    >
-      <Row wrap>
-        <Button
-          grow
-          isCompact
-          variant="outlined"
-          icon="minus"
-          label={t('sessions.admin.releaseCourt')}
-          disabled={isPending || session.courts === 1}
-          onPress={() => changeCourts(session.courts - 1)}
-        />
-        <Button
-          grow
-          isCompact
-          variant="outlined"
-          icon="plus"
-          label={t('sessions.admin.addCourt')}
-          disabled={isPending || session.courts === LIMITS.sessionCourts}
-          onPress={() => changeCourts(session.courts + 1)}
-        />
-      </Row>
-    </Section>
-  );
 }
 
 function CancelButton({ session, onClose }: AdminSheetProps): ReactNode {
@@ -52,7 +18,7 @@ function CancelButton({ session, onClose }: AdminSheetProps): ReactNode {
   const confirm = useConfirm();
   const cancelSession = useApiCommand('cancelSession');
 
-  async function confirmAndCancel(): Promise<void> {
+  async function confirmCancellation(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('sessions.admin.cancelTitle'),
       message: t('sessions.admin.cancelMessage'),
@@ -70,7 +36,7 @@ function CancelButton({ session, onClose }: AdminSheetProps): ReactNode {
       variant="danger"
       label={t('sessions.admin.cancel')}
       isBusy={cancelSession.isPending}
-      onPress={confirmAndCancel}
+      onPress={confirmCancellation}
     />
   );
 }

@@ -18,7 +18,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 import { GuestSheet } from './GuestSheet';
 import { PlaceButtons } from './PlaceButtons';
-import { SignupPill } from './SessionStatus';
+import { SignupPill } from './SignupPill';
 
 /** A guest is checked in by an admin or the desk, not by their sponsor. */
 type GuestAction = Exclude<PlayerAction, 'checkIn'>;

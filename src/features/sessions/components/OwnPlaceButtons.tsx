@@ -2,7 +2,7 @@ import type { OfferAudience, PlayerAction } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { useCheckIn } from '@/features/gameDay/hooks/useCheckIn';
 import { useApiCommand } from '@/hooks/useApiCommand';
-import { useEnqueueAction, usePendingEntries } from '@/hooks/useSession';
+import { useEnqueueAction, usePendingEntries } from '@/hooks/useOutbox';
 import { useOwnActions } from '../hooks/useOwnActions';
 import { PlaceButtons, type PlaceButtonsProps } from './PlaceButtons';
 

@@ -6,7 +6,7 @@ function pressButton(name: string | RegExp) {
   return userEvent.press(screen.getByRole('button', { name }));
 }
 
-/** Opens Home, cuts the network and taps Join. */
+/** Opens Home, goes offline and taps Join. */
 async function joinOffline() {
   const scenario = createFakeScenario();
   await renderApp('/', { device: scenario.device, user: scenario.player });

@@ -5,7 +5,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
 
-interface Drawing {
+interface DrawRequest {
   /** Draws `round`, first asking about anything that would be lost and about who is present. */
   requestDraw: (round: DrawRound) => Promise<void>;
   sendDraw: (round: DrawRound, userIds?: string[]) => Promise<void>;
@@ -14,11 +14,11 @@ interface Drawing {
   dismissPresence: () => void;
 }
 
-export function useDrawing(
+export function useDrawRequest(
   session: Session,
   draws: Draw[],
   onDrawn: (round: DrawRound) => void,
-): Drawing {
+): DrawRequest {
   const { t } = useTranslation();
   const now = useNow();
   const confirm = useConfirm();

@@ -18,7 +18,7 @@ import type { SessionChargesProps } from './OwnChargesCard';
 import { PlayerChargesSheet } from './PlayerChargesSheet';
 
 /** For admins: a money row for everyone who is billed in a session. */
-export function SessionPlayers({ session, charges }: SessionChargesProps): ReactNode {
+export function BilledPlayers({ session, charges }: SessionChargesProps): ReactNode {
   const translator = useTranslation();
   const { t, locale } = translator;
   const [selectedId, setSelectedId] = useState<string | null>(null);
