@@ -1,12 +1,11 @@
 import {
-  countFreePlaces,
+  countNeededPlayers,
   createRange,
   estimateFullShareFils,
-  estimateShareFils,
+  estimateProvisionalShareFils,
   findSignup,
   formatRosterEntry,
   getCapacity,
-  getOffers,
   getPlaceHolders,
   getSessionEnd,
   getStandbyQueue,
@@ -70,11 +69,6 @@ function formatEntry(
   );
 }
 
-/** The empty places, and those whose players have offered them. */
-export function countNeededPlayers(session: Session): number {
-  return countFreePlaces(session) + getOffers(session).length;
-}
-
 /** The numbered list with its empty places. Pasting it back gives the same roster. */
 export function formatListText(
   translator: Translator,
@@ -116,7 +110,7 @@ export function formatCostText(
   finalShareFils?: number,
 ): string {
   const { t } = translator;
-  const estimateFils = estimateShareFils(session) ?? estimateFullShareFils(session);
+  const estimateFils = estimateProvisionalShareFils(session);
   return joinParagraphs([
     [
       finalShareFils === undefined

@@ -77,6 +77,11 @@ export function countFreePlaces(session: SessionState): number {
   return getCapacity(session) - session.signups.filter(holdsPlace).length;
 }
 
+/** The free places, and those whose players have offered them. */
+export function countNeededPlayers(session: SessionState): number {
+  return countFreePlaces(session) + getOffers(session).length;
+}
+
 /** The club's number for the session's `court`, which counts from 1. */
 export function getCourtNumber(session: Pick<SessionState, 'courtNumbers'>, court: number): number {
   return session.courtNumbers?.[court - 1] ?? court;

@@ -1,4 +1,4 @@
-import { addMinutesTo, getMinutesBetween, isBefore, LIMITS, type Instant } from '../common';
+import { LIMITS, addMinutesTo, getMinutesBetween, isBefore, type Instant } from '../common';
 import { countFreePlaces } from './places';
 import type { Session, SessionPlan, SessionState } from './schemas';
 import { hasStarted, isActive, isPastCutoff, isSignupOpen } from './timing';
@@ -33,6 +33,11 @@ export function hasBookedCourts(session: Pick<Session, 'club' | 'courtNumbers'>)
 /** How many place holders would lose their place with this many `courts`. */
 export function countSurplusPlayers(session: SessionState, courts: number): number {
   return Math.max(0, -countFreePlaces({ ...session, courts }));
+}
+
+/** The fewest courts that hold `playerCount` players, up to a session's limit. */
+export function countNeededCourts({ rules }: SessionState, playerCount: number): number {
+  return Math.min(Math.ceil(playerCount / rules.maxPerCourt), LIMITS.sessionCourts);
 }
 
 /** The first start after `now` that is one or more whole weeks after the session's own. */

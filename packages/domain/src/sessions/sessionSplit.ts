@@ -44,3 +44,8 @@ export function estimateShareFils(session: SessionState): number | null {
   const playerCount = getPlaceHolders(session).length;
   return playerCount === 0 ? null : Math.ceil(session.courtCostFils / playerCount);
 }
+
+/** `estimateShareFils`, or the cost per head of a full session while nobody holds a place. */
+export function estimateProvisionalShareFils(session: SessionState): number {
+  return estimateShareFils(session) ?? estimateFullShareFils(session);
+}

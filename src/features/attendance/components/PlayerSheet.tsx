@@ -1,7 +1,6 @@
 import {
-  countFreePlaces,
+  countNeededPlayers,
   getCheckInOpening,
-  getOffers,
   isAtOrAfter,
   type Session,
   type Signup,
@@ -55,7 +54,7 @@ export function PlayerSheet({ session, signup, onClose }: PlayerSheetProps): Rea
   const removePlayer = useApiCommand('removeSessionPlayer');
   const name = formatPersonName(translator, signup.user);
   const record = formatRecord(translator, session, signup);
-  const hasOpenPlace = countFreePlaces(session) > 0 || getOffers(session).length > 0;
+  const hasOpenPlace = countNeededPlayers(session) > 0;
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({

@@ -1,4 +1,4 @@
-import { estimateFullShareFils, estimateShareFils } from '@arba/domain';
+import { estimateProvisionalShareFils } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Card, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
@@ -10,7 +10,7 @@ import type { SessionChargesProps } from './OwnChargesCard';
 export function ProvisionalSplit({ session, charges }: SessionChargesProps): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
-  const shareFils = estimateShareFils(session) ?? estimateFullShareFils(session);
+  const shareFils = estimateProvisionalShareFils(session);
   const payee = charges.people.find(({ id }) => id === charges.payeeId);
   return (
     <Card>

@@ -1,5 +1,5 @@
 import {
-  LIMITS,
+  countNeededCourts,
   getCapacity,
   getCourtChanges,
   type RosterOutcome,
@@ -24,7 +24,7 @@ function OverflowBanner({
   const overflowCount = playerCount - getCapacity(session);
   if (overflowCount <= 0) return null;
 
-  const courts = Math.min(Math.ceil(playerCount / session.rules.maxPerCourt), LIMITS.sessionCourts);
+  const courts = countNeededCourts(session, playerCount);
   const costFils = getCourtChanges(session, courts).courtCostFils;
   return (
     <Banner tone="warning" message={t('rosters.review.overflow', { count: overflowCount })}>

@@ -1,14 +1,8 @@
-import { hasEnded, isActive, isFinished, type Session } from '@arba/domain';
+import { countNeededPlayers, hasEnded, isActive, isFinished, type Session } from '@arba/domain';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
-import {
-  countNeededPlayers,
-  formatCostText,
-  formatListText,
-  formatNeedText,
-  type ShareLinks,
-} from '../shareText';
+import { formatCostText, formatListText, formatNeedText, type ShareLinks } from '../shareText';
 
 export interface ShareMessage {
   kind: 'list' | 'need' | 'cost';

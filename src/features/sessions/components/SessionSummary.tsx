@@ -1,6 +1,6 @@
 import {
   estimateFullShareFils,
-  estimateShareFils,
+  estimateProvisionalShareFils,
   formatGstDay,
   getSessionEnd,
   hasStarted,
@@ -19,7 +19,7 @@ import { SessionStatus } from './SessionStatus';
 function CostEstimate({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const fullShareFils = estimateFullShareFils(session);
-  const shareFils = estimateShareFils(session) ?? fullShareFils;
+  const shareFils = estimateProvisionalShareFils(session);
   return (
     <ListItem
       icon="pie-chart"
