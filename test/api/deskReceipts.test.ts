@@ -82,10 +82,87 @@ it("takes a pending receipt off the ledger's total", async () => {
   });
 });
 
+describe.each([
+  ['an excused player', ({ finishSession }) => finishSession(['excused'])],
+  [
+    'a player whose charge was waived',
+    async ({ admin, finishSession, readCharge }) => {
+      await finishSession();
+      await admin.call('waiveCharge', { params: { id: (await readCharge()).id } });
+    },
+  ],
+])('the pending receipt of %s', (_, closeCharge) => {
+  async function setUpRefund() {
+    const fixture = await setUpReceipt();
+    await closeCharge(fixture);
+    return { ...fixture, ledgerParams: { id: fixture.group.id } };
+  }
+
+  it("is a refund in the player's debts", async () => {
+    const { player } = await setUpRefund();
+
+    expect((await player.call('listMyDebts')).items).toMatchObject([{ dueFils: -10_000 }]);
+  });
+
+  it("keeps the session among the player's open sessions", async () => {
+    const { player, params } = await setUpRefund();
+
+    expect((await player.call('listMyOpenSessions')).items).toMatchObject([
+      { session: params, outstandingFils: 0, pendingDeskFils: 10_000 },
+    ]);
+  });
+
+  it("is a refund in the ledger's totals", async () => {
+    const { admin, ledgerParams } = await setUpRefund();
+
+    expect((await admin.call('getLedgerTotals', { params: ledgerParams })).refundFils).toBe(10_000);
+  });
+
+  it('is recorded as returned when the player is settled', async () => {
+    const { admin, player, ledgerParams } = await setUpRefund();
+
+    await admin.call('settleBalance', {
+      params: { ...ledgerParams, userId: player.id },
+      body: { expectedFils: -10_000 },
+    });
+
+    expect((await player.call('listMyDebts')).items).toEqual([]);
+  });
+});
+
+describe.each([
+  ['of a session that is not finished', () => {}],
+  [
+    'of the member who paid for the court',
+    async ({ admin, player, params, finishSession }) => {
+      await admin.call('setSessionPayee', { params, body: { payeeId: player.id } });
+      await finishSession();
+    },
+  ],
+])('a receipt %s', (_, changeSession) => {
+  it("is not in the player's debts", async () => {
+    const fixture = await setUpReceipt();
+    await changeSession(fixture);
+
+    expect((await fixture.player.call('listMyDebts')).items).toEqual([]);
+  });
+
+  it("is not a refund in the ledger's totals", async () => {
+    const fixture = await setUpReceipt();
+    await changeSession(fixture);
+
+    const totals = await fixture.admin.call('getLedgerTotals', {
+      params: { id: fixture.group.id },
+    });
+
+    expect(totals.refundFils).toBe(0);
+  });
+});
+
 it.each([
   ['is as shown', [], 0],
-  ['rose', ['present', 'excused'], 5_000],
-  ['fell away', ['excused'], -10_000],
+  ['increased', ['present', 'excused'], 5_000],
+  ['was removed', ['excused'], -10_000],
 ])(
   'settles the receipt and keeps the difference when the charge %s',
   async (_, attendances, outstandingFils) => {

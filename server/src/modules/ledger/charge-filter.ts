@@ -2,32 +2,88 @@ import {
   addMonthsTo,
   getMonthStart,
   resolveLedgerMonth,
+  type ChargeStatus,
   type GstMonth,
   type Instant,
   type LedgerFilter,
 } from '@arba/domain';
-import { And, LessThan, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
-import type { ChargeEntity } from './charge.entity';
+import type { EntityManager, SelectQueryBuilder } from 'typeorm';
+import { SessionEntity } from '#modules/sessions/session.entity';
+import { ChargeEntity } from './charge.entity';
+import { DeskReceiptEntity } from './desk-receipt.entity';
+import { SplitEntity } from './split.entity';
 
-export type ChargeWhere = FindOptionsWhere<ChargeEntity>;
-
-/** Matches sessions that start in the GST `month`; without one, every session. */
-export function toMonthWhere(month: GstMonth | undefined): ChargeWhere {
-  if (!month) return {};
-  const nextMonthStart = getMonthStart(addMonthsTo(month, 1));
-  return { sessionStart: And(MoreThanOrEqual(getMonthStart(month)), LessThan(nextMonthStart)) };
+/** An absent field matches everything. */
+export interface ChargeFilter {
+  ledgerId?: string;
+  sessionId?: string;
+  /** The person who is billed. */
+  userId?: string;
+  status?: ChargeStatus;
+  /** The GST month in which the session starts. */
+  month?: GstMonth;
 }
 
-/** The charges that a read under `/ledgers/:id` covers. */
-export function toLedgerWhere(context: {
+function getMonthRange(month: GstMonth): { monthStart: Instant; monthEnd: Instant } {
+  return { monthStart: getMonthStart(month), monthEnd: getMonthStart(addMonthsTo(month, 1)) };
+}
+
+/** The filter of a read under `/ledgers/:id`. */
+export function toChargeFilter(context: {
   params: { id: string };
   query: LedgerFilter;
   now: Instant;
-}): ChargeWhere {
+}): ChargeFilter {
   const { params, query, now } = context;
   return {
     ledgerId: params.id,
-    ...(query.status !== 'all' && { status: query.status }),
-    ...toMonthWhere(resolveLedgerMonth(query, now)),
+    status: query.status === 'all' ? undefined : query.status,
+    month: resolveLedgerMonth(query, now),
   };
+}
+
+export function selectCharges(
+  db: EntityManager,
+  { ledgerId, sessionId, userId, status, month }: ChargeFilter,
+): SelectQueryBuilder<ChargeEntity> {
+  const builder = db.createQueryBuilder(ChargeEntity, 'charge');
+  if (ledgerId) builder.andWhere({ ledgerId });
+  if (sessionId) builder.andWhere({ sessionId });
+  if (userId) builder.andWhere({ userId });
+  if (status) builder.andWhere({ status });
+  if (month) {
+    builder.andWhere(
+      'charge.sessionStart >= :monthStart AND charge.sessionStart < :monthEnd',
+      getMonthRange(month),
+    );
+  }
+  return builder;
+}
+
+/**
+ * The unsettled desk receipts of finished sessions, which count as `open` with or without a charge.
+ * The payee's own receipts are part of what they paid for the court, so they are left out.
+ * Parameters are named, so that one statement can combine this query with `selectCharges`.
+ */
+export function selectPendingReceipts(
+  db: EntityManager,
+  { ledgerId, sessionId, userId, status = 'open', month }: ChargeFilter,
+): SelectQueryBuilder<DeskReceiptEntity> {
+  const builder = db
+    .createQueryBuilder(DeskReceiptEntity, 'receipt')
+    .innerJoin(SessionEntity, 'session', 'session.id = receipt.sessionId')
+    .innerJoin(SplitEntity, 'split', 'split.sessionId = receipt.sessionId')
+    .where(`receipt.pendingFils > 0 AND session.state IN ('played', 'settled')`)
+    .andWhere('receipt.userId IS DISTINCT FROM split.payeeId');
+  if (ledgerId) builder.andWhere(':ledgerId IN (session.groupId, session.id)', { ledgerId });
+  if (sessionId) builder.andWhere('receipt.sessionId = :sessionId', { sessionId });
+  if (userId) builder.andWhere('receipt.userId = :userId', { userId });
+  if (status !== 'open') builder.andWhere('FALSE');
+  if (month) {
+    builder.andWhere(
+      'session.start >= :monthStart AND session.start < :monthEnd',
+      getMonthRange(month),
+    );
+  }
+  return builder;
 }

@@ -9,34 +9,19 @@ import {
 } from '@arba/domain';
 import { In, type EntityManager, type ObjectLiteral, type SelectQueryBuilder } from 'typeorm';
 import { createPage, decodeCursor } from '#platform/database/pagination';
-import type { ChargeWhere } from './charge-filter';
-import { ChargeEntity } from './charge.entity';
-import { DeskReceiptEntity } from './desk-receipt.entity';
+import { selectCharges, selectPendingReceipts, type ChargeFilter } from './charge-filter';
 import { createLookup, loadLedgerSessions } from './ledger-sessions';
 
 export type UserSumsRow = ChargeSums & { userId: string };
 
-export function selectCharges(
-  db: EntityManager,
-  where: ChargeWhere,
-): SelectQueryBuilder<ChargeEntity> {
-  return db.createQueryBuilder(ChargeEntity, 'charge').where(where);
-}
-
 const SUM_COLUMNS = Object.keys(chargeSumsSchema.shape);
-
-const PENDING_DESK_FILS_SQL = `
-  CASE WHEN bool_or(charge.status = 'open') THEN (
-    SELECT sum(receipt."pendingFils") FROM desk_receipts AS receipt
-    WHERE receipt."sessionId" = charge."sessionId" AND receipt."userId" = charge."userId"
-  ) END`;
 
 /** Selects a `UserSumsRow` for each billed person, from the row alias `sums`. */
 export function selectUserSums(
   db: EntityManager,
-  where: ChargeWhere,
+  filter: ChargeFilter,
 ): SelectQueryBuilder<ObjectLiteral> {
-  const sumsBySession = selectCharges(db, where)
+  const chargeSums = selectCharges(db, filter)
     .select('charge.userId', 'userId')
     .addSelect('sum(charge.amountFils)', 'amountFils')
     .addSelect('sum(charge.paidFils)', 'paidFils')
@@ -46,66 +31,91 @@ export function selectUserSums(
       'sum(charge.outstandingFils) FILTER (WHERE charge.claimedAt IS NOT NULL)',
       'claimedFils',
     )
-    .addSelect(PENDING_DESK_FILS_SQL, 'pendingDeskFils')
     .addSelect('count(*)', 'chargeCount')
     .addSelect(`count(*) FILTER (WHERE charge.status = 'open')`, 'openCount')
-    .groupBy('charge.userId')
-    .addGroupBy('charge.sessionId');
-  // pg returns numeric as a string and float8 as a number.
-  const columns = SUM_COLUMNS.map((name) => `COALESCE(sum("${name}"), 0)::float8 AS "${name}"`);
-  const sumsByUserSql = `
+    .groupBy('charge.userId');
+  const receiptSums = selectPendingReceipts(db, filter)
+    .select('receipt.userId', 'userId')
+    .addSelect('sum(receipt.pendingFils)', 'pendingDeskFils')
+    .groupBy('receipt.userId');
+  // pg returns bigint as a string and float8 as a number.
+  const columns = SUM_COLUMNS.map((name) => `COALESCE("${name}", 0)::float8 AS "${name}"`);
+  const userSumsSql = `
     SELECT "userId", ${columns.join(', ')}
-    FROM (${sumsBySession.getQuery()}) AS by_session
-    GROUP BY "userId"`;
+    FROM (${chargeSums.getQuery()}) AS charge_sums
+    FULL JOIN (${receiptSums.getQuery()}) AS receipt_sums USING ("userId")`;
   return db
     .createQueryBuilder()
-    .from(`(${sumsByUserSql})`, 'sums')
-    .setParameters(sumsBySession.getParameters());
+    .from(`(${userSumsSql})`, 'sums')
+    .setParameters({ ...chargeSums.getParameters(), ...receiptSums.getParameters() });
 }
 
-/** Sums the charges matching `where` in each of `sessionIds`, and returns a lookup by session id. */
+/** Sums what matches `filter` in each of `sessionIds`, and returns a lookup by session id. */
 export async function loadSessionSums(
   db: EntityManager,
   sessionIds: string[],
-  where: ChargeWhere,
+  filter: ChargeFilter,
 ): Promise<(sessionId: string) => SessionSums> {
-  const sessionId = In(sessionIds);
+  const where = { sessionId: In(sessionIds) };
   const getSession = createLookup(await loadLedgerSessions(db, sessionIds));
-  const charges = await db.findBy(ChargeEntity, { ...where, sessionId });
-  const receipts = await db.findBy(DeskReceiptEntity, { sessionId });
-  return (id) => {
-    const sessionCharges = charges.filter((charge) => charge.sessionId === id);
-    const debtorIds = sessionCharges
-      .filter(({ status }) => status === 'open')
-      .map(({ userId }) => userId);
-    const pendingDeskFils = sumBy(
-      receipts.filter((receipt) => receipt.sessionId === id && debtorIds.includes(receipt.userId)),
-      (receipt) => receipt.pendingFils,
-    );
-    return { session: getSession(id), ...sumCharges(sessionCharges, pendingDeskFils) };
+  const charges = await selectCharges(db, filter).andWhere(where).getMany();
+  const receipts = await selectPendingReceipts(db, filter).andWhere(where).getMany();
+  return (sessionId) => {
+    const isInSession = (row: { sessionId: string }): boolean => row.sessionId === sessionId;
+    const pendingDeskFils = sumBy(receipts.filter(isInSession), (receipt) => receipt.pendingFils);
+    return {
+      session: getSession(sessionId),
+      ...sumCharges(charges.filter(isInSession), pendingDeskFils),
+    };
   };
 }
 
-/** Pages through the sessions that have a charge matching `where`, newest first. */
+/** Pages through the sessions with a charge or a pending receipt matching `filter`, newest first. */
 export async function loadSessionSumsPage(
   db: EntityManager,
-  where: ChargeWhere,
+  filter: ChargeFilter,
   { cursor, limit }: PageQuery,
 ): Promise<Page<SessionSums>> {
-  const builder = selectCharges(db, where)
-    .select('charge.sessionStart', 'start')
-    .addSelect('charge.sessionId', 'id')
-    .distinct()
-    .orderBy({ 'charge.sessionStart': 'DESC', 'charge.sessionId': 'DESC' })
-    .limit(limit + 1);
-  if (cursor) {
-    builder.andWhere('(charge.sessionStart, charge.sessionId) < (:...cursorValues)', {
-      cursorValues: decodeCursor(cursor, 2),
-    });
-  }
-  const rows = await builder.getRawMany<{ start: Date; id: string }>();
+  const selectSessionPage = (
+    builder: SelectQueryBuilder<ObjectLiteral>,
+    startColumn: string,
+    idColumn: string,
+  ): SelectQueryBuilder<ObjectLiteral> => {
+    if (cursor) {
+      builder.andWhere(`(${startColumn}, ${idColumn}) < (:...cursorValues)`, {
+        cursorValues: decodeCursor(cursor, 2),
+      });
+    }
+    return builder
+      .select(startColumn, 'start')
+      .addSelect(idColumn, 'id')
+      .distinct()
+      .orderBy({ [startColumn]: 'DESC', [idColumn]: 'DESC' })
+      .limit(limit + 1);
+  };
+  const byCharge = selectSessionPage(
+    selectCharges(db, filter),
+    'charge.sessionStart',
+    'charge.sessionId',
+  );
+  const byReceipt = selectSessionPage(
+    selectPendingReceipts(db, filter),
+    'session.start',
+    'session.id',
+  );
+  const rows = await db
+    .createQueryBuilder()
+    .from(
+      `(SELECT start, id FROM (${byCharge.getQuery()}) AS by_charge
+        UNION SELECT start, id FROM (${byReceipt.getQuery()}) AS by_receipt)`,
+      'page',
+    )
+    .setParameters({ ...byCharge.getParameters(), ...byReceipt.getParameters() })
+    .orderBy({ start: 'DESC', id: 'DESC' })
+    .limit(limit + 1)
+    .getRawMany<{ start: Date; id: string }>();
   const { items, nextCursor } = createPage(rows, limit, (row) => [row.start.toISOString(), row.id]);
   const sessionIds = items.map((row) => row.id);
-  const getSums = await loadSessionSums(db, sessionIds, where);
+  const getSums = await loadSessionSums(db, sessionIds, filter);
   return { items: sessionIds.map(getSums), nextCursor };
 }

@@ -14,7 +14,7 @@ import type { EntityManager } from 'typeorm';
 import { GroupEntity } from '#modules/groups/group.entity';
 import { UserEntity } from '#modules/users/user.entity';
 import type { RequestContext } from '#platform/http/route';
-import { toMonthWhere, type ChargeWhere } from './charge-filter';
+import type { ChargeFilter } from './charge-filter';
 import { LEDGER_CSV_STRINGS, type LedgerCsvStrings } from './ledger-csv-strings';
 import { loadLedgerChargePage } from './ledger-views';
 
@@ -22,10 +22,10 @@ const BATCH_SIZE = 500;
 
 type CsvRecord = Record<keyof LedgerCsvStrings['columns'], string | number>;
 
-async function* readCharges(db: EntityManager, where: ChargeWhere): AsyncGenerator<LedgerCharge> {
+async function* readCharges(db: EntityManager, filter: ChargeFilter): AsyncGenerator<LedgerCharge> {
   let cursor: string | undefined;
   do {
-    const page = await loadLedgerChargePage(db, where, { cursor, limit: BATCH_SIZE });
+    const page = await loadLedgerChargePage(db, filter, { cursor, limit: BATCH_SIZE });
     yield* page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
@@ -58,11 +58,7 @@ export async function exportLedger(
   const group = await db.findOneByOrFail(GroupEntity, { id: params.id });
   const { locale } = await db.findOneByOrFail(UserEntity, { id: userId });
   const strings = LEDGER_CSV_STRINGS[locale];
-  const where = {
-    ledgerId: group.id,
-    ...(query.status && { status: query.status }),
-    ...toMonthWhere(query.month),
-  };
+  const filter = { ledgerId: group.id, status: query.status, month: query.month };
 
   const stringifier = stringify({
     bom: true,
@@ -76,7 +72,7 @@ export async function exportLedger(
       number: (fils) => ({ value: (fils / FILS_PER_DIRHAM).toFixed(2), escape_formulas: false }),
     },
   });
-  const csv = Readable.from(readCharges(db, where))
+  const csv = Readable.from(readCharges(db, filter))
     .map((charge: LedgerCharge) => toCsvRecord(charge, strings))
     .compose(stringifier);
   return new StreamableFile(csv, {

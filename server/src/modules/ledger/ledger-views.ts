@@ -11,13 +11,8 @@ import type { EntityManager } from 'typeorm';
 import { loadPeople } from '#modules/users/user-views';
 import { createPage, decodeCursor, loadPage, mapPage } from '#platform/database/pagination';
 import type { CallerContext, RequestContext } from '#platform/http/route';
-import { toLedgerWhere, type ChargeWhere } from './charge-filter';
-import {
-  loadSessionSumsPage,
-  selectCharges,
-  selectUserSums,
-  type UserSumsRow,
-} from './charge-sums';
+import { selectCharges, toChargeFilter, type ChargeFilter } from './charge-filter';
+import { loadSessionSumsPage, selectUserSums, type UserSumsRow } from './charge-sums';
 import { toCharge } from './charge-views';
 import { createLookup, loadLedgerSessions } from './ledger-sessions';
 
@@ -26,28 +21,27 @@ const LIST_DEBTS_SQL = `
   SELECT COALESCE(payee.id, club.id) AS id,
     CASE WHEN payee.id IS NULL THEN 'desk' ELSE 'member' END AS type,
     COALESCE(payee."displayName", club.name) AS name,
-    sum(balance."outstandingFils" - receipt."pendingFils")::float8 AS "dueFils"
+    sum(balance."dueFils")::float8 AS "dueFils"
   FROM (
-    SELECT "sessionId", sum("outstandingFils") AS "outstandingFils"
-    FROM charges WHERE "userId" = $1 AND status = 'open' GROUP BY "sessionId"
+    SELECT "sessionId", "outstandingFils" AS "dueFils"
+    FROM charges WHERE "userId" = $1 AND status = 'open'
+    UNION ALL
+    SELECT "sessionId", -"pendingFils" FROM desk_receipts WHERE "userId" = $1 AND "pendingFils" > 0
   ) AS balance
-  CROSS JOIN LATERAL (
-    SELECT COALESCE(sum("pendingFils"), 0) AS "pendingFils"
-    FROM desk_receipts WHERE "sessionId" = balance."sessionId" AND "userId" = $1
-  ) AS receipt
   JOIN splits AS split USING ("sessionId")
   JOIN sessions AS session ON session.id = balance."sessionId"
   JOIN clubs AS club ON club.id = session."clubId"
   LEFT JOIN users AS payee ON payee.id = split."payeeId"
+  WHERE session.state IN ('played', 'settled') AND split."payeeId" IS DISTINCT FROM $1
   GROUP BY 1, 2, 3
-  HAVING sum(balance."outstandingFils" - receipt."pendingFils") <> 0
+  HAVING sum(balance."dueFils") <> 0
   ORDER BY "dueFils" DESC, id`;
 
 export async function getLedgerTotals(
   context: RequestContext<'getLedgerTotals'>,
 ): Promise<LedgerTotals> {
   const dueFilsSql = '"outstandingFils" - "pendingDeskFils"';
-  const [totals]: [LedgerTotals] = await selectUserSums(context.db, toLedgerWhere(context))
+  const [totals]: [LedgerTotals] = await selectUserSums(context.db, toChargeFilter(context))
     .select('COALESCE(sum("amountFils"), 0)', 'amountFils')
     .addSelect('COALESCE(sum("paidFils"), 0)', 'paidFils')
     .addSelect('COALESCE(sum("waivedFils"), 0)', 'waivedFils')
@@ -62,7 +56,7 @@ export async function listLedgerPlayers(
   context: RequestContext<'listLedgerPlayers'>,
 ): Promise<Page<PlayerSums>> {
   const { db, query } = context;
-  const builder = selectUserSums(db, toLedgerWhere(context))
+  const builder = selectUserSums(db, toChargeFilter(context))
     .orderBy({ '"claimedFils"': 'DESC', '"outstandingFils"': 'DESC', '"userId"': 'DESC' })
     .limit(query.limit + 1);
   if (query.cursor) {
@@ -86,17 +80,17 @@ export async function listLedgerPlayers(
 export function listLedgerSessions(
   context: RequestContext<'listLedgerSessions'>,
 ): Promise<Page<SessionSums>> {
-  return loadSessionSumsPage(context.db, toLedgerWhere(context), context.query);
+  return loadSessionSumsPage(context.db, toChargeFilter(context), context.query);
 }
 
-/** Pages through the charges matching `where` by session, newest first. */
+/** Pages through the charges matching `filter` by session, newest first. */
 export async function loadLedgerChargePage(
   db: EntityManager,
-  where: ChargeWhere,
+  filter: ChargeFilter,
   pageQuery: PageQuery,
 ): Promise<Page<LedgerCharge>> {
   const page = await loadPage(
-    selectCharges(db, where),
+    selectCharges(db, filter),
     pageQuery,
     ['sessionStart', 'sessionId', 'playerId', 'kind'],
     'DESC',
@@ -117,7 +111,7 @@ export function listLedgerCharges(
   context: RequestContext<'listLedgerCharges'>,
 ): Promise<Page<LedgerCharge>> {
   const { db, params, query } = context;
-  return loadLedgerChargePage(db, { ...toLedgerWhere(context), userId: params.userId }, query);
+  return loadLedgerChargePage(db, { ...toChargeFilter(context), userId: params.userId }, query);
 }
 
 export async function listMyDebts({ db, userId }: CallerContext): Promise<Page<Debt>> {

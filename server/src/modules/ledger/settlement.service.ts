@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import {
   addMinutesTo,
   declineClaims,
   getDueFils,
   settleCharge,
   settleCharges,
+  settleReceipts,
   sumBilledTo,
   sumCharges,
   undoEntries,
@@ -14,11 +16,11 @@ import {
   type EntrySelection,
 } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
-import { In, MoreThan, type EntityManager } from 'typeorm';
+import { In, MoreThan, type EntityManager, type FindOptionsWhere } from 'typeorm';
 import { NoticesService } from '#modules/notices/notices.service';
 import { ApiError, unwrapDecision } from '#platform/http/api-error';
 import type { RequestContext } from '#platform/http/route';
-import { toMonthWhere, type ChargeWhere } from './charge-filter';
+import { selectCharges, selectPendingReceipts, type ChargeFilter } from './charge-filter';
 import { ChargeStore, type LockedLedger } from './charge-store';
 import { toCharge } from './charge-views';
 import { ChargeEntity } from './charge.entity';
@@ -41,6 +43,12 @@ function requireCharge(charges: ChargeState[], chargeId: string): ChargeState {
   return charge;
 }
 
+function listOpenCharges(charges: ChargeState[], userId: string): Charge[] {
+  return charges
+    .map(toCharge)
+    .filter((charge) => charge.userId === userId && charge.status === 'open');
+}
+
 /** What admins do to one charge, or to everything that one player has open. */
 @Injectable()
 export class SettlementService {
@@ -59,23 +67,36 @@ export class SettlementService {
 
   async undoChargeEntries(context: RequestContext<'undoChargeEntries'>): Promise<object> {
     const { db, params, body } = context;
-    const ledger = await this.lockMatching(db, { ledgerId: params.id, id: In(body.chargeIds) });
+    const ledger = await this.lockChargeSessions(db, {
+      ledgerId: params.id,
+      id: In(body.chargeIds),
+    });
     for (const chargeId of body.chargeIds) requireCharge(ledger.charges, chargeId);
     const charges = undoEntries(ledger.charges, body.chargeIds, body.recordedAt);
     await this.store.saveCharges(context, ledger, charges, 'charge.reopened');
     return {};
   }
 
+  /** With no open charge, records the player's pending desk receipts as returned. */
   async settleBalance(context: RequestContext<'settleBalance'>): Promise<EntrySelection> {
-    const { now: recordedAt, body } = context;
+    const { now: recordedAt, params, body } = context;
     const { ledger, openCharges } = await this.lockBalance(context);
-    const dueCharges = openCharges.filter((charge) => charge.claimedAt || !body.isClaimedOnly);
+    const isDeskRefund = openCharges.length === 0 && !body.isClaimedOnly;
+    const receipts = ledger.receipts.filter((receipt) => receipt.userId === params.userId);
+    const charges = isDeskRefund
+      ? settleReceipts({ ...ledger, receipts }, recordedAt, randomUUID)
+      : ledger.charges;
+
+    const dueCharges = listOpenCharges(charges, params.userId).filter(
+      (charge) => charge.claimedAt || !body.isClaimedOnly,
+    );
     const { outstandingFils } = sumCharges(dueCharges);
     const isAsExpected = body.expectedFils === undefined || body.expectedFils === outstandingFils;
     if (dueCharges.length > 0 && !isAsExpected) throw new ApiError('balance_changed');
 
-    const charges = settleCharges(ledger, getIds(dueCharges), { reason: null, recordedAt });
-    const chargeIds = await this.store.saveCharges(context, ledger, charges, 'charge.settled');
+    const details = { reason: null, recordedAt };
+    const settled = settleCharges({ ...ledger, charges }, getIds(dueCharges), details);
+    const chargeIds = await this.store.saveCharges(context, ledger, settled, 'charge.settled');
     return { chargeIds, recordedAt };
   }
 
@@ -113,7 +134,7 @@ export class SettlementService {
     action: AuditAction,
   ): Promise<Charge> {
     const { db, now, params, body } = context;
-    const ledger = await this.lockMatching(db, { id: params.id });
+    const ledger = await this.lockChargeSessions(db, { id: params.id });
     const details = { reason: body.reason || null, recordedAt: now };
     const charges = unwrapDecision(
       decideChange(ledger, requireCharge(ledger.charges, params.id), details),
@@ -123,7 +144,10 @@ export class SettlementService {
   }
 
   /** Locks the sessions that have a charge matching `where`. */
-  private async lockMatching(db: EntityManager, where: ChargeWhere): Promise<LockedLedger> {
+  private async lockChargeSessions(
+    db: EntityManager,
+    where: FindOptionsWhere<ChargeEntity>,
+  ): Promise<LockedLedger> {
     const charges = await db.find(ChargeEntity, { select: { sessionId: true }, where });
     return this.store.lockLedger(db, [...new Set(charges.map((charge) => charge.sessionId))]);
   }
@@ -133,17 +157,14 @@ export class SettlementService {
     params,
     body,
   }: BalanceContext): Promise<{ ledger: LockedLedger; openCharges: Charge[] }> {
-    const ledger = await this.lockMatching(db, {
-      ledgerId: params.id,
-      userId: params.userId,
-      status: 'open',
-      ...(body.sessionId && { sessionId: body.sessionId }),
-      ...toMonthWhere(body.month),
-    });
-    const openCharges = ledger.charges
-      .map(toCharge)
-      .filter((charge) => charge.userId === params.userId && charge.status === 'open');
-    return { ledger, openCharges };
+    const { id: ledgerId, userId } = params;
+    const { sessionId, month } = body;
+    const filter: ChargeFilter = { ledgerId, userId, sessionId, month, status: 'open' };
+    const charges = await selectCharges(db, filter).getMany();
+    const receipts = await selectPendingReceipts(db, filter).getMany();
+    const sessionIds = new Set([...charges, ...receipts].map((row) => row.sessionId));
+    const ledger = await this.store.lockLedger(db, [...sessionIds]);
+    return { ledger, openCharges: listOpenCharges(ledger.charges, userId) };
   }
 
   private notifyPlayer(

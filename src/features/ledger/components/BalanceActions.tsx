@@ -31,7 +31,8 @@ export function BalanceActions({
   const sendReminder = useApiCommand('sendPaymentReminder');
   const { offerUndo } = useUndoEntries(ledgerId);
 
-  const { outstandingFils, claimedFils, pendingDeskFils } = sums;
+  const { outstandingFils, claimedFils, pendingDeskFils, openCount } = sums;
+  const balanceFils = openCount > 0 ? outstandingFils : -pendingDeskFils;
   const name = formatPersonName(translator, user);
   const input = { params: { id: ledgerId, userId: user.id }, body: scope };
   const hasClaim = claimedFils > 0;
@@ -73,11 +74,11 @@ export function BalanceActions({
       {!isFullyClaimed && (
         <Button
           variant={hasClaim ? 'outlined' : 'solid'}
-          label={t(outstandingFils < 0 ? 'ledger.markReturned' : 'ledger.settleAll', {
-            amountFils: Math.abs(outstandingFils),
+          label={t(balanceFils < 0 ? 'ledger.markReturned' : 'ledger.settleAll', {
+            amountFils: Math.abs(balanceFils),
           })}
           isBusy={settleBalance.isPending}
-          onPress={() => settleCharges({ expectedFils: outstandingFils })}
+          onPress={() => settleCharges({ expectedFils: balanceFils })}
         />
       )}
       {canRemind && (

@@ -9,9 +9,10 @@ export function PlayerChargesSheet({
   ...props
 }: BalanceActionsProps & { children: ReactNode }): ReactNode {
   const translator = useTranslation();
+  const hasBalance = props.sums.openCount > 0 || props.sums.pendingDeskFils > 0;
   return (
     <Sheet title={formatPersonName(translator, props.user)} onClose={props.onClose}>
-      {props.sums.openCount > 0 && <BalanceActions {...props} />}
+      {hasBalance && <BalanceActions {...props} />}
       <Column>{children}</Column>
     </Sheet>
   );
