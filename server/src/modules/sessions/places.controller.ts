@@ -3,7 +3,7 @@ import { Controller } from '@nestjs/common';
 import type { ApiError } from '#platform/http/api-error';
 import type { JsonText } from '#platform/http/json-text';
 import { Context, Route, type RequestContext } from '#platform/http/route';
-import { allowSession } from './session-access';
+import { allowSession, allowSignup } from './session-access';
 import { SessionsService } from './sessions.service';
 
 const allowMembers = allowSession('admin', 'player');
@@ -13,7 +13,7 @@ const allowMembers = allowSession('admin', 'player');
 export class PlacesController {
   constructor(private readonly sessions: SessionsService) {}
 
-  @Route('joinSession', allowMembers)
+  @Route('joinSession', allowSignup('admin', 'player'))
   joinSession(
     @Context() context: RequestContext<'joinSession'>,
   ): Promise<JsonText<Session> | ApiError> {
@@ -38,7 +38,7 @@ export class PlacesController {
     });
   }
 
-  @Route('acceptOffer', allowMembers)
+  @Route('acceptOffer', allowSignup('admin', 'player'))
   acceptOffer(@Context() context: RequestContext<'acceptOffer'>): Promise<Session> {
     return this.sessions.runCommands(context, { type: 'acceptOffer', userId: context.userId });
   }

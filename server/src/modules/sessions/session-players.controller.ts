@@ -3,7 +3,7 @@ import { Controller } from '@nestjs/common';
 import { requireChild } from '#platform/access';
 import { Context, Route, type RequestContext } from '#platform/http/route';
 import { GuestsService } from './guests.service';
-import { allowSession } from './session-access';
+import { allowSession, allowSignup } from './session-access';
 import { SessionPlayersService } from './session-players.service';
 import { SessionsService } from './sessions.service';
 import { SignupEntity } from './signup.entity';
@@ -59,7 +59,7 @@ export class SessionPlayersController {
     });
   }
 
-  @Route('addGuest', allowSession('admin', 'player'))
+  @Route('addGuest', allowSignup('admin', 'player'))
   addGuest(@Context() context: RequestContext<'addGuest'>): Promise<Session> {
     return this.guests.addGuest(context);
   }

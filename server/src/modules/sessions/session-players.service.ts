@@ -4,7 +4,7 @@ import { UserEntity } from '#modules/users/user.entity';
 import { ApiError } from '#platform/http/api-error';
 import type { RequestContext } from '#platform/http/route';
 import { searchPeople } from './people-search';
-import { findSessionRole } from './session-access';
+import { lockSessionRole } from './session-access';
 import { SessionsService } from './sessions.service';
 import { SignupEntity } from './signup.entity';
 
@@ -33,7 +33,7 @@ export class SessionPlayersService {
   async addPlayer(context: RequestContext<'addSessionPlayer'>): Promise<Session> {
     const { db, params, body } = context;
     const { userId } = body;
-    const role = await findSessionRole(db, userId, params.id);
+    const role = await lockSessionRole(db, userId, params.id);
     const isEligible =
       role === 'admin' ||
       role === 'player' ||
