@@ -34,7 +34,7 @@ describe('finding a club', () => {
 
     const page = await fixture.players[0].call('listClubs', { query: { bookingMode: 'message' } });
 
-    expect(page.items).toMatchObject([{ id: fixture.club.id, isOwnVenue: false }]);
+    expect(page.items).toMatchObject([{ id: fixture.club.id, canEditVenue: false }]);
   });
 
   it('hides a venue from everyone else', async () => {
@@ -64,7 +64,72 @@ describe('changing a club', () => {
   });
 });
 
+describe('changing a venue', () => {
+  async function setUpVenue() {
+    const fixture = await createGroup(server, { playerCount: 1 });
+    await createSession(server, fixture);
+    const [player] = fixture.players;
+    const params = { id: fixture.club.id };
+    return {
+      ...fixture,
+      player,
+      requestUpdate: () =>
+        player.request('updateClub', { params, body: { messageTemplate: 'Hi' } }),
+    };
+  }
+
+  it('is allowed for another admin of a group that plays there', async () => {
+    const { admin, group, player, requestUpdate } = await setUpVenue();
+    const params = { id: group.id, userId: player.id };
+    await admin.call('changeMemberRole', { params, body: { role: 'admin' } });
+
+    const { data } = await requestUpdate();
+
+    expect(data).toMatchObject({ messageTemplate: 'Hi', canEditVenue: true });
+  });
+
+  it('is allowed for an admin after its creator has left the group', async () => {
+    const { admin, group, player, requestUpdate } = await setUpVenue();
+    const params = { id: group.id };
+    await admin.call('handOverGroup', { params, body: { userId: player.id } });
+    await admin.call('leaveGroup', { params });
+
+    expect((await requestUpdate()).status).toBe(200);
+  });
+
+  it('answers 403 to a player', async () => {
+    const { requestUpdate } = await setUpVenue();
+
+    expect((await requestUpdate()).status).toBe(403);
+  });
+
+  it('answers 403 to a player who plans a session there for a group of their own', async () => {
+    const { player, club, requestUpdate } = await setUpVenue();
+    const group = await player.call('createGroup', { body: { name: 'Night Owls' } });
+    await createSession(server, { admin: player, group, club });
+
+    expect((await requestUpdate()).status).toBe(403);
+  });
+});
+
 describe('staff', () => {
+  it("are listed in the club's staffIds for each other", async () => {
+    const { staff, club } = await createConnectedClub(server);
+    const colleague = await server.createUser();
+    await addStaff({ staff, club }, colleague);
+
+    const { staffIds } = await staff.call('getClub', { params: { id: club.id } });
+
+    expect(staffIds).toEqual([staff.id, colleague.id].sort());
+  });
+
+  it('are left out of staffIds for everyone else', async () => {
+    const { club } = await createConnectedClub(server);
+    const stranger = await server.createUser();
+
+    expect((await stranger.call('getClub', { params: { id: club.id } })).staffIds).toEqual([]);
+  });
+
   it('lose access when removed', async () => {
     const { staff, club } = await createConnectedClub(server);
     const colleague = await server.createUser();

@@ -55,7 +55,7 @@ export const clubEndpoints = {
   updateClub: {
     method: 'PATCH',
     path: '/clubs/:id',
-    summary: "Change a club's details, as its staff or as the organiser who added the venue",
+    summary: "Change a club's details, as its staff or as an organiser who uses the venue",
     params: idParamsSchema,
     body: clubDetailsSchema.partial(),
     response: clubSchema,

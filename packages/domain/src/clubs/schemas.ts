@@ -46,7 +46,7 @@ export const clubSummarySchema = z.object({
   lng: longitudeSchema.nullable(),
 });
 
-/** What a club's staff, or the organiser who added a venue, can change. */
+/** What a club's staff, or a venue's organisers, can change. */
 export const clubDetailsSchema = clubSummarySchema.pick({ lat: true, lng: true }).extend({
   name: nameSchema,
   courts: courtNumberSchema,
@@ -62,8 +62,10 @@ export const clubDetailsSchema = clubSummarySchema.pick({ lat: true, lng: true }
 
 export const clubSchema = clubSummarySchema.extend(clubDetailsSchema.shape).extend({
   contactEmail: z.string().nullable(),
-  /** Whether this is a venue that the caller added. */
-  isOwnVenue: z.boolean(),
+  /** Empty unless the caller is one of them. */
+  staffIds: z.array(idSchema),
+  /** Whether this is a venue whose details the caller may change. */
+  canEditVenue: z.boolean(),
 });
 
 /** A group, or a member of staff, as a club sees them. */

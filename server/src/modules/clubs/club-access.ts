@@ -2,8 +2,9 @@ import type { EntityManager } from 'typeorm';
 import { defineAccess } from '#platform/access';
 import { ClubStaffEntity } from './club-staff.entity';
 import { selectVisibleClubs } from './club-visibility';
+import { findEditableVenueIds } from './venue-editors';
 
-type ClubRole = 'staff' | 'venueOwner' | 'visitor';
+type ClubRole = 'staff' | 'venueEditor' | 'visitor';
 
 export function isClubStaff(db: EntityManager, userId: string, clubId: string): Promise<boolean> {
   return db.existsBy(ClubStaffEntity, { clubId, userId });
@@ -18,6 +19,6 @@ export const allowClub = defineAccess<'staff'>(async (db, userId, { id }) =>
 export const allowClubDetails = defineAccess<ClubRole>(async (db, userId, { id }) => {
   const club = await selectVisibleClubs(db, userId).andWhere({ id }).getOne();
   if (!club) return null;
-  if (club.bookingMode === 'message') return club.createdBy === userId ? 'venueOwner' : 'visitor';
+  if ((await findEditableVenueIds(db, userId, [club])).includes(club.id)) return 'venueEditor';
   return (await isClubStaff(db, userId, id)) ? 'staff' : 'visitor';
 });

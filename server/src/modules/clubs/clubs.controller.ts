@@ -3,6 +3,7 @@ import { Controller } from '@nestjs/common';
 import { Context, Route, type RequestContext } from '#platform/http/route';
 import { allowClub, allowClubDetails } from './club-access';
 import { ClubStaffService } from './club-staff.service';
+import { getClubView } from './club-views';
 import { ClubsService } from './clubs.service';
 
 @Controller()
@@ -27,12 +28,12 @@ export class ClubsController {
     return this.clubs.listWorkplaces(context);
   }
 
-  @Route('getClub', allowClubDetails('staff', 'venueOwner', 'visitor'))
+  @Route('getClub', allowClubDetails('staff', 'venueEditor', 'visitor'))
   getClub(@Context() context: RequestContext<'getClub'>): Promise<Club> {
-    return this.clubs.getClub(context, context.params.id);
+    return getClubView(context, context.params.id);
   }
 
-  @Route('updateClub', allowClubDetails('staff', 'venueOwner'))
+  @Route('updateClub', allowClubDetails('staff', 'venueEditor'))
   updateClub(@Context() context: RequestContext<'updateClub'>): Promise<Club> {
     return this.clubs.updateClub(context);
   }

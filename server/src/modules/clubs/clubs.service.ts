@@ -1,29 +1,16 @@
-import { toBookingEvent, type Club, type Page, type PageQuery } from '@arba/domain';
+import { toBookingEvent, type Club, type Page } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
-import type { SelectQueryBuilder } from 'typeorm';
 import { selectAllocatedRequests } from '#modules/availability/club-schedule';
-import { loadPage, mapPage } from '#platform/database/pagination';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
-import type { CallerContext, RequestContext } from '#platform/http/route';
+import type { RequestContext } from '#platform/http/route';
 import { LiveUpdates } from '#platform/live/live-updates';
 import { ClubStaffEntity } from './club-staff.entity';
 import { ClubStaffService } from './club-staff.service';
+import { getClubView, loadClubPage } from './club-views';
 import { selectConnectedClubs, selectVenues } from './club-visibility';
 import { ClubEntity } from './club.entity';
 import { lockClub } from './lock-club';
-
-function toClub({ createdBy, ...club }: ClubEntity, userId: string): Club {
-  return { ...club, isOwnVenue: club.bookingMode === 'message' && createdBy === userId };
-}
-
-async function loadClubPage(
-  builder: SelectQueryBuilder<ClubEntity>,
-  query: PageQuery,
-  userId: string,
-): Promise<Page<Club>> {
-  return mapPage(await loadPage(builder, query, ['name', 'id']), (club) => toClub(club, userId));
-}
 
 async function requireNoBookingAbove(
   { db, now }: UnitOfWork,
@@ -50,26 +37,24 @@ export class ClubsService {
     const { db, userId, body } = context;
     const { id } = await db.save(ClubEntity, { ...body, createdBy: userId });
     if (body.bookingMode === 'app') await this.staff.addStaff(context, id, userId);
-    return this.getClub(context, id);
+    return getClubView(context, id);
   }
 
-  async getClub({ db, userId }: CallerContext, id: string): Promise<Club> {
-    return toClub(await db.findOneByOrFail(ClubEntity, { id }), userId);
-  }
-
-  listClubs({ db, userId, query }: RequestContext<'listClubs'>): Promise<Page<Club>> {
+  listClubs(context: RequestContext<'listClubs'>): Promise<Page<Club>> {
+    const { db, userId, query } = context;
     const { bookingMode, search } = query;
     const builder = bookingMode === 'app' ? selectConnectedClubs(db) : selectVenues(db, userId);
     builder.andWhere('strpos(lower(club.name), lower(:search)) > 0', { search });
-    return loadClubPage(builder, query, userId);
+    return loadClubPage(context, builder);
   }
 
-  listWorkplaces({ db, userId, query }: RequestContext<'listWorkplaces'>): Promise<Page<Club>> {
+  listWorkplaces(context: RequestContext<'listWorkplaces'>): Promise<Page<Club>> {
+    const { db, userId } = context;
     const builder = db
       .createQueryBuilder(ClubEntity, 'club')
       .innerJoin(ClubStaffEntity, 'staff', 'staff.clubId = club.id')
       .where('staff.userId = :userId', { userId });
-    return loadClubPage(builder, query, userId);
+    return loadClubPage(context, builder);
   }
 
   async updateClub(context: RequestContext<'updateClub'>): Promise<Club> {
@@ -78,7 +63,7 @@ export class ClubsService {
     if (body.courts) await requireNoBookingAbove(context, id, body.courts);
     await db.save(ClubEntity, { ...body, id });
     this.publishClub(context, id);
-    return this.getClub(context, id);
+    return getClubView(context, id);
   }
 
   /** Tells the club's staff to read its details, blocks and rates again. */

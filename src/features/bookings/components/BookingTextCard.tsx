@@ -75,7 +75,7 @@ export function BookingTextCard({ session, venue }: { session: Session; venue: C
           onPress={callVenue}
         />
       ) : null}
-      {venue.isOwnVenue && (
+      {venue.canEditVenue && (
         <Row wrap gap="none">
           <Button
             grow
