@@ -574,6 +574,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_227d772ec80edb586a9d6b6da2" ON "desk_receipts" ("userId", "sessionId")
+            WHERE "pendingFils" > 0
+        `);
+    await queryRunner.query(`
             CREATE TABLE "payment_reminders" (
                 "ledgerId" uuid NOT NULL,
                 "userId" uuid NOT NULL,
@@ -1335,6 +1339,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "payment_reminders"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_227d772ec80edb586a9d6b6da2"
         `);
     await queryRunner.query(`
             DROP TABLE "desk_receipts"

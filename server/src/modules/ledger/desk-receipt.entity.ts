@@ -1,9 +1,10 @@
 import type { DeskReceipt } from '@arba/domain';
-import { Check, Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { SessionEntity } from '#modules/sessions/session.entity';
 import { UserEntity } from '#modules/users/user.entity';
 
 @Entity('desk_receipts')
+@Index(['userId', 'sessionId'], { where: '"pendingFils" > 0' })
 @Check('"amountFils" > 0 AND "pendingFils" BETWEEN 0 AND "amountFils"')
 export class DeskReceiptEntity implements DeskReceipt {
   @PrimaryColumn('uuid')
