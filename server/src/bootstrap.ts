@@ -19,7 +19,7 @@ import { runMigrations } from './database';
 
 export { readSettings } from '#platform/settings';
 
-export interface BootstrapOptions {
+interface BootstrapOptions {
   settings: Settings;
   clock?: Clock;
   /** Receives the log lines instead of standard output. */
@@ -30,7 +30,7 @@ export interface BootstrapOptions {
   configure?: (app: NestFastifyApplication) => Promise<void>;
 }
 
-export interface RunningServer {
+interface RunningServer {
   app: NestFastifyApplication;
   /** Does the work that is due by the clock without waiting for the next sweep interval. */
   runSweeps: () => Promise<void>;
@@ -57,5 +57,5 @@ export async function bootstrap(options: BootstrapOptions): Promise<RunningServe
   }
   await configure?.(app);
   await app.listen(settings.port, settings.host);
-  return { app, runSweeps: () => app.get(Sweeper).runAll() };
+  return { app, runSweeps: () => app.get(Sweeper).runSweeps() };
 }

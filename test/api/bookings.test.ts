@@ -212,7 +212,7 @@ describe('a booking', () => {
     },
   );
 
-  it('stands when the organiser changes only the cut-off', async () => {
+  it('is kept when the organiser changes only the cut-off', async () => {
     const { admin, request, sessionParams, readRequest } = await setUpRequest(createBooking);
 
     await admin.call('updateSession', { params: sessionParams, body: { cutoff: request.start } });

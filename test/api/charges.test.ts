@@ -95,7 +95,7 @@ describe('finishing a session', () => {
     expect(session.state).toBe('settled');
   });
 
-  it('splits once, in the name of nobody, when the clock finishes it', async () => {
+  it('splits once, without an actor, when the clock finishes it', async () => {
     const fixture = await createGroup(server, { playerCount: 1 });
     const [player] = fixture.players;
     const session = await createSession(server, fixture, { startsInMin: 5, joiners: [player] });
@@ -110,16 +110,29 @@ describe('finishing a session', () => {
 });
 
 describe('what a player sees', () => {
-  it('has every step of the working and no id of another player', async () => {
-    const { admin, player, players, params } = await setUpSplit({ minutesLate: [12, 25, 0, null] });
+  it('has every step of the working', async () => {
+    const { admin, player, params } = await setUpSplit({ minutesLate: [12, 25, 0, null] });
 
     const playerView = await player.call('getSessionCharges', { params });
 
     const adminView = await admin.call('getSessionCharges', { params });
     expect(playerView.working).toHaveLength(adminView.working.length);
-    expect(playerView.items.map((charge) => charge.kind)).toEqual(['late', 'share']);
-    for (const other of players.slice(1))
-      expect(JSON.stringify(playerView)).not.toContain(other.id);
+  });
+
+  it('has only their own charges', async () => {
+    const { player, params } = await setUpSplit({ minutesLate: [12, 25, 0, null] });
+
+    const { items } = await player.call('getSessionCharges', { params });
+
+    expect(items.map((charge) => charge.kind)).toEqual(['late', 'share']);
+  });
+
+  it('has no id of another player', async () => {
+    const { player, players, params } = await setUpSplit({ minutesLate: [12, 25, 0, null] });
+
+    const json = JSON.stringify(await player.call('getSessionCharges', { params }));
+
+    for (const other of players.slice(1)) expect(json).not.toContain(other.id);
   });
 
   it.each(['settleCharge', 'waiveCharge'] as const)('%s answers 403', async (name) => {

@@ -118,6 +118,15 @@ describe.each([
     expect((await admin.call('getLedgerTotals', { params: ledgerParams })).refundFils).toBe(10_000);
   });
 
+  it('can be returned after the player has left the group', async () => {
+    const { admin, player, ledgerParams } = await setUpRefund();
+    await player.call('leaveGroup', { params: ledgerParams });
+
+    const params = { ...ledgerParams, userId: player.id };
+
+    expect((await admin.request('settleBalance', { params })).status).toBe(200);
+  });
+
   it('is recorded as returned when the player is settled', async () => {
     const { admin, player, ledgerParams } = await setUpRefund();
 

@@ -24,7 +24,7 @@ function verifyCode(body: { email: string; code: string }) {
   return server.visitor.request('verifyEmailCode', { body });
 }
 
-function guessWrongly({ email, code }: { email: string; code: string }, guessCount: number) {
+function submitWrongCodes({ email, code }: { email: string; code: string }, guessCount: number) {
   const wrongCode = code === '000000' ? '000001' : '000000';
   return Promise.all(createRange(1, guessCount).map(() => verifyCode({ email, code: wrongCode })));
 }
@@ -50,7 +50,7 @@ describe('a sign-in code', () => {
     [5, 401],
   ])('entered after %i wrong tries answers %i', async (guessCount, expectedStatus) => {
     const entry = await requestCode();
-    await guessWrongly(entry, guessCount);
+    await submitWrongCodes(entry, guessCount);
 
     expect((await verifyCode(entry)).status).toBe(expectedStatus);
   });

@@ -9,7 +9,7 @@ const CUT_BURST_COUNT = 5;
 /** The later cuts of a burst meet the connections that are being opened after the first. */
 const CUT_DELAYS_MS = [0, 10, 20, 40, 80];
 
-/** Stands in for the two minutes after which a job that nobody finished is given to another worker. */
+/** Simulates the two-minute timeout after which an unfinished job is given to another worker. */
 async function expireJobLocks({ database }: Cluster) {
   await database.query(
     `UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '2 minutes'`,

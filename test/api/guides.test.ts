@@ -128,11 +128,15 @@ describe('access', () => {
     expect((await player.request(name, { params, body })).status).toBe(403);
   });
 
-  it('hides the guides and the court map from a non-member', async () => {
-    const { params, courtMapUrl } = await publishGuide();
+  it.each(['getClubGuide', 'listClubGuides'])('%s answers 404 to a non-member', async (name) => {
+    const { params } = await publishGuide();
     const outsider = await server.createUser();
-    expect((await outsider.request('getClubGuide', { params })).status).toBe(404);
-    expect((await outsider.request('listClubGuides', { params })).status).toBe(404);
+    expect((await outsider.request(name, { params })).status).toBe(404);
+  });
+
+  it('hides the court map from a non-member', async () => {
+    const { courtMapUrl } = await publishGuide();
+    const outsider = await server.createUser();
     expect(await getImageStatus(outsider, courtMapUrl)).toBe(404);
   });
 

@@ -15,7 +15,7 @@ it('moves a renamed member to their new position in the list', async () => {
   expect(items.map((member) => member.user.displayName)).toEqual(['Lina', 'Émile', 'Omar']);
 });
 
-it('tells each client how many clients hear of a change', async () => {
+it('tells each client how many clients receive a change', async () => {
   const fixture = await createGroup(server, { playerCount: 3 });
   const handlers = { onReady: vi.fn(), onUnauthenticated: vi.fn(), onChange: vi.fn() };
   for (const { token } of fixture.players) {

@@ -144,7 +144,7 @@ describe('a request answers 503', async () => {
   });
 });
 
-it('survives the loss of a connection that has left the pool and is not yet in use', async () => {
+it('recovers from the loss of a connection that has left the pool and is not yet in use', async () => {
   const server = await startServerForTest();
   const [client, release] = await server.app.get(DataSource).driver.obtainMasterConnection();
   onTestFinished(() => release(true));

@@ -1,5 +1,5 @@
 import { addMinutesTo, findSignup } from '@arba/domain';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createJoinedSession, listNoticeKinds } from '../support/sessionFactories';
 import { setUpServer } from './setUpServer';
 
@@ -30,25 +30,46 @@ it('tells admins of a short session the cost per head, once', async () => {
   ]);
 });
 
-it('locks, marks no-shows and finishes once when all of it fell due long ago', async () => {
-  const { admin, group, players, params, session } = await createJoinedSession(server, {
-    joinerCount: 2,
-    startsInMin: 30,
+describe('a session whose transitions are all overdue', () => {
+  async function sweepOverdueSession() {
+    const fixture = await createJoinedSession(server, { joinerCount: 2, startsInMin: 30 });
+    await fixture.players[0].call('checkIn', { params: fixture.params });
+    await sweepTwiceAt(addMinutesTo(fixture.session.start, TWO_DAYS_MIN));
+    return fixture;
+  }
+
+  it('is finished', async () => {
+    const { admin, params } = await sweepOverdueSession();
+
+    expect((await admin.call('getSession', { params })).state).toBe('played');
   });
-  await players[0].call('checkIn', { params });
 
-  await sweepTwiceAt(addMinutesTo(session.start, TWO_DAYS_MIN));
+  it('has its no-shows marked', async () => {
+    const { admin, players, params } = await sweepOverdueSession();
 
-  const finished = await admin.call('getSession', { params });
-  expect(finished.state).toBe('played');
-  expect(findSignup(finished, players[1].id).status).toBe('noShow');
-  const charges = (await admin.call('getSessionCharges', { params })).items;
-  expect(charges.map(({ kind, amountFils }) => `${kind} ${amountFils}`).sort()).toEqual([
-    'noShow 5000',
-    'share 25000',
-  ]);
-  const entries = (await admin.call('listGroupAudit', { params: { id: group.id } })).items;
-  expect(entries.filter((entry) => entry.action === 'session.finished')).toHaveLength(1);
+    const session = await admin.call('getSession', { params });
+
+    expect(findSignup(session, players[1].id).status).toBe('noShow');
+  });
+
+  it('is charged once', async () => {
+    const { admin, params } = await sweepOverdueSession();
+
+    const { items } = await admin.call('getSessionCharges', { params });
+
+    expect(items.map(({ kind, amountFils }) => `${kind} ${amountFils}`).sort()).toEqual([
+      'noShow 5000',
+      'share 25000',
+    ]);
+  });
+
+  it('has one audit entry for its finish', async () => {
+    const { admin, group } = await sweepOverdueSession();
+
+    const { items } = await admin.call('listGroupAudit', { params: { id: group.id } });
+
+    expect(items.filter((entry) => entry.action === 'session.finished')).toHaveLength(1);
+  });
 });
 
 it('makes an untaken offer a no-show at the start and tells its player once', async () => {

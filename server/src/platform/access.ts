@@ -10,7 +10,7 @@ export type RoleResolver<Role extends string = string> = (
   params: RouteParams,
 ) => Promise<Role | null>;
 
-export interface RoleRule {
+interface RoleRule {
   resolveRole: RoleResolver;
   allowedRoles: readonly string[];
 }

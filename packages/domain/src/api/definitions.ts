@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 /** The kinds of data whose changes the server announces to connected clients. */
-export const LIVE_TOPICS = [
+const LIVE_TOPICS = [
   'account',
   'announcement',
   'booking',
@@ -14,7 +14,7 @@ export const LIVE_TOPICS = [
   'session',
 ] as const;
 
-export type LiveTopic = (typeof LIVE_TOPICS)[number];
+type LiveTopic = (typeof LIVE_TOPICS)[number];
 
 /** Says that something changed. It carries no data: the client reads again through the API. */
 export interface LiveChange {

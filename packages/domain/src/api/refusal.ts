@@ -6,7 +6,7 @@ export type ErrorCode = keyof typeof errors;
 /** Values for a message. A key ending in `Fils` holds money; one ending in `At`, an instant. */
 export type MessageParams = Record<string, string | number>;
 
-/** Why a rule said no. The server sends it as an error and the app words it from its `code`. */
+/** Why a rule rejected a command. The server sends it as an error and the app translates its `code`. */
 export interface Refusal {
   code: ErrorCode;
   params?: MessageParams;

@@ -8,7 +8,7 @@ import { personSchema } from '../users/schemas';
 import { AUDIT_ACTIONS } from './actions';
 
 /** An entry's `before` or `after`. Which fields it has depends on the entry's action. */
-export const auditValuesSchema = z
+const auditValuesSchema = z
   .object({
     ...chargeSchema.shape,
     ...rulesSchema.shape,

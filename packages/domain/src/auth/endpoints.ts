@@ -5,7 +5,7 @@ import { LOCALES } from '../common';
 import { emailSchema, signInCodeSchema } from '../input/schemas';
 import { accountSchema } from '../users/schemas';
 
-export const credentialsSchema = z.object({ token: z.string(), user: accountSchema });
+const credentialsSchema = z.object({ token: z.string(), user: accountSchema });
 
 export type Credentials = z.output<typeof credentialsSchema>;
 

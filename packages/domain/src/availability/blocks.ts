@@ -62,7 +62,7 @@ export function getBlockExpiry(block: BlockTiming): Instant | null {
   return block.lastDate && shiftToDate(block, block.lastDate).end;
 }
 
-/** A block that is kept for a group does not stand in that group's way. */
+/** A block that is kept for a group does not conflict with that group's requests. */
 export function isKeptFor(block: { groupId: string | null }, groupId: string | null): boolean {
   return groupId !== null && block.groupId === groupId;
 }

@@ -72,7 +72,7 @@ export const clubRateSchema = clubRateFieldsSchema.extend({
   groupName: z.string().nullable(),
 });
 
-/** How a request would fare at `start`. `courtNumbers` and `priceFils` are set when it is `free`. */
+/** A request's availability at `start`. `courtNumbers` and `priceFils` are set when it is `free`. */
 export const courtSlotSchema = z.object({
   start: instantSchema,
   availability: z.enum(['free', 'full', 'closed']),

@@ -48,7 +48,7 @@ export const courtRequestSchema = bookingStateSchema.extend({
   /** The caller's role. A `viewer` can see the session but is not on its list, so has no chat. */
   role: z.enum(['organiser', 'staff', 'player', 'viewer']),
   unreadCount: z.int(),
-  /** For staff, how a pending request would fare; otherwise null. */
+  /** For staff, the availability of a pending request; otherwise null. */
   fit: courtSlotSchema.nullable(),
 });
 

@@ -119,7 +119,7 @@ export function applyBookingChange(
   });
 }
 
-/** The change that brings `booking` back in line with its session; null while the two agree. */
+/** The change that makes `booking` consistent with its session; null if it already is. */
 export function reconcileBooking(
   booking: RequestedCourts & { clubId: string },
   session: RequestedCourts & { clubId: string; state: string },

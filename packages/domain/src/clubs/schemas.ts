@@ -12,8 +12,8 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 const PHONE_SEPARATORS = /[\s().\p{Pd}]/gu;
 const PHONE_FORMAT = /^(\+?\d{5,15})?$/;
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
 
 export const courtNumberSchema = z.int().min(1).max(LIMITS.clubCourts);
 

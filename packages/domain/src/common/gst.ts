@@ -15,7 +15,7 @@ export type GstDate = string;
 export type GstTime = string;
 
 /** Gulf Standard Time is UTC+4 all year. */
-export const GST_OFFSET_MIN = 4 * 60;
+const GST_OFFSET_MIN = 4 * 60;
 
 const DATE_LOCALES = { en: enUS, ar };
 const DAY_PATTERNS = { en: 'EEE d MMM', ar: 'EEEE d MMMM' };

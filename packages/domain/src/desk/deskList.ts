@@ -1,9 +1,10 @@
 import { isBefore, sumBy, toGstDate, type GstDate, type Instant } from '../common';
+import { foldText } from '../input/foldText';
 import { normalizeLine } from '../input/normalize';
 import { getFinishDeadline } from '../sessions/timing';
 import type { DeskBooking, DeskDay } from './schemas';
 
-export function summariseDeskDay(bookings: DeskBooking[], date: GstDate): DeskDay {
+export function summarizeDeskDay(bookings: DeskBooking[], date: GstDate): DeskDay {
   const players = bookings
     .filter((booking) => toGstDate(booking.start) === date)
     .flatMap((booking) => booking.players);
@@ -14,9 +15,8 @@ export function summariseDeskDay(bookings: DeskBooking[], date: GstDate): DeskDa
   };
 }
 
-/** Ignores letter case, accents and Arabic vowel marks. */
 function toSearchKey(text: string): string {
-  return normalizeLine(text).normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+  return foldText(normalizeLine(text));
 }
 
 /** Keeps the players whose name, or whose group's name, contains `search`. */

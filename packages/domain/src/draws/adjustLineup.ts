@@ -9,7 +9,7 @@ import {
 import { drawCourts, type DrawInput } from './drawCourts';
 
 /** Gives each newcomer the slot of a player who left. Any further newcomers rest. */
-function replaceLeavers(lineup: Lineup, userIds: string[]): Lineup {
+function replaceRemovedPlayers(lineup: Lineup, userIds: string[]): Lineup {
   const drawnIds = getLineupPlayers(lineup);
   const newcomerIds = userIds.filter((userId) => !drawnIds.includes(userId));
   const { courts, resting } = mapLineup(lineup, (userId) =>
@@ -25,7 +25,7 @@ function replaceLeavers(lineup: Lineup, userIds: string[]): Lineup {
 export function adjustLineup(lineup: Lineup, input: DrawInput): Lineup {
   const teamSize = getTeamSize(input.maxPerCourt ?? DOUBLES_COURT_SIZE);
   const userIds = input.players.map((player) => player.userId);
-  const { courts, resting } = replaceLeavers(lineup, userIds);
+  const { courts, resting } = replaceRemovedPlayers(lineup, userIds);
 
   const waitingIds = [...courts.slice(input.courts).flatMap(getMatchupPlayers), ...resting];
   const fillTeam = (team: string[]): string[] => [

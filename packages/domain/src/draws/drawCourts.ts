@@ -21,7 +21,7 @@ export interface DrawInput {
 }
 
 /** The last to get a place rests first, but nobody rests again before everyone has rested. */
-function chooseResting({ players, previous }: DrawInput, count: number): DrawPlayer[] {
+function chooseRestingPlayers({ players, previous }: DrawInput, count: number): DrawPlayer[] {
   const restedIds = new Set(previous?.resting);
   const lastFirst = [...players].reverse();
   return [
@@ -53,7 +53,7 @@ export function drawCourts(input: DrawInput): Lineup {
   const teamSize = getTeamSize(maxPerCourt);
   const courtSize = 2 * teamSize;
   const courtCount = Math.min(courts, Math.floor(players.length / courtSize));
-  const resting = chooseResting(input, players.length - courtCount * courtSize);
+  const resting = chooseRestingPlayers(input, players.length - courtCount * courtSize);
   const playing = players.filter((player) => !resting.includes(player));
   const matchups = drawMatchups(playing, teamSize, previous);
   return mapLineup(

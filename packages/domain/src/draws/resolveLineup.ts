@@ -4,7 +4,7 @@ import { getMatchupPlayers, mapLineup, type DrawPlayer, type Lineup } from './li
 
 export type DrawnSignup = Signup & DrawPlayer;
 
-export interface CourtAssignment<Player> {
+interface CourtAssignment<Player> {
   court: number;
   partner: Player | undefined;
   opponents: Player[];

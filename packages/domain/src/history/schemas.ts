@@ -5,13 +5,7 @@ import { sessionSumsSchema } from '../ledger/schemas';
  * How a finished session went for one person. `lateDrop` is a drop after the cut-off that nobody
  * took, `replaced` is one that somebody took, and `sponsored` is a member who only sent a guest.
  */
-export const sessionOutcomeSchema = z.enum([
-  'attended',
-  'noShow',
-  'lateDrop',
-  'replaced',
-  'sponsored',
-]);
+const sessionOutcomeSchema = z.enum(['attended', 'noShow', 'lateDrop', 'replaced', 'sponsored']);
 
 export const reliabilitySchema = z.object({
   /** Null while too few sessions count. */

@@ -1,4 +1,5 @@
 export * from './errors';
+export * from './foldText';
 export * from './normalize';
 export * from './parseAmount';
 export * from './parseEmail';

@@ -6,7 +6,7 @@ import type { GstMonth, LedgerFilter } from './schemas';
 
 const MONTH_PATTERN = 'yyyy-MM';
 
-export function toGstMonth(instant: Instant): GstMonth {
+function toGstMonth(instant: Instant): GstMonth {
   return formatGst(instant, MONTH_PATTERN);
 }
 

@@ -3,14 +3,14 @@ import { idSchema, instantSchema } from '../api/schemas';
 import { workingStepSchema } from '../split/working';
 import { personSchema } from '../users/schemas';
 
-export const chargeKindSchema = z.enum(['late', 'noShow', 'share']);
+const chargeKindSchema = z.enum(['late', 'noShow', 'share']);
 export const chargeStatusSchema = z.enum(['open', 'settled', 'waived']);
 
 /** A calendar month in Gulf Standard Time, as `yyyy-MM`. */
 export const gstMonthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 
 /** A payment or a waiver. A payment with a negative amount is money that was returned. */
-export const chargeEntrySchema = z.object({
+const chargeEntrySchema = z.object({
   type: z.enum(['payment', 'waiver']),
   amountFils: z.int(),
   /** The part of a payment that a desk receipt accounts for. */
@@ -20,7 +20,7 @@ export const chargeEntrySchema = z.object({
 });
 
 /** A charge as the rules see it. */
-export const chargeStateSchema = z.object({
+const chargeStateSchema = z.object({
   id: idSchema,
   sessionId: idSchema,
   /** The person who is billed: the player, or a guest's sponsor. */
@@ -44,11 +44,11 @@ const chargeAmountsSchema = z.object({
   outstandingFils: z.int(),
 });
 
-export const chargeBalanceSchema = chargeAmountsSchema.extend({ status: chargeStatusSchema });
+const chargeBalanceSchema = chargeAmountsSchema.extend({ status: chargeStatusSchema });
 
 export const chargeSchema = chargeStateSchema.extend(chargeBalanceSchema.shape);
 
-export const deskReceiptSchema = z.object({
+const deskReceiptSchema = z.object({
   sessionId: idSchema,
   playerId: idSchema,
   /** The person who is billed for `playerId`. */
@@ -71,7 +71,7 @@ export const sessionChargesSchema = z.object({
 });
 
 /** What a list of money says about a session. */
-export const ledgerSessionSchema = z.object({
+const ledgerSessionSchema = z.object({
   id: idSchema,
   start: instantSchema,
   clubName: z.string(),

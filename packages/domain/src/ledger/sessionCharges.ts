@@ -23,7 +23,7 @@ function isChargeFor(charge: ChargeState, splitCharge: SplitCharge): boolean {
 
 /**
  * Brings a session's `charges` to the amounts of `splitCharges`, keeping payments and waivers. A
- * reported payment lapses when its amount changes.
+ * reported payment is cleared when its amount changes.
  */
 export function applySplit(
   session: SessionState & { id: string },

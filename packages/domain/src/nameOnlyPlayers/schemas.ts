@@ -6,5 +6,5 @@ export const nameOnlyPlayerSchema = z.object({ displayName: nameSchema, level: l
 
 export type NameOnlyPlayerDetails = z.output<typeof nameOnlyPlayerSchema>;
 
-/** Where a name-only player belongs. The `sessionId` of a group session stands for its group. */
+/** Where a name-only player belongs. The `sessionId` of a group session resolves to its group. */
 export type PlayerScope = { groupId: string } | { sessionId: string };

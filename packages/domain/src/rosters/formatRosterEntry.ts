@@ -1,7 +1,7 @@
 import { listRosterPlayers, readRosterLines } from './parseRoster';
 import { quoteName } from './parsing/quotedNames';
 
-export interface EntryNames {
+interface EntryNames {
   name: string;
   sponsorName?: string;
 }

@@ -1,5 +1,5 @@
 import type { Person } from '../users/schemas';
-import { foldText } from './parsing/foldText';
+import { foldText } from '../input/foldText';
 import { NAME_FITS, type NameCandidate, type NameFit } from './schemas';
 
 const MAX_CANDIDATES = 20;

@@ -9,7 +9,7 @@ import {
 } from './parsing/readMessage';
 import type { RosterSection } from './schemas';
 
-export interface Roster {
+interface Roster {
   playing: { name: string; guests: number }[];
   standby: { name: string; guests: number }[];
   /** Every line, or part of a line, that gave no player. */

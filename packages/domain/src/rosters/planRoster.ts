@@ -17,7 +17,7 @@ export interface RosterReview {
 
 /** One person of the list that a review would set. */
 export interface PlannedPlayer {
-  /** The person's id or, for someone new, a key that stands in for it. */
+  /** The person's id or, for someone new, a temporary key. */
   id: string;
   /** Absent for someone new. */
   person?: Person;

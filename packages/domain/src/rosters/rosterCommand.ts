@@ -4,7 +4,7 @@ import type { SessionState } from '../sessions/schemas';
 import { getSponsorIndex, type ListSnapshot, type RosterEntry } from './schemas';
 
 /** An entry with the person that it stands for, who for a new entry has just been given an id. */
-export interface IdentifiedEntry {
+interface IdentifiedEntry {
   entry: RosterEntry;
   userId: string;
   needsRollCall: boolean;

@@ -5,7 +5,7 @@ import { LIMITS } from '../common';
 
 export const MIN_PER_COURT = 2;
 export const MAX_PER_COURT = 6;
-export const MAX_CUTOFF_HOURS = 14 * 24;
+const MAX_CUTOFF_HOURS = 14 * 24;
 
 export const lateTierSchema = z.object({
   afterMin: z.int().min(1).max(LIMITS.maxDurationMin),

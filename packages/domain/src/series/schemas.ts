@@ -39,7 +39,7 @@ export const seriesSummarySchema = seriesPlanSchema.extend({
   isEnded: z.boolean(),
 });
 
-export const seriesOccurrenceSchema = sessionSchema.pick({ start: true, opensAt: true }).extend({
+const seriesOccurrenceSchema = sessionSchema.pick({ start: true, opensAt: true }).extend({
   /** The day that the series planned. It stays the same when the session is moved. */
   date: gstDateSchema,
   sessionId: idSchema,
@@ -55,7 +55,6 @@ export const seriesSchema = seriesSummarySchema.extend({
   occurrences: z.array(seriesOccurrenceSchema),
 });
 
-export type SeriesRequest = z.output<typeof seriesRequestSchema>;
 export type SeriesSummary = z.output<typeof seriesSummarySchema>;
 export type SeriesOccurrence = z.output<typeof seriesOccurrenceSchema>;
 export type Series = z.output<typeof seriesSchema>;

@@ -2,7 +2,7 @@ import type { NoticeMap } from '../notices/definitions';
 
 const path = '/sessions/:sessionId';
 
-/** What a member hears about their guest, who is the notice's actor. */
+/** The notices that a member gets about their guest, who is the notice's actor. */
 export const guestNotices = {
   guestPromoted: {
     path,

@@ -60,7 +60,7 @@ export const sessionStateSchema = sessionPlanSchema.extend({
 });
 
 /** Arrival and drop times are null unless the caller is an admin, the player or their sponsor. */
-export const signupSchema = signupStateSchema.extend({
+const signupSchema = signupStateSchema.extend({
   sessionId: idSchema,
   isCheckedIn: z.boolean(),
   user: personSchema,
@@ -83,7 +83,7 @@ export const sessionSchema = sessionStateSchema.extend({
 export const attendanceMarkSchema = z.object({
   userId: idSchema,
   attendance: z.enum(['present', 'noShow', 'excused']),
-  /** For `present`. Without it an existing check-in stands, and otherwise the player was on time. */
+  /** For `present`. Without it an existing check-in is kept, and otherwise the player was on time. */
   checkInAt: instantSchema.optional(),
 });
 

@@ -1,6 +1,8 @@
 import { addMinutesTo, isAtOrAfter, isBefore, type Instant } from '../common';
 import type { SessionState } from './schemas';
 
+export const ACTIVE_SESSION_STATES: SessionState['state'][] = ['open', 'locked'];
+
 export const CHECK_IN_OPENS_BEFORE_START_MIN = 60;
 export const FINISH_AFTER_END_MIN = 30;
 
@@ -53,7 +55,7 @@ export function isFinished(session: Pick<SessionState, 'state'>): boolean {
 
 /** Whether the session is neither finished nor cancelled. */
 export function isActive(session: Pick<SessionState, 'state'>): boolean {
-  return session.state === 'open' || session.state === 'locked';
+  return ACTIVE_SESSION_STATES.includes(session.state);
 }
 
 /** `cutoffHours` before `start`, or `start` itself when that instant is already past. */

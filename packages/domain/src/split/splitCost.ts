@@ -31,7 +31,7 @@ interface FeeGroup {
 }
 
 /** The highest tier that `minutesLate` reaches. */
-export function findLateTier(lateTiers: LateTier[], minutesLate: number): LateTier | undefined {
+function findLateTier(lateTiers: LateTier[], minutesLate: number): LateTier | undefined {
   return sortHighestFirst(lateTiers).find((tier) => tier.afterMin <= minutesLate);
 }
 

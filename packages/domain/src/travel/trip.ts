@@ -21,7 +21,7 @@ export interface TripProgress {
 
 export type TripEvent = 'arrived' | 'headingAway';
 
-export interface TripStep {
+interface TripStep {
   progress: TripProgress | null;
   event?: TripEvent;
 }

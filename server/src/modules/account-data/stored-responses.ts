@@ -33,8 +33,11 @@ export async function anonymizeStoredResponses(
   personId: string,
   linkedUserIds: string[],
 ): Promise<void> {
-  const hostings = await db.findBy(GameMembershipEntity, { userId: personId, role: 'admin' });
-  const hostedGameIds = hostings.map((hosting) => hosting.sessionId);
+  const hostMemberships = await db.findBy(GameMembershipEntity, {
+    userId: personId,
+    role: 'admin',
+  });
+  const hostedGameIds = hostMemberships.map((membership) => membership.sessionId);
 
   function anonymizeValue(this: Record<string, unknown>, key: string, value: unknown): unknown {
     if (this.id === personId && key in DELETED_PERSON) {

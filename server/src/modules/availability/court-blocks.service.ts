@@ -24,7 +24,7 @@ import { requireKnownGroup } from './club-groups';
 import { selectAllocatedRequests, selectBlocksAfter } from './club-schedule';
 import { CourtBlockEntity } from './court-block.entity';
 
-/** The error's `names` are the parties in the way, and its `dates` the occurrences to skip. */
+/** The error's `names` are the conflicting parties, and its `dates` the occurrences to skip. */
 async function requireNoCollision(
   { db, now }: UnitOfWork,
   clubId: string,

@@ -14,7 +14,7 @@ import { findActiveRequest, lockRequest } from './request-queries';
 
 const SWEEP_BATCH_SIZE = 200;
 
-/** Keeps each request in line with its session and with the clock. */
+/** Keeps each request consistent with its session and with the clock. */
 @Injectable()
 export class BookingSync {
   constructor(
@@ -22,11 +22,14 @@ export class BookingSync {
     private readonly sweeper: Sweeper,
     private readonly bookings: BookingsService,
   ) {
-    commands.addListener((work, change) => this.followSession(work, change));
+    commands.addListener((work, change) => this.reconcileRequest(work, change));
     sweeper.registerSweep((work) => this.expireHolds(work));
   }
 
-  private async followSession(work: UnitOfWork, { after, events }: SessionChange): Promise<void> {
+  private async reconcileRequest(
+    work: UnitOfWork,
+    { after, events }: SessionChange,
+  ): Promise<void> {
     if (!events.some(({ type }) => type === 'updated' || type === 'cancelled')) return;
     const request = await findActiveRequest(work.db, after.id);
     if (!request) return;

@@ -8,7 +8,7 @@ import {
   isBooked,
   isCancelledBooking,
   isFinished,
-  summariseDeskDay,
+  summarizeDeskDay,
   type DeskBooking,
   type DeskDay,
   type DeskPlayer,
@@ -107,7 +107,7 @@ export class DeskService {
     const bookings = requests
       .map((request) => toDeskBooking(request, signups, amounts))
       .filter(({ status, players }) => status !== 'cancelled' || players.length > 0);
-    return summariseDeskDay(bookings, query.date);
+    return summarizeDeskDay(bookings, query.date);
   }
 
   async checkInPlayer(context: RequestContext<'checkInAtDesk'>): Promise<void> {

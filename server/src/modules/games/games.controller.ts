@@ -1,14 +1,8 @@
 import type { ResponseOf } from '@arba/domain';
 import { Controller } from '@nestjs/common';
-import { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
-import { defineAccess } from '#platform/access';
+import { allowGame } from '#modules/sessions/game-access';
 import { Context, Route, type RequestContext } from '#platform/http/route';
 import { CoPlayersService } from './co-players.service';
-
-const allowGame = defineAccess(async (db, userId, { id }) => {
-  const membership = await db.findOneBy(GameMembershipEntity, { sessionId: id, userId });
-  return membership?.role ?? null;
-});
 
 @Controller()
 export class GamesController {

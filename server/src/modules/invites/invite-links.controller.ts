@@ -3,8 +3,9 @@ import { Controller } from '@nestjs/common';
 import { allowClub } from '#modules/clubs/club-access';
 import { allowGroup } from '#modules/groups/group-access';
 import { allowNameOnlyPlayer } from '#modules/name-only-players/name-only-player-access';
+import { allowGame } from '#modules/sessions/game-access';
 import { Context, Route, type RequestContext } from '#platform/http/route';
-import { allowFriendGame, allowInvite } from './invite-access';
+import { allowInvite } from './invite-access';
 import {
   InvitesService,
   type CreateInviteContext,
@@ -26,12 +27,12 @@ export class InviteLinksController {
     return this.invites.listInvites(context, { groupId: context.params.id });
   }
 
-  @Route('createGameInvite', allowFriendGame('admin'))
+  @Route('createGameInvite', allowGame('admin'))
   createGameInvite(@Context() context: CreateInviteContext): Promise<Invite> {
     return this.invites.createInvite(context, { sessionId: context.params.id });
   }
 
-  @Route('listGameInvites', allowFriendGame('admin'))
+  @Route('listGameInvites', allowGame('admin'))
   listGameInvites(@Context() context: ListInvitesContext): Promise<Page<Invite>> {
     return this.invites.listInvites(context, { sessionId: context.params.id });
   }

@@ -1,19 +1,11 @@
 import type { GroupRole } from '@arba/domain';
 import type { EntityManager } from 'typeorm';
 import { findGroupRole } from '#modules/groups/group-access';
-import { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
+import { findGameRole } from '#modules/sessions/game-access';
 import { findSessionRole } from '#modules/sessions/session-access';
 import { defineAccess, requireChild } from '#platform/access';
+import { selectPendingReceipts } from './charge-filter';
 import { ChargeEntity } from './charge.entity';
-
-async function findGameRole(
-  db: EntityManager,
-  userId: string,
-  sessionId: string,
-): Promise<GroupRole | null> {
-  const membership = await db.findOneBy(GameMembershipEntity, { sessionId, userId });
-  return membership?.role ?? null;
-}
 
 async function findLedgerRole(
   db: EntityManager,
@@ -26,11 +18,12 @@ async function findLedgerRole(
 /** The route's `id` names a group or a friend game. */
 export const allowLedger = defineAccess((db, userId, { id }) => findLedgerRole(db, userId, id));
 
-/** The route's `userId` must have a charge in the ledger, or be a member. */
+/** The route's `userId` must have a charge or a pending receipt in the ledger, or be a member. */
 export const allowAdminOfBalance = requireChild(
   allowLedger('admin'),
   async (db, { id, userId }) =>
     (await db.existsBy(ChargeEntity, { ledgerId: id, userId })) ||
+    (await selectPendingReceipts(db, { ledgerId: id, userId }).getExists()) ||
     (await findLedgerRole(db, userId, id)) !== null,
 );
 

@@ -24,7 +24,7 @@ function getNoticeKind(dueFils: number): NoticeKind {
   return dueFils > 0 ? 'amountOwed' : 'refundDue';
 }
 
-/** Groups the billed people whose amount due is news to them, by that amount. */
+/** Groups the billed people whose amount due has changed, by that amount. */
 function groupByNewAmountDue(
   previous: LedgerState,
   charges: ChargeState[],

@@ -1,4 +1,5 @@
 import {
+  ACTIVE_SESSION_STATES,
   addMinutesTo,
   FINISH_AFTER_END_MIN,
   getDepartureCommands,
@@ -39,7 +40,7 @@ function selectActiveSessions(
   return db
     .createQueryBuilder<StoredSession>(SessionEntity, 'session')
     .innerJoinAndSelect('session.rules', 'rules')
-    .where({ groupId, start: MoreThan(startsAfter), state: In(['open', 'locked']) })
+    .where({ groupId, start: MoreThan(startsAfter), state: In(ACTIVE_SESSION_STATES) })
     .orderBy('session.id');
 }
 

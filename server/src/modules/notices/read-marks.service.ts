@@ -1,4 +1,4 @@
-import type { Page, ResponseOf, UnreadNotice } from '@arba/domain';
+import { ACTIVE_SESSION_STATES, type Page, type ResponseOf, type UnreadNotice } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import { In, IsNull, LessThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import { findSessionMemberIds } from '#modules/sessions/session-members';
@@ -64,7 +64,7 @@ export class ReadMarksService {
     criteria: FindOptionsWhere<NoticeEntity>,
   ): Promise<void> {
     const promotions = await work.db.find(NoticeEntity, {
-      where: { ...criteria, kind: 'promoted', session: { state: In(['open', 'locked']) } },
+      where: { ...criteria, kind: 'promoted', session: { state: In(ACTIVE_SESSION_STATES) } },
       relations: { session: true },
     });
     for (const session of promotions.flatMap((promotion) => promotion.session ?? [])) {

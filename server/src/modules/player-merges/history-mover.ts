@@ -8,7 +8,7 @@ import { SplitEntity } from '#modules/ledger/split.entity';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import type { PlayerMerge } from './player-merge';
 
-/** Where both have an outcome, one of them only brought a guest, and the other's outcome stands. */
+/** Where both have an outcome, one of them only brought a guest, and the other's outcome is kept. */
 const COPY_OUTCOMES_SQL = `
   INSERT INTO session_outcomes ("sessionId", "userId", "sessionStart", outcome)
   SELECT "sessionId", $2, "sessionStart", outcome FROM session_outcomes WHERE "userId" = $1

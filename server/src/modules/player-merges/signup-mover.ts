@@ -32,10 +32,10 @@ async function findOverlaps(
   const playerRecords = await findRecordedSessionIds(db, sessionIds, playerId);
   const accountRecords = await findRecordedSessionIds(db, sessionIds, accountId);
 
-  const clash = sessions.find(({ id }) => playerRecords.has(id) && accountRecords.has(id));
-  if (clash) {
+  const conflict = sessions.find(({ id }) => playerRecords.has(id) && accountRecords.has(id));
+  if (conflict) {
     const { displayName } = await db.findOneByOrFail(UserEntity, { id: playerId });
-    throw new ApiError('merge_clash', { name: displayName, startAt: clash.start });
+    throw new ApiError('merge_clash', { name: displayName, startAt: conflict.start });
   }
   return sessions.flatMap((session) => {
     const nameOnly = playerSignups.get(session.id);
@@ -53,8 +53,8 @@ async function closePositionGap(db: EntityManager, removed: SignupEntity): Promi
   const { sessionId, status, position } = removed;
   if (position === 0) return;
   const sameQueue = status === 'standby' ? status : Not('standby' as const);
-  const followers = { sessionId, status: sameQueue, position: MoreThan(position) };
-  await db.decrement(SignupEntity, followers, 'position', 1);
+  const laterSignups = { sessionId, status: sameQueue, position: MoreThan(position) };
+  await db.decrement(SignupEntity, laterSignups, 'position', 1);
 }
 
 /** Gives an account the places, guests and draw slots of a name-only player. */
@@ -76,7 +76,7 @@ export class SignupMover {
     await db.update(SignupEntity, { userId: playerId }, { userId: accountId });
     const guests = { sessionId: In(sessionIds), sponsorId: playerId };
     await db.update(SignupEntity, guests, { sponsorId: accountId });
-    // A session under way keeps its roll-call, or the merge could make the player a no-show.
+    // A running session keeps its roll-call, or the merge could make the player a no-show.
     const comingIds = sessions.filter((session) => !hasStarted(session, now)).map(({ id }) => id);
     const comingSignups = { sessionId: In(comingIds), userId: accountId };
     await db.update(SignupEntity, comingSignups, { needsRollCall: false });

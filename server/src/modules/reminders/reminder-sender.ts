@@ -1,4 +1,5 @@
 import {
+  ACTIVE_SESSION_STATES,
   DEFAULT_REMINDER_SETTINGS,
   REMINDER_OFFSET_HOURS,
   addMinutesTo,
@@ -54,7 +55,7 @@ export class ReminderSender {
     const sessions = await db.find(SessionEntity, {
       select: { id: true, groupId: true, start: true },
       where: {
-        state: In(['open', 'locked']),
+        state: In(ACTIVE_SESSION_STATES),
         start: Between(addMinutesTo(latestStart, -MAX_DELAY_MIN), latestStart),
       },
     });

@@ -17,7 +17,7 @@ const ROSTER_PEOPLE_SQL = `
 
 /**
  * Everyone whom a list for `session` may name: those on its list, in order, then the other members.
- * An account also goes by the names of the name-only records that it took over.
+ * An account also has the names of the name-only records merged into it.
  */
 export async function loadRosterPeople(
   db: EntityManager,

@@ -31,7 +31,7 @@ async function isCostFixedByClub(db: EntityManager, sessionId: string): Promise<
   return request !== null && isBooked(request) && request.priceFils !== null;
 }
 
-/** Keeps the sessions of a series in line with it. The caller has called `lockSeries`. */
+/** Keeps the sessions of a series consistent with it. The caller has called `lockSeries`. */
 @Injectable()
 export class OccurrencesService {
   constructor(
@@ -128,7 +128,7 @@ export class OccurrencesService {
       changes.durationMin ||
       changes.courts
     );
-    // A confirmed price differs from the plan without being an edit, and lapses with its booking.
+    // A confirmed price differs from the plan without being an edit, and ends with its booking.
     if (await isCostFixedByClub(db, sessionId)) {
       changes.courtCostFils = keepsBooking ? session.courtCostFils : plan.courtCostFils;
     }

@@ -18,7 +18,7 @@ export interface SessionChange {
 }
 
 /** Runs inside the command's transaction, under the session's lock. Throwing refuses the command. */
-export type SessionListener = (work: UnitOfWork, change: SessionChange) => Promise<void>;
+type SessionListener = (work: UnitOfWork, change: SessionChange) => Promise<void>;
 
 /** The only way to change a session or its signups: lock, let the domain decide, store, announce. */
 @Injectable()

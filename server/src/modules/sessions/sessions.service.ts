@@ -1,6 +1,7 @@
 import {
   checkSchedule,
   completeRules,
+  findSignup,
   getDefaultCutoff,
   isPastCutoff,
   type Instant,
@@ -29,9 +30,9 @@ import { getSessionJson, getSessionView } from './session-views';
 import { SessionEntity } from './session.entity';
 
 /** The context of a route under `/sessions/:id`. */
-export type SessionContext = CallerContext & { params: { id: string } };
+type SessionContext = CallerContext & { params: { id: string } };
 
-export type NewSession = ParsedInputOf<'createSession'>['body'] & { opensAt?: Instant | null };
+type NewSession = ParsedInputOf<'createSession'>['body'] & { opensAt?: Instant | null };
 
 async function resolveRules({ db }: UnitOfWork, input: NewSession): Promise<RulesEntity> {
   if (!input.groupId) return insertRules(db, completeRules(input.rules));
@@ -103,7 +104,7 @@ export class SessionsService {
   async joinSession(context: RequestContext<'joinSession'>): Promise<JsonText<Session> | ApiError> {
     const { userId, params, body } = context;
     const session = await this.commands.applyCommands(context, params.id, { type: 'join', userId });
-    const signup = session.signups.find((entry) => entry.userId === userId);
+    const signup = findSignup(session, userId);
     const isUnexpectedStandby = body.expect === 'confirmed' && signup?.status === 'standby';
     return isUnexpectedStandby
       ? new ApiError('session_full', { position: signup.position })
@@ -125,9 +126,7 @@ export class SessionsService {
   /** Throws 404 unless each of `userIds` has a signup in the route's session or is a member. */
   async requireKnownPlayers({ db, params }: SessionContext, userIds: string[]): Promise<void> {
     const session = await lockSession(db, params.id);
-    const unlistedIds = userIds.filter(
-      (id) => !session.signups.some((signup) => signup.userId === id),
-    );
+    const unlistedIds = userIds.filter((id) => !findSignup(session, id));
     if (unlistedIds.length === 0) return;
     const memberIds = await findSessionMemberIds(db, session);
     if (!unlistedIds.every((id) => memberIds.includes(id))) throw new ApiError('not_found');

@@ -28,7 +28,7 @@ interface TokenRow {
   isRenewalDue: boolean;
 }
 
-export interface Caller {
+interface Caller {
   userId: string;
   tokenId: string;
 }
@@ -57,7 +57,7 @@ export class TokenService {
     return token;
   }
 
-  async authenticate(token: unknown): Promise<Caller> {
+  async authenticateToken(token: unknown): Promise<Caller> {
     if (typeof token !== 'string') throw new ApiError('unauthenticated');
     const db = this.dataSource.manager;
     const now = this.clock.getNow();
@@ -72,7 +72,7 @@ export class TokenService {
   }
 
   authenticateRequest({ headers }: FastifyRequest): Promise<Caller> {
-    return this.authenticate(headers.authorization?.replace(/^bearer /i, ''));
+    return this.authenticateToken(headers.authorization?.replace(/^bearer /i, ''));
   }
 
   async revokeTokens(

@@ -20,7 +20,7 @@ const STORE_RESPONSE_SQL = markPrepared(
   'UPDATE idempotency_keys SET status = $3, body = $4 WHERE "userId" = $1 AND key = $2',
 );
 
-export interface CommandResponse {
+interface CommandResponse {
   status: number;
   body: object;
 }

@@ -33,7 +33,7 @@ export interface RequestContext<Name extends EndpointName>
 
 export type RoutedRequest = FastifyRequest & { handlerContext?: UnitOfWork };
 
-export interface RouteDefinition {
+interface RouteDefinition {
   endpoint: Endpoint;
   access: AccessRule;
 }

@@ -54,7 +54,7 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
     }
   }
 
-  async runAll(): Promise<void> {
+  async runSweeps(): Promise<void> {
     for (const sweep of this.sweeps) {
       await sweep.activeRun;
       await this.runSweep(sweep);

@@ -15,7 +15,7 @@ import { LOGGER, type Logger } from '#platform/logger';
 import { Settings } from '#platform/settings';
 import { LiveListener, sendLiveMessages, toChangeMessages, type LiveMessage } from './live-channel';
 
-/** Finds the ids of the groups or clubs whose changes `userId` may hear of. */
+/** Finds the ids of the groups or clubs whose changes `userId` may receive. */
 type RoomResolver = (db: EntityManager, userId: string) => Promise<string[]>;
 
 /** Tells connected clients what changed. A room is named by the id of a user, a group or a club. */
@@ -86,7 +86,7 @@ export class LiveUpdates implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   private async joinRooms(socket: Socket): Promise<void> {
-    const { userId } = await this.tokens.authenticate(socket.handshake.auth.token);
+    const { userId } = await this.tokens.authenticateToken(socket.handshake.auth.token);
     // The user's room comes first, so that reconnectUser reaches a socket that is still joining.
     await socket.join(userId);
     for (const resolveRooms of this.roomResolvers) {

@@ -12,7 +12,7 @@ function parseLineup(courts, resting = '') {
   };
 }
 
-function adjustTo(lineup, userIds, courts) {
+function adjustToPlayers(lineup, userIds, courts) {
   return adjustLineup(lineup, {
     players: [...userIds].map((userId) => ({ userId, level: 3 })),
     courts,
@@ -20,31 +20,35 @@ function adjustTo(lineup, userIds, courts) {
 }
 
 it('gives a replacement the slot of the player who left, ahead of a resting player', () => {
-  expect(adjustTo(parseLineup(['ab-cd'], 'e'), 'abdex', 1)).toEqual(parseLineup(['ab-xd'], 'e'));
+  expect(adjustToPlayers(parseLineup(['ab-cd'], 'e'), 'abdex', 1)).toEqual(
+    parseLineup(['ab-xd'], 'e'),
+  );
 });
 
 it('moves a resting player into a slot that nobody inherits', () => {
-  expect(adjustTo(parseLineup(['ab-cd'], 'e'), 'abce', 1)).toEqual(parseLineup(['ab-ce']));
+  expect(adjustToPlayers(parseLineup(['ab-cd'], 'e'), 'abce', 1)).toEqual(parseLineup(['ab-ce']));
 });
 
 it('leaves a slot vacant when nobody can fill it', () => {
-  expect(adjustTo(parseLineup(['ab-cd']), 'abd', 1)).toEqual(parseLineup(['ab-d']));
+  expect(adjustToPlayers(parseLineup(['ab-cd']), 'abd', 1)).toEqual(parseLineup(['ab-d']));
 });
 
 it('gives a vacant slot to the next player who joins', () => {
-  expect(adjustTo(parseLineup(['ab-d']), 'abdx', 1)).toEqual(parseLineup(['ab-dx']));
+  expect(adjustToPlayers(parseLineup(['ab-d']), 'abdx', 1)).toEqual(parseLineup(['ab-dx']));
 });
 
 it('rests a newcomer when every slot is taken', () => {
-  expect(adjustTo(parseLineup(['ab-cd']), 'abcdx', 2)).toEqual(parseLineup(['ab-cd'], 'x'));
+  expect(adjustToPlayers(parseLineup(['ab-cd']), 'abcdx', 2)).toEqual(parseLineup(['ab-cd'], 'x'));
 });
 
 it('fills an added court without changing the others', () => {
-  expect(adjustTo(parseLineup(['ab-cd'], 'e'), 'abcdefgh', 2)).toEqual(
+  expect(adjustToPlayers(parseLineup(['ab-cd'], 'e'), 'abcdefgh', 2)).toEqual(
     parseLineup(['ab-cd', 'eh-fg']),
   );
 });
 
 it('moves the players of a released court into the vacated slots', () => {
-  expect(adjustTo(parseLineup(['ae-bf', 'cg-dh']), 'abcd', 1)).toEqual(parseLineup(['ac-bd']));
+  expect(adjustToPlayers(parseLineup(['ae-bf', 'cg-dh']), 'abcd', 1)).toEqual(
+    parseLineup(['ac-bd']),
+  );
 });

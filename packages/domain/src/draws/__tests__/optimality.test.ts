@@ -23,7 +23,7 @@ function expandCounts(counts) {
 }
 
 /** A round 1 that ignores levels, as manual swaps can produce. */
-function seatInOrder(playerCount) {
+function createSequentialLineup(playerCount) {
   const courts = createRange(1, playerCount / 4).map((court) => {
     const userIds = createRange(4 * court - 4, 4 * court - 1).map(String);
     return { court, teamA: userIds.slice(0, 2), teamB: userIds.slice(2) };
@@ -50,7 +50,7 @@ describe('round 1', () => {
   ])('matches brute force on %s', (_, rosters) => {
     for (const levels of rosters) {
       const best = findBestScoreByBruteForce(levels);
-      // Where the snake seeding stands, its teams need not be the closest.
+      // Where the snake seeding is kept, its teams need not be the closest.
       const expected = getSnakeSpread(levels) === best.spread ? { spread: best.spread } : best;
 
       expect(scoreLineup(levels, drawRoster(levels)), `levels ${levels}`).toMatchObject(expected);
@@ -95,7 +95,7 @@ describe('round 2', () => {
   });
 
   it.each([8, 12])('matches brute force after an arbitrary round 1 of %i', (playerCount) => {
-    const previous = seatInOrder(playerCount);
+    const previous = createSequentialLineup(playerCount);
     for (const levels of sampleRosters(playerCount, 500, SEED)) {
       const score = scoreLineup(levels, drawRoster(levels, previous), previous);
 

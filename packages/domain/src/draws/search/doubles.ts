@@ -16,7 +16,7 @@ function seedBySnake(players: DrawPlayer[]): Matchup<DrawPlayer>[] {
   );
 }
 
-/** The snake seeding stands unless another draw has a smaller court spread. */
+/** The snake seeding is kept unless another draw has a smaller court spread. */
 export function drawFirstRound(players: DrawPlayer[]): Matchup<DrawPlayer>[] {
   const seeded = seedBySnake(players);
   const { spread, searches } = findLeastSpread(players.map((player) => player.level));

@@ -21,7 +21,7 @@ function createCharge(amountFils, entries = [], overrides = {}) {
 }
 
 describe('getChargeBalance', () => {
-  it('never returns a waiver when the amount falls', () => {
+  it('never returns a waiver when the amount decreases', () => {
     expect(getChargeBalance(createCharge(300, [createEntry('waiver', 500)]))).toEqual({
       status: 'waived',
       paidFils: 0,
@@ -37,7 +37,7 @@ describe('getChargeBalance', () => {
     });
   });
 
-  it('keeps a waiver and returns a later payment when the amount falls', () => {
+  it('keeps a waiver and returns a later payment when the amount decreases', () => {
     const entries = [createEntry('waiver', 500), createEntry('payment', 200)];
 
     expect(getChargeBalance(createCharge(500, entries))).toMatchObject({
@@ -46,7 +46,7 @@ describe('getChargeBalance', () => {
     });
   });
 
-  it('reduces a waiver that followed a payment when the amount falls', () => {
+  it('reduces a waiver that followed a payment when the amount decreases', () => {
     const entries = [createEntry('payment', 500), createEntry('waiver', 200)];
 
     expect(getChargeBalance(createCharge(600, entries))).toMatchObject({
@@ -82,7 +82,7 @@ it.each([
 );
 
 describe('summarizePayment', () => {
-  it('nets a paid fee that fell away against a new share', () => {
+  it('nets a paid fee that was removed against a new share', () => {
     const charges = [createCharge(0, [createEntry('payment', 5_000)]), createCharge(7_500)];
 
     expect(summarizePayment(sumCharges(charges))).toEqual({ status: 'owed', amountFils: 2_500 });

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../common';
-import { foldText } from './foldText';
+import { foldText } from '../../input/foldText';
 import {
   extractGuestCount,
   isGuestWord,
@@ -22,7 +22,7 @@ export interface WrittenName {
   hasStandbyNote?: boolean;
 }
 
-export interface ItemReading {
+interface ItemReading {
   names: WrittenName[];
   /** The parts of the text that name nobody who is coming. */
   skipped: string[];

@@ -1,7 +1,7 @@
 /* The words of sign-up lists, in English and Arabic. They are spelled as `toWords` returns them. */
 
 import type { RosterSection } from '../schemas';
-import { foldText } from './foldText';
+import { foldText } from '../../input/foldText';
 
 /** `out` also covers "maybe": an undecided person has not asked for a place, or to wait for one. */
 export type ListStatus = RosterSection | 'out';

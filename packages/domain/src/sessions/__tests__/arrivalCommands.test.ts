@@ -31,7 +31,7 @@ describe('a check-in', () => {
     });
   });
 
-  it('stands when a second one follows', () => {
+  it('is kept when a second one follows', () => {
     const first = applyCommands(createSession('a'), START, createCheckIn('a'));
 
     expect(applyCommands(first, getStartPlus(20), createCheckIn('a'))).toEqual(first);

@@ -7,7 +7,7 @@ import { NO_CHECK_IN, NO_OFFER, confirmSignup, ensureSignup } from './signupChan
 import type { HandlerResult, ListedPlayer, SessionCommandOf, SessionDraft } from './types';
 
 /** Records the addition of a player who is not yet on the list. */
-function enlistPlayer(draft: SessionDraft, player: ListedPlayer): SignupState {
+function recordAddition(draft: SessionDraft, player: ListedPlayer): SignupState {
   const signup = ensureSignup(draft, player.userId);
   if (isListed(signup)) return signup;
   signup.needsRollCall = player.needsRollCall;
@@ -60,7 +60,7 @@ export function replaceList(
     if (!keptIds.has(userId)) removePlayer(draft, { type: 'removePlayer', userId });
   }
 
-  const signups = queue.map((player) => enlistPlayer(draft, player));
+  const signups = queue.map((player) => recordAddition(draft, player));
   const standbySignups = signups.slice(placeCount);
   // Moving to standby would erase the no-show fee.
   if (standbySignups.some(({ status }) => status === 'noShow')) return { code: 'no_free_place' };

@@ -48,7 +48,7 @@ function releaseLateDrops({ session, events }: SessionDraft): void {
   }
 }
 
-/** After a move, a check-in stands only if it fits the new plan, and never counts as late. */
+/** After a move, a check-in is kept only if it fits the new plan, and never counts as late. */
 function revalidateCheckIns(session: SessionState, isSameClub: boolean): void {
   for (const signup of session.signups) {
     if (signup.checkInAt && isSameClub && isInCheckInWindow(session, signup.checkInAt)) {

@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../../input/normalize';
+import { normalizeDigits } from './normalize';
 
 /** Letters that people type for one another, and that decomposition does not unify. */
 const LETTER_FORMS: Record<string, string> = {
