@@ -1,8 +1,8 @@
 import { describeNotice, type NoticeKind } from '@arba/domain';
 import type { LiveConnection } from '@/core/connection';
 import type { PushGateway, PushMessage } from '@/core/pushGateway';
+import { createSerialQueue } from '@/core/serialQueue';
 import type { Services } from '@/core/services';
-import { createSerialQueue } from '@/infrastructure/serialQueue';
 
 const PUSHED_KINDS: NoticeKind[] = ['promoted', 'cancelled'];
 

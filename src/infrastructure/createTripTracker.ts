@@ -2,9 +2,9 @@ import { advanceTrip, type LocationFix, type TripEvent } from '@arba/domain';
 import { z } from 'zod';
 import type { KeyValueStorage } from '@/core/device';
 import type { NotificationScheduler } from '@/core/notifications';
+import { createSerialQueue } from '@/core/serialQueue';
 import type { Trip, TripPlan, TripTracker } from '@/core/tripTracker';
 import { createVersionedStorage } from '@/store/versionedStorage';
-import { createSerialQueue } from './serialQueue';
 
 const STORAGE_KEY = 'arba.trip';
 

@@ -9,7 +9,7 @@ import type {
   ScheduledNotification,
 } from '@/core/notifications';
 import type { PermissionState } from '@/core/permissions';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '@/core/serialQueue';
 
 /** iOS rounds a trigger down to the second, and throws if it is then no longer in the future. */
 const MIN_LEAD_MS = 2_000;

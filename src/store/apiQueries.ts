@@ -31,7 +31,7 @@ interface PagedQueryOptions<Response> extends SeededOptions<InfiniteData<Respons
   getNextPageParam: (page: Response) => Cursor;
 }
 
-export type PageOf<Name extends PagedEndpointName> = ResponseOf<Name> & Page<PageItemOf<Name>>;
+type PageOf<Name extends PagedEndpointName> = ResponseOf<Name> & Page<PageItemOf<Name>>;
 
 /** TanStack Query expects a failure to be thrown. */
 async function fetchResponse<Name extends EndpointName>(

@@ -3,7 +3,21 @@ import { createJoinedSession, createLockedSession } from '../support/sessionFact
 import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
 import { getVisibleField } from './sessionSteps';
 
-test('an admin adds a member and a name-only player, and removes a player', async ({
+const PLAYER_ROW = /^\w+ (Level|Name only)/;
+
+test('an admin adds a member', async ({ server, openApp }) => {
+  const { admin, path } = await createJoinedSession(server, { joinerCount: 1 });
+  const page = await openApp(admin, `${path}/players`);
+
+  await getButton(page, 'Add a player').click();
+  await getButton(page, 'Add Lina').click();
+  await expect(getVisibleText(page, 'Lina has a place')).toBeVisible();
+  await getButton(page, 'Close').click();
+
+  await expect(getButton(page, PLAYER_ROW)).toHaveText([/Omar/, /Lina/]);
+});
+
+test('an admin adds a name-only player from a search without a match', async ({
   server,
   openApp,
 }) => {
@@ -11,7 +25,6 @@ test('an admin adds a member and a name-only player, and removes a player', asyn
   const page = await openApp(admin, `${path}/players`);
 
   await getButton(page, 'Add a player').click();
-  await getButton(page, 'Add Lina').click();
   await getVisibleField(page, 'Search by name').fill('Hamad');
   await expect(getVisibleText(page, 'Nobody has that name')).toBeVisible();
   await expectAccessible(page);
@@ -19,14 +32,19 @@ test('an admin adds a member and a name-only player, and removes a player', asyn
   await getButton(page, 'Add player').click();
   await expect(getVisibleText(page, 'Hamad has a place')).toBeVisible();
   await getButton(page, 'Close').first().click();
+
+  await expect(getButton(page, PLAYER_ROW)).toHaveText([/Omar/, /Hamad/]);
+});
+
+test('an admin removes a player', async ({ server, openApp }) => {
+  const { admin, path } = await createJoinedSession(server, { joinerCount: 2 });
+  const page = await openApp(admin, `${path}/players`);
+
   await getButton(page, /^Omar/).click();
   await getButton(page, 'Remove from session').click();
   await getButton(page, 'Remove').click();
 
-  await expect(getButton(page, /^(Omar|Lina|Hamad) (Level|Name only)/)).toContainText([
-    'Lina',
-    'Hamad',
-  ]);
+  await expect(getButton(page, PLAYER_ROW)).toHaveText([/Sara/]);
 });
 
 test('an admin sees both times of a drop that was tapped before the cut-off', async ({
@@ -88,10 +106,7 @@ test('a roll-call names the coming no-shows and charges an entered late time', a
   ]);
 });
 
-test('after the finish an admin accepts a delayed check-in and corrects the cost', async ({
-  server,
-  openApp,
-}) => {
+test('after the finish an admin accepts a delayed check-in', async ({ server, openApp }) => {
   const { admin, players, session, params, path } = await createJoinedSession(server, {
     joinerCount: 2,
     startsInMin: -30,
@@ -104,7 +119,20 @@ test('after the finish an admin accepts a delayed check-in and corrects the cost
 
   await getButton(page, 'Review').click();
   await getButton(page, 'Accept').click();
+
   await expect(page.getByRole('checkbox', { name: 'Sara came' })).toBeChecked();
+});
+
+test('after the finish an admin corrects the cost', async ({ server, openApp }) => {
+  const { admin, players, session, params, path } = await createJoinedSession(server, {
+    joinerCount: 2,
+    startsInMin: -30,
+  });
+  for (const player of players.slice(0, 2))
+    await player.call('checkIn', { params, body: { tappedAt: session.start } });
+  await admin.call('finishSession', { params });
+  const page = await openApp(admin, `${path}/roll-call`);
+
   await getVisibleField(page, 'Court cost (AED)').fill('200');
   await getButton(page, 'Save and split again').click();
 

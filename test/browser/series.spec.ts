@@ -3,6 +3,14 @@ import { createSeries } from '../support/seriesFactories';
 import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
 import { getVisibleField } from './sessionSteps';
 
+/** Opens a series on Thursdays at 19:00 as its admin. */
+async function openSeries(server, openApp) {
+  const fixture = await createGroup(server, { playerCount: 0 });
+  const { series } = await createSeries(fixture, { opensDaysBefore: 5 });
+  const page = await openApp(fixture.admin, `/series/${series.id}`);
+  return { page, sessions: getButton(page, /^Thu \d+ Mar/) };
+}
+
 test('an admin starts a weekly series, and Home shows only the next unopened session', async ({
   server,
   openApp,
@@ -27,30 +35,39 @@ test('an admin starts a weekly series, and Home shows only the next unopened ses
   ]);
 });
 
-test('an admin skips one session, edits those that follow and ends the series', async ({
-  server,
-  openApp,
-}) => {
-  const fixture = await createGroup(server, { playerCount: 0 });
-  const { series } = await createSeries(fixture, { opensDaysBefore: 5 });
-  const page = await openApp(fixture.admin, `/series/${series.id}`);
-  const sessions = getButton(page, /^Thu \d+ Mar/);
+test('a skipped session can be restored', async ({ server, openApp }) => {
+  const { page, sessions } = await openSeries(server, openApp);
 
   await getButton(page, 'Change Thu 11 Mar, 19:00').click();
   await expectAccessible(page);
   await getButton(page, 'Skip this session').click();
   await getButton(page, 'Skip it').click();
-  await getButton(page, 'Change Thu 25 Mar, 19:00').click();
+  await expect(sessions.nth(1)).toContainText('18 Mar, 19:00');
+  await getButton(page, 'Bring back Thu 11 Mar, 19:00').click();
+
+  await expect(sessions.nth(1)).toContainText('11 Mar, 19:00');
+});
+
+test('an admin edits one session and all that follow', async ({ server, openApp }) => {
+  const { page, sessions } = await openSeries(server, openApp);
+
+  await getButton(page, 'Change Thu 18 Mar, 19:00').click();
   await getButton(page, 'Edit this and all that follow').click();
   await getVisibleField(page, 'Start (GST)').fill('20:30');
   await getButton(page, 'Save').click();
-  await expect(sessions).toContainText(['4 Mar, 19:00', '18 Mar, 19:00', '25 Mar, 20:30']);
 
-  await getButton(page, 'Bring back Thu 11 Mar, 19:00').click();
-  await expect(sessions.nth(1)).toContainText('11 Mar, 19:00');
+  await expect(sessions).toContainText(['11 Mar, 19:00', '18 Mar, 20:30', '25 Mar, 20:30']);
+});
+
+test('ending a series keeps only the session whose sign-up is open', async ({
+  server,
+  openApp,
+}) => {
+  const { page, sessions } = await openSeries(server, openApp);
 
   await getButton(page, 'End the series').click();
   await getButton(page, 'End it').click();
+
   await expect(getVisibleText(page, 'This series has ended.')).toBeVisible();
   await expect(sessions).toHaveCount(1);
 });

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
+import { createSerialQueue } from '@/core/serialQueue';
 import { callApi } from '@/store/callApi';
+import { subscribeToReconnection } from '@/store/connectionStatus';
 import type { Stores } from '@/store/createStores';
 import { selectLocale } from '@/store/locale';
 import { useStores } from '@/store/useStores';
@@ -25,19 +27,15 @@ export function useAccountAppearance(): void {
 
   useEffect(() => {
     // Saves run one after another, so that the last choice is the one that the account keeps.
-    let lastSave = Promise.resolve();
-    function queueSave(): void {
-      lastSave = lastSave.then(() => saveAppearance(stores));
-    }
+    const runInOrder = createSerialQueue();
+    const queueSave = (): void => void runInOrder(() => saveAppearance(stores));
 
     const subscriptions = [
       stores.auth.subscribe(({ user }, previous) => {
         if (user && user.id !== previous.user?.id) stores.preferences.setState({ look: user.look });
       }),
       stores.preferences.subscribe(queueSave),
-      stores.connection.subscribe((current, previous) => {
-        if (current.isOnline && !previous.isOnline) queueSave();
-      }),
+      subscribeToReconnection(stores, queueSave),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [stores]);

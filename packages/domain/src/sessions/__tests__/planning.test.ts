@@ -1,12 +1,24 @@
 import { describe, expect, it } from 'vitest';
+import { LIMITS } from '../../common';
+import { countNeededPlayers } from '../places';
 import {
+  countNeededCourts,
   countSurplusPlayers,
   getCourtChanges,
   getRepeatCutoffLeadMin,
   getRepeatStart,
   isShortAtCutoff,
 } from '../planning';
-import { BEFORE_CUTOFF, CUTOFF, END, START, createSession, getStartPlus } from './sessionFixtures';
+import { estimateProvisionalShareFils } from '../sessionSplit';
+import {
+  BEFORE_CUTOFF,
+  CUTOFF,
+  END,
+  START,
+  createSession,
+  createSessionWithOffer,
+  getStartPlus,
+} from './sessionFixtures';
 
 const WEEK_MIN = 7 * 24 * 60;
 
@@ -33,6 +45,25 @@ it('keeps the cost per court when a court is released', () => {
 
 it('counts the players that a released court would demote', () => {
   expect(countSurplusPlayers(createSession('abcdef', { courts: 2 }), 1)).toBe(2);
+});
+
+it.each([
+  [4, 1],
+  [5, 2],
+  [1_000, LIMITS.sessionCourts],
+])('gives %i players %i courts', (playerCount, expected) => {
+  expect(countNeededCourts(createSession(), playerCount)).toBe(expected);
+});
+
+it('needs a player for each free or offered place', () => {
+  expect(countNeededPlayers(createSessionWithOffer('abc'))).toBe(2);
+});
+
+it.each([
+  ['every place while nobody has joined', '', 7_500],
+  ['the players who have joined', 'abc', 10_000],
+])('divides the provisional cost among %s', (_, userIds, expectedFils) => {
+  expect(estimateProvisionalShareFils(createSession(userIds))).toBe(expectedFils);
 });
 
 describe('a repeat', () => {
