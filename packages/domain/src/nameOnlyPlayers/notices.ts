@@ -11,7 +11,7 @@ export const nameOnlyPlayerNotices = {
       },
       ar: {
         title: 'أبلغ %{actorName} بتأكيد المكان',
-        body: 'تأكّد مكان %{actorName} في جلسة %{startAt} في %{clubName}، ولن يصل إشعار بذلك لعدم وجود حساب.',
+        body: 'تأكّد المكان في جلسة %{startAt} في %{clubName}، ولن يصل إشعار بذلك لعدم وجود حساب.',
       },
     },
   },
