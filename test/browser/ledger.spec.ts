@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { toInstant } from '@arba/domain';
 import { parse as parseCsv } from 'csv-parse/sync';
+import { BOOKING_DATE, createBooking, createClubFixture } from '../support/clubFactories';
 import { createGroup, getInstantIn } from '../support/factories';
 import { createPlayedSession } from '../support/ledgerFactories';
 import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
@@ -28,6 +30,30 @@ test('an admin settles all that one player owes in two taps, and can undo it', a
 
   await getButton(page, 'Undo').click();
   await expect(getButton(page, /^Omar.*350\.00/)).toBeVisible();
+});
+
+test("an admin marks an excused player's desk payment as returned", async ({ server, openApp }) => {
+  const fixture = await createClubFixture(server, { playerCount: 2 });
+  const { admin, staff, group, players } = fixture;
+  const [omar, sara] = players;
+  const booking = await createBooking(server, fixture, { joiners: players, time: '19:00' });
+  await server.advanceTo(toInstant(BOOKING_DATE, '19:05'));
+  await staff.call('recordDeskReceipt', {
+    params: { id: booking.id, playerId: omar.id },
+    body: { amountFils: 15_000 },
+  });
+  const marks = [
+    { userId: omar.id, attendance: 'excused' },
+    { userId: sara.id, attendance: 'present' },
+  ];
+  await admin.call('finishSession', { params: { id: booking.sessionId }, body: { marks } });
+  const page = await openApp(admin, `/groups/${group.id}/ledger`);
+
+  await getButton(page, /^Omar/).click();
+  await getButton(page, 'Mark AED 150.00 as returned').click();
+
+  await expect(page.getByRole('status')).toContainText('AED 150.00 settled for Omar');
+  await expect(getButton(page, /^Omar/)).toHaveCount(0);
 });
 
 test('an admin filters the ledger and opens a session from it', async ({ server, openApp }) => {

@@ -11,6 +11,7 @@ const booking = {
 it.each([
   [' JOSE ', ['José']],
   ['احمد', ['أحمد']],
+  ['احـمد', ['أحمد']],
   ['patrol', ['José', 'أحمد']],
   ['nobody', []],
 ])('searches the desk list for %j', (search, expected) => {
