@@ -1,20 +1,17 @@
 import type { z } from 'zod';
 
 /** The kinds of data whose changes the server announces to connected clients. */
-const LIVE_TOPICS = [
-  'account',
-  'announcement',
-  'booking',
-  'club',
-  'draw',
-  'group',
-  'invite',
-  'ledger',
-  'notice',
-  'session',
-] as const;
-
-type LiveTopic = (typeof LIVE_TOPICS)[number];
+type LiveTopic =
+  | 'account'
+  | 'announcement'
+  | 'booking'
+  | 'club'
+  | 'draw'
+  | 'group'
+  | 'invite'
+  | 'ledger'
+  | 'notice'
+  | 'session';
 
 /** Says that something changed. It carries no data: the client reads again through the API. */
 export interface LiveChange {
