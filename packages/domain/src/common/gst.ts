@@ -26,12 +26,17 @@ export function formatGst(instant: Instant, pattern: string, locale: Locale = 'e
   return format(shifted, pattern, { locale: DATE_LOCALES[locale] });
 }
 
+/** GST's date and time in ISO form. Lists call this for every row, and it is far cheaper than `format`. */
+function toGstIsoText(instant: Instant): string {
+  return addMinutesTo(instant, GST_OFFSET_MIN);
+}
+
 export function toGstTime(instant: Instant): GstTime {
-  return formatGst(instant, 'HH:mm');
+  return toGstIsoText(instant).slice(11, 16);
 }
 
 export function toGstDate(instant: Instant): GstDate {
-  return formatGst(instant, 'yyyy-MM-dd');
+  return toGstIsoText(instant).slice(0, 10);
 }
 
 /** For example "Fri 8 Jan". */

@@ -62,6 +62,7 @@ export function CourtGrid({
       <TimeAxis day={day} scrollY={scrollY} />
       <ScrollView
         horizontal
+        style={styles.scroller}
         bounces={false}
         onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
       >
@@ -76,10 +77,18 @@ export function CourtGrid({
             onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
               useNativeDriver: Platform.OS !== 'web',
             })}
+            style={styles.scroller}
             contentContainerStyle={styles.day}
           >
             <GridSurface club={club} day={day} onPress={onPressFreeSlot} />
-            <GridTiles entries={entries} day={day} courtWidth={courtWidth} onPress={onPressEntry} />
+            {viewportWidth > 0 && (
+              <GridTiles
+                entries={entries}
+                day={day}
+                courtWidth={courtWidth}
+                onPress={onPressEntry}
+              />
+            )}
             <NowLine day={day} />
           </Animated.ScrollView>
         </View>
@@ -96,5 +105,7 @@ const useStyles = createStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  // Chromium scrolls an opaque scroller on the compositor, without painting its content again.
+  scroller: { backgroundColor: palette.card },
   day: { height: DAY_HEIGHT, overflow: 'hidden' },
 }));
