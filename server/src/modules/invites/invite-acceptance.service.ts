@@ -43,7 +43,7 @@ export class InviteAcceptanceService {
     return { groupId, sessionId, clubId };
   }
 
-  /** Lets the caller see the friend game; they take a place by joining it as any session. */
+  /** Lets the caller see the friend game; taking a place is a separate join. */
   private async joinGame(context: CallerContext, sessionId: string): Promise<void> {
     const { db, userId } = context;
     const session = await lockSession(db, sessionId);
