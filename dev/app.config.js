@@ -7,5 +7,4 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   ios: { supportsTablet: true },
   web: { output: 'single', favicon: '../assets/favicon.png' },
-  extra: { serverPort: process.env.ARBA_SERVER_PORT },
 };

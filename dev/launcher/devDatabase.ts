@@ -5,10 +5,10 @@ import { createApiClient } from '../support/apiClient';
 import { createDatabase, dropDatabase, hasDatabase, renameDatabase } from '../support/postgres';
 import { createDevSettings } from './devSettings';
 
-export const DEV_DATABASE_NAME = 'arba_dev';
+export const DEV_DATABASE_NAME = process.env.DEV_DATABASE_NAME ?? 'arba_dev';
 
 /** The seed fills this database first, so that an interrupted run leaves no half-seeded one. */
-const STAGING_DATABASE_NAME = 'arba_dev_staging';
+const STAGING_DATABASE_NAME = `${DEV_DATABASE_NAME}_staging`;
 
 /** Runs the seed against a temporary server whose clock it can set. */
 async function seedStagingDatabase(variables: Record<string, string>): Promise<void> {

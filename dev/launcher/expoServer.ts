@@ -15,7 +15,7 @@ export function startExpo(expoPort: number, serverPort: number): ChildProcess {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      ARBA_SERVER_PORT: String(serverPort),
+      EXPO_PUBLIC_SERVER_PORT: String(serverPort),
     },
   });
 }

@@ -5,4 +5,4 @@ import { Platform } from 'react-native';
 const hostname =
   Platform.OS === 'web' ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
 
-export const SERVER_ORIGIN = `http://${hostname}:${Constants.expoConfig?.extra?.serverPort}`;
+export const SERVER_ORIGIN = `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
