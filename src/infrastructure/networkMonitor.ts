@@ -5,7 +5,7 @@ export function createNetworkMonitor(apiBaseUrl: string): NetworkMonitor {
   // NetInfo probes a Google address by default, and configuring it later drops its listeners.
   NetInfo.configure({
     reachabilityUrl: `${apiBaseUrl}/health`,
-    reachabilityMethod: 'GET',
+    reachabilityMethod: 'HEAD',
     reachabilityTest: async (response) => response.status === 200,
     useNativeReachability: false,
   });
