@@ -65,8 +65,10 @@ test('a new release installs in the background and shows on the next load', asyn
 
 test('a failed download of the screens can be retried', async ({ openApp }) => {
   const page = await openApp(null, '/manifest.json');
-  await page.route('**/screenRegistry-*.js', (route) => route.abort(), { times: 1 });
+  await page.route('**/screenRegistry-*.js', (route) => route.abort());
   await page.goto('/');
+  await getButton(page, 'Try again').waitFor();
+  await page.unrouteAll();
 
   await getButton(page, 'Try again').click();
 

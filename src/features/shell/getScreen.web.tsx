@@ -7,12 +7,16 @@ import type * as screenRegistry from './screenRegistry';
 
 interface ChunkState {
   screens?: typeof screenRegistry;
+  isRequested?: boolean;
   hasFailed?: boolean;
 }
 
 const chunk = createStore<ChunkState>(() => ({}));
 
+/** Requests the chunk once for each page load, so a failure stays on screen until the user retries. */
 function loadChunk(): void {
+  if (chunk.getState().isRequested) return;
+  chunk.setState({ isRequested: true });
   import('./screenRegistry').then(
     (screens) => chunk.setState({ screens }),
     () => chunk.setState({ hasFailed: true }),
