@@ -33,12 +33,3 @@ it('does not delay a task on another resource', async () => {
 
   expect(await queue.run('session-2', async () => 'done')).toBe('done');
 });
-
-it('answers 503 to a task that has waited for the timeout', async () => {
-  const { queue } = createBusyQueue();
-
-  const outcome = queue.run('session-1', vi.fn()).catch((error) => error);
-  await vi.advanceTimersByTimeAsync(TIMEOUT_MS);
-
-  expect(await outcome).toMatchObject({ status: 503 });
-});

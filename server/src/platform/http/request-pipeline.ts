@@ -11,12 +11,17 @@ import { requireRole, type RoleResolver } from '#platform/access';
 import { TokenService } from '#platform/auth/token.service';
 import { CommandRunner } from '#platform/commands/command-runner';
 import { identifyCommand } from '#platform/commands/command-identity';
+import { TaskQueue } from '#platform/database/task-queue';
 import { Transactions } from '#platform/database/transactions';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
+import { Settings } from '#platform/settings';
 import { ApiError } from './api-error';
 import { JsonText } from './json-text';
 import { parseInput } from './parse-input';
 import { RouteMetadata, type RoutedRequest } from './route';
+
+/** Reads leave these pooled connections free, so that a write never waits behind their backlog. */
+const RESERVED_CONNECTION_COUNT = 2;
 
 function toPayload(reply: FastifyReply, body: unknown): unknown {
   if (!(body instanceof JsonText)) return body;
@@ -27,12 +32,18 @@ function toPayload(reply: FastifyReply, body: unknown): unknown {
 /** The one path of every API request: sign-in check, validation, command runner, access, handler. */
 @Injectable()
 export class RequestPipeline implements NestInterceptor {
+  private readonly readQueue: TaskQueue;
+
   constructor(
     private readonly reflector: Reflector,
     private readonly tokens: TokenService,
     private readonly transactions: Transactions,
     private readonly commandRunner: CommandRunner,
-  ) {}
+    { databasePoolSize, databaseTimeoutMs }: Settings,
+  ) {
+    const readConcurrency = Math.max(1, databasePoolSize - RESERVED_CONNECTION_COUNT);
+    this.readQueue = new TaskQueue(readConcurrency, databaseTimeoutMs);
+  }
 
   intercept(execution: ExecutionContext, next: CallHandler): Observable<unknown> {
     const reply = execution.switchToHttp().getResponse<FastifyReply>();
@@ -71,7 +82,9 @@ export class RequestPipeline implements NestInterceptor {
     };
 
     if (endpoint.method === 'GET') {
-      return authorizeAndHandle(this.transactions.createAutocommitWork(caller.userId));
+      return this.readQueue.run(() =>
+        authorizeAndHandle(this.transactions.createAutocommitWork(caller.userId)),
+      );
     }
     const identity = identifyCommand(caller.userId, request, input);
     const resourceId = input.params?.id?.toString();
