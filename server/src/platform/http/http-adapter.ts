@@ -50,6 +50,8 @@ export function createHttpAdapter(
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,
+    // Arba uses Fastify's hooks and no Express-style middleware.
+    skipMiddie: true,
   });
   const fastify = adapter.getInstance();
 
