@@ -27,7 +27,7 @@ async function setUpReceipt() {
     removeReceipt: () => transactions.run(null, (work) => desk.removeReceipt(work, key)),
     async readDueFils() {
       const amounts = await transactions.run(null, ({ db }) =>
-        desk.loadDeskAmounts(db, [session.id]),
+        desk.loadDeskAmounts(db, session.id),
       );
       return players.map(({ id }) => amounts.find(({ playerId }) => playerId === id)?.dueFils);
     },

@@ -3,15 +3,22 @@ import { splitCost, type CostSplit, type SplitPlayer } from '../split/splitCost'
 import { getCapacity, getPlaceHolders } from './places';
 import type { SessionState, SignupState } from './schemas';
 
+type SplitSignup = Pick<SignupState, 'userId' | 'status' | 'isReplaced' | 'checkInAt'>;
+
+/** The part of a session that decides its split. */
+export interface SplitSession extends Pick<SessionState, 'start' | 'courtCostFils' | 'rules'> {
+  signups: SplitSignup[];
+}
+
 /** Whether the player pays the no-show fee, counting an open offer as untaken. */
 export function paysNoShowFee(
-  { rules }: SessionState,
-  { status, isReplaced }: SignupState,
+  { rules }: SplitSession,
+  { status, isReplaced }: SplitSignup,
 ): boolean {
   return status === 'noShow' || status === 'offered' || (isReplaced && !rules.offerWaivesFee);
 }
 
-function toSplitPlayers(session: SessionState, signup: SignupState): SplitPlayer[] {
+function toSplitPlayers(session: SplitSession, signup: SplitSignup): SplitPlayer[] {
   const { userId, status } = signup;
   if (status === 'confirmed') {
     const arrivedAt: Instant = signup.checkInAt ?? session.start;
@@ -24,7 +31,7 @@ function toSplitPlayers(session: SessionState, signup: SignupState): SplitPlayer
  * Splits the session's cost. Before the finish the result is provisional: it assumes that players
  * yet to check in arrive on time and that open offers stay untaken.
  */
-export function splitSessionCost(session: SessionState): CostSplit {
+export function splitSessionCost(session: SplitSession): CostSplit {
   return splitCost({
     costFils: session.courtCostFils,
     rules: session.rules,

@@ -14,31 +14,37 @@ import {
   type DeskPlayer,
 } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
-import { In, LessThan, Not } from 'typeorm';
+import { LessThan } from 'typeorm';
 import type { CourtRequestEntity } from '#modules/bookings/court-request.entity';
 import { lockRequest, selectRequestsEndingAfter } from '#modules/bookings/request-queries';
-import { DeskReceiptsService, type DeskAmount } from '#modules/ledger/desk-receipts.service';
+import { DeskReceiptsService } from '#modules/ledger/desk-receipts.service';
+import {
+  getDeskAmounts,
+  loadDeskSessions,
+  type DeskSession,
+  type DeskSignup,
+} from '#modules/ledger/desk-sessions';
 import { SessionCommandsService } from '#modules/sessions/session-commands.service';
-import { SignupEntity } from '#modules/sessions/signup.entity';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import type { RequestContext } from '#platform/http/route';
 import { LiveUpdates } from '#platform/live/live-updates';
 
-function getArrival({ checkInAt, status }: SignupEntity): DeskPlayer['arrival'] {
+function getArrival({ checkInAt, status }: DeskSignup): DeskPlayer['arrival'] {
   if (status !== 'confirmed') return 'absent';
   return checkInAt ? 'arrived' : 'expected';
 }
 
 /** Lists those who are coming, and anyone else who has something to pay. */
-function toDeskPlayers(signups: SignupEntity[], amounts: DeskAmount[]): DeskPlayer[] {
-  return signups
+function toDeskPlayers(session: DeskSession): DeskPlayer[] {
+  const amounts = getDeskAmounts(session);
+  return session.signups
     .flatMap((signup) => {
       const amount = amounts.find(({ playerId }) => playerId === signup.userId);
       if (signup.status !== 'confirmed' && !amount) return [];
       return {
         id: signup.userId,
-        displayName: signup.user.displayName,
+        displayName: signup.displayName,
         arrival: getArrival(signup),
         checkInAt: signup.checkInAt,
         dueFils: amount?.dueFils ?? 0,
@@ -48,21 +54,15 @@ function toDeskPlayers(signups: SignupEntity[], amounts: DeskAmount[]): DeskPlay
     .sort((left, right) => left.displayName.localeCompare(right.displayName, 'en'));
 }
 
-function toDeskBooking(
-  request: CourtRequestEntity,
-  daySignups: SignupEntity[],
-  dayAmounts: DeskAmount[],
-): DeskBooking {
-  const { id, sessionId, partyName, start, durationMin, courtNumbers } = request;
+function toDeskBooking(request: CourtRequestEntity, session: DeskSession): DeskBooking {
+  const { id, partyName, start, durationMin, courtNumbers } = request;
   const booking = { id, partyName, start, durationMin, courtNumbers };
-  const signups = daySignups.filter((signup) => signup.sessionId === sessionId);
-  const amounts = dayAmounts.filter((amount) => amount.sessionId === sessionId);
-  const players = toDeskPlayers(signups, amounts);
+  const players = toDeskPlayers(session);
   if (isCancelledBooking(request)) {
     const paidPlayers = players.filter((player) => player.receiptFils !== null);
     return { ...booking, status: 'cancelled', players: paidPlayers };
   }
-  const status = signups.some(({ session }) => isFinished(session)) ? 'final' : 'provisional';
+  const status = isFinished(session) ? 'final' : 'provisional';
   return { ...booking, status, players };
 }
 
@@ -98,14 +98,13 @@ export class DeskService {
       .orderBy({ 'request.start': 'ASC', 'request.courtNumbers': 'ASC' })
       .getMany();
     const sessionIds = requests.map((request) => request.sessionId);
-    const signups = await db.find(SignupEntity, {
-      where: { sessionId: In(sessionIds), status: Not('standby') },
-      relations: { user: true, session: true },
-      order: { userId: 'ASC' },
-    });
-    const amounts = await this.receipts.loadDeskAmounts(db, sessionIds);
+    const sessions = await loadDeskSessions(db, sessionIds);
+    const sessionsById = new Map(sessions.map((session) => [session.id, session]));
     const bookings = requests
-      .map((request) => toDeskBooking(request, signups, amounts))
+      .flatMap((request) => {
+        const session = sessionsById.get(request.sessionId);
+        return session ? toDeskBooking(request, session) : [];
+      })
       .filter(({ status, players }) => status !== 'cancelled' || players.length > 0);
     return summarizeDeskDay(bookings, query.date);
   }

@@ -1,68 +1,15 @@
-import {
-  getBilledUserId,
-  getChargeBalance,
-  isActive,
-  splitSessionCost,
-  sumBy,
-  type DeskReceipt,
-  type LedgerState,
-  type SessionState,
-} from '@arba/domain';
+import { getBilledUserId, type DeskReceipt } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
-import { In, IsNull, Not, type EntityManager } from 'typeorm';
+import { In, type EntityManager } from 'typeorm';
 import { recordAudit, type NewAuditEntry } from '#modules/audit/record-audit';
 import { lockSession, type StoredSession } from '#modules/sessions/session-storage';
-import { SessionEntity } from '#modules/sessions/session.entity';
-import { SignupEntity } from '#modules/sessions/signup.entity';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
-import { ChargeStore, loadLedgerState } from './charge-store';
+import { ChargeStore } from './charge-store';
 import { DeskReceiptEntity } from './desk-receipt.entity';
-import { SplitEntity } from './split.entity';
+import { getDeskAmounts, loadDeskSessions, type DeskAmount } from './desk-sessions';
 
 type ReceiptKey = Pick<DeskReceipt, 'sessionId' | 'playerId'>;
-
-export interface DeskAmount extends ReceiptKey {
-  /** Still to collect after the receipt; negative if too much was paid. Provisional until the finish. */
-  dueFils: number;
-  /** Null while the player is not ticked as paid. */
-  receiptFils: number | null;
-}
-
-/** What each player has outstanding; before the finish, by the provisional split. */
-function listOutstanding(
-  session: SessionState,
-  { charges }: LedgerState,
-): { playerId: string; amountFils: number }[] {
-  if (isActive(session)) {
-    const provisional = splitSessionCost(session).charges;
-    return provisional.map(({ userId, amountFils }) => ({ playerId: userId, amountFils }));
-  }
-  return charges.map((charge) => ({
-    playerId: charge.playerId,
-    amountFils: getChargeBalance(charge).outstandingFils,
-  }));
-}
-
-function toDeskAmounts(
-  session: SessionState & { id: string },
-  ledger: LedgerState,
-  isPaidByMember: boolean,
-): DeskAmount[] {
-  const outstanding = listOutstanding(session, ledger);
-  const playerIds = new Set([...outstanding, ...ledger.receipts].map(({ playerId }) => playerId));
-  return [...playerIds].map((playerId) => {
-    const receipt = ledger.receipts.find((candidate) => candidate.playerId === playerId);
-    const lines = outstanding.filter((line) => line.playerId === playerId);
-    const dueFils = sumBy(lines, (line) => line.amountFils) - (receipt?.pendingFils ?? 0);
-    return {
-      sessionId: session.id,
-      playerId,
-      dueFils: isPaidByMember ? 0 : dueFils,
-      receiptFils: receipt?.amountFils ?? null,
-    };
-  });
-}
 
 function getAuditScope(
   { id, groupId }: StoredSession,
@@ -76,25 +23,8 @@ function getAuditScope(
 export class DeskReceiptsService {
   constructor(private readonly store: ChargeStore) {}
 
-  /** Uses five queries for any number of sessions. A player with no entry has nothing due. */
-  async loadDeskAmounts(db: EntityManager, sessionIds: string[]): Promise<DeskAmount[]> {
-    const sessionId = In(sessionIds);
-    const sessions = await db.find(SessionEntity, {
-      where: { id: sessionId },
-      relations: { rules: true },
-    });
-    const signups = await db.findBy(SignupEntity, { sessionId });
-    const paidSplits = await db.findBy(SplitEntity, { sessionId, payeeId: Not(IsNull()) });
-    const { charges, receipts } = await loadLedgerState(db, sessionIds);
-
-    return sessions.flatMap((session) => {
-      const isInSession = (row: { sessionId: string }): boolean => row.sessionId === session.id;
-      return toDeskAmounts(
-        { ...session, signups: signups.filter(isInSession) },
-        { charges: charges.filter(isInSession), receipts: receipts.filter(isInSession) },
-        paidSplits.some(isInSession),
-      );
-    });
+  async loadDeskAmounts(db: EntityManager, sessionId: string): Promise<DeskAmount[]> {
+    return (await loadDeskSessions(db, [sessionId])).flatMap(getDeskAmounts);
   }
 
   /** `amountFils` is the amount that the desk was shown. Ticking a ticked player changes nothing. */
@@ -103,7 +33,7 @@ export class DeskReceiptsService {
     { sessionId, playerId, amountFils }: ReceiptKey & { amountFils: number },
   ): Promise<void> {
     const session = await lockSession(work.db, sessionId);
-    const amounts = await this.loadDeskAmounts(work.db, [sessionId]);
+    const amounts = await this.loadDeskAmounts(work.db, sessionId);
     const amount = amounts.find((candidate) => candidate.playerId === playerId);
     if (amount?.receiptFils) return;
     if (!amount || amount.dueFils <= 0 || amountFils <= 0) throw new ApiError('nothing_owed');
