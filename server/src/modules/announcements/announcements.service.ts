@@ -1,8 +1,8 @@
 import { isListed, type Announcement, type Page } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
-import { findGroupMemberIds } from '#modules/groups/member-ids';
 import { NoticesService, type NewNotice } from '#modules/notices/notices.service';
+import type { Recipients } from '#modules/notices/recipients';
 import { findSessionRoomIds } from '#modules/sessions/session-members';
 import { loadSession } from '#modules/sessions/session-storage';
 import { toPerson } from '#modules/users/user-views';
@@ -23,22 +23,29 @@ export type CreateAnnouncementContext = RequestContext<'createGroupAnnouncement'
 export type ListAnnouncementsContext = RequestContext<'listGroupAnnouncements'>;
 
 interface Audience {
-  userIds: string[];
+  recipients: Recipients;
   roomIds: string[];
   notice: NewNotice;
 }
 
-async function findAudience(db: EntityManager, scope: AnnouncementScope): Promise<Audience> {
+async function findAudience(
+  db: EntityManager,
+  scope: AnnouncementScope,
+  authorId: string,
+): Promise<Audience> {
   if ('groupId' in scope) {
     return {
-      userIds: await findGroupMemberIds(db, scope.groupId),
+      recipients: { groupId: scope.groupId, excludedIds: [authorId] },
       roomIds: [scope.groupId],
       notice: { kind: 'groupAnnouncement', ...scope },
     };
   }
   const session = await loadSession(db, scope.sessionId);
   return {
-    userIds: session.signups.filter(isListed).map((signup) => signup.sponsorId ?? signup.userId),
+    recipients: session.signups
+      .filter(isListed)
+      .map((signup) => signup.sponsorId ?? signup.userId)
+      .filter((userId) => userId !== authorId),
     roomIds: await findSessionRoomIds(db, session),
     notice: { kind: 'sessionAnnouncement', ...scope, groupId: session.groupId },
   };
@@ -81,12 +88,12 @@ export class AnnouncementsService {
       createdAt: now,
     });
 
-    const { userIds, roomIds, notice } = await findAudience(db, scope);
-    await this.notices.sendNotice(
-      context,
-      userIds.filter((userId) => userId !== authorId),
-      { ...notice, actorId: authorId, params: { excerpt: toExcerpt(body.text) } },
-    );
+    const { recipients, roomIds, notice } = await findAudience(db, scope, authorId);
+    await this.notices.sendNotice(context, recipients, {
+      ...notice,
+      actorId: authorId,
+      params: { excerpt: toExcerpt(body.text) },
+    });
     this.live.publish(context, roomIds, { topic: 'announcement', ids: [params.id] });
     return toAnnouncement(await selectAnnouncements(db).where({ id }).getOneOrFail());
   }

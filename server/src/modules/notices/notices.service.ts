@@ -9,6 +9,7 @@ import { LiveUpdates } from '#platform/live/live-updates';
 import { NoticeMailer } from './notice-mailer';
 import { selectNotices, toNotice } from './notice-views';
 import type { NoticeEntity } from './notice.entity';
+import { findRecipientIds, getMaxRecipientCount, type Recipients } from './recipients';
 
 export type NewNotice = Pick<NoticeEntity, 'kind'> &
   Partial<Pick<NoticeEntity, 'sessionId' | 'groupId' | 'actorId' | 'params'>>;
@@ -22,7 +23,7 @@ const INSERT_NOTICES_SQL = `
   RETURNING id, "userId"`;
 
 interface Delivery {
-  userIds: string[];
+  recipients: Recipients;
   notice: NewNotice;
 }
 
@@ -43,15 +44,17 @@ export class NoticesService {
     );
   }
 
-  /** Puts `notice` in the Inbox of each of `userIds` who has an account, and e-mails an urgent one. */
-  async sendNotice(work: UnitOfWork, userIds: string[], notice: NewNotice): Promise<void> {
-    if (userIds.length === 0) return;
-    const delivery = { userIds, notice };
-    if (userIds.length > MAX_INLINE_RECIPIENTS) await this.enqueueDeliveries(work, [delivery]);
+  /** Puts `notice` in the Inbox of each recipient who has an account, and e-mails an urgent one. */
+  async sendNotice(work: UnitOfWork, recipients: Recipients, notice: NewNotice): Promise<void> {
+    const recipientCount = await getMaxRecipientCount(work.db, recipients);
+    if (recipientCount === 0) return;
+    const delivery = { recipients, notice };
+    if (recipientCount > MAX_INLINE_RECIPIENTS) await this.enqueueDeliveries(work, [delivery]);
     else await this.deliverNotice(work, delivery);
   }
 
-  private async deliverNotice(work: UnitOfWork, { userIds, notice }: Delivery): Promise<void> {
+  private async deliverNotice(work: UnitOfWork, { recipients, notice }: Delivery): Promise<void> {
+    const userIds = await findRecipientIds(work.db, recipients);
     const { kind, sessionId, groupId, actorId, params = {} } = notice;
     const values = [userIds, kind, sessionId, groupId, actorId, params, work.now];
     const rows: Pick<NoticeEntity, 'id' | 'userId'>[] = await work.db.query(

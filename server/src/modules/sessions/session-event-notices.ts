@@ -12,11 +12,12 @@ import {
   type SignupState,
 } from '@arba/domain';
 import type { NewNotice } from '#modules/notices/notices.service';
+import type { Recipients } from '#modules/notices/recipients';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { findSessionMemberIds } from './session-members';
 import type { StoredSession } from './session-storage';
 
-export type AddressedNotice = NewNotice & { userIds: string[] };
+export type AddressedNotice = NewNotice & { recipients: Recipients };
 
 /** The notice that a sponsor gets when the event is about their guest. */
 const GUEST_NOTICE_KINDS = {
@@ -35,8 +36,8 @@ function describePlaceChange(
 ): AddressedNotice {
   const sponsorId = findSignup(session, userId)?.sponsorId;
   return sponsorId
-    ? { kind: GUEST_NOTICE_KINDS[type], userIds: [sponsorId], actorId: userId }
-    : { kind: type, userIds: [userId] };
+    ? { kind: GUEST_NOTICE_KINDS[type], recipients: [sponsorId], actorId: userId }
+    : { kind: type, recipients: [userId] };
 }
 
 /** A guest has no account, so their sponsor gets their notices. */
@@ -44,13 +45,23 @@ function getContactIds(signups: SignupState[]): string[] {
   return signups.map((signup) => signup.sponsorId ?? signup.userId);
 }
 
-async function findMemberIdsExcept(
+async function findMembersExcept(
   { db }: UnitOfWork,
   session: StoredSession,
+  excludedIds: string[],
+): Promise<Recipients> {
+  if (session.groupId) return { groupId: session.groupId, excludedIds };
+  return (await findSessionMemberIds(db, session)).filter((id) => !excludedIds.includes(id));
+}
+
+/** An offer to every member except the actor and the players of `excluded`. */
+async function describeGroupOffer(
+  work: UnitOfWork,
+  session: StoredSession,
   excluded: SignupState[],
-): Promise<string[]> {
-  const excludedIds = new Set(excluded.map((signup) => signup.userId));
-  return (await findSessionMemberIds(db, session)).filter((userId) => !excludedIds.has(userId));
+): Promise<AddressedNotice> {
+  const excludedIds = excluded.map((signup) => signup.userId).concat(work.actorId ?? []);
+  return { kind: 'offered', recipients: await findMembersExcept(work, session, excludedIds) };
 }
 
 /** A name-only player gets no notices, so the admins are asked to pass the promotion on. */
@@ -63,8 +74,8 @@ async function describePromotion(
   if (!signup || isReachable(signup))
     return describePlaceChange(session, { type: 'promoted', userId });
   const adminIds = await findSessionMemberIds(db, session, 'admin');
-  const userIds = adminIds.filter((adminId) => adminId !== actorId);
-  return { kind: 'nameOnlyPromoted', userIds, actorId: userId };
+  const recipients = adminIds.filter((adminId) => adminId !== actorId);
+  return { kind: 'nameOnlyPromoted', recipients, actorId: userId };
 }
 
 async function describeShortSession(
@@ -74,7 +85,7 @@ async function describeShortSession(
   if (!isShortAtCutoff(session, now)) return null;
   return {
     kind: 'shortAtCutoff',
-    userIds: await findSessionMemberIds(db, session, 'admin'),
+    recipients: await findSessionMemberIds(db, session, 'admin'),
     params: {
       playerCount: getPlaceHolders(session).length,
       capacity: getCapacity(session),
@@ -105,41 +116,38 @@ export async function describeSessionEvent(
       return { actorId: event.takerId, ...describePlaceChange(session, event) };
     case 'dropReceivedLate':
     case 'checkInRefused':
-      return { kind: event.type, userIds: [event.userId] };
+      return { kind: event.type, recipients: [event.userId] };
     case 'moved':
     case 'cancelled':
-      return { kind: event.type, userIds: excludeActor(getContactIds(listed)) };
+      return { kind: event.type, recipients: excludeActor(getContactIds(listed)) };
     case 'runningLate':
       return {
         kind: event.type,
-        userIds: excludeActor(getContactIds(getPlaceHolders(session))),
+        recipients: excludeActor(getContactIds(getPlaceHolders(session))),
         actorId: event.userId,
       };
     case 'placeFreed':
-      return { kind: event.type, userIds: getContactIds(getStandbyQueue(session)) };
-    case 'offered': {
-      const userIds =
-        event.audience === 'standby'
-          ? getContactIds(getStandbyQueue(session))
-          : await findMemberIdsExcept(work, session, getPlaceHolders(session));
-      return { kind: 'offered', userIds: excludeActor(userIds) };
-    }
+      return { kind: event.type, recipients: getContactIds(getStandbyQueue(session)) };
+    case 'offered':
+      return event.audience === 'standby'
+        ? { kind: 'offered', recipients: excludeActor(getContactIds(getStandbyQueue(session))) }
+        : describeGroupOffer(work, session, getPlaceHolders(session));
     case 'offerWidened':
-      return {
-        kind: 'offered',
-        userIds: excludeActor(await findMemberIdsExcept(work, session, listed)),
-      };
+      return describeGroupOffer(work, session, listed);
     case 'opened':
       if (hasEnded(session, work.now)) return null;
-      return { kind: 'signupOpened', userIds: await findSessionMemberIds(work.db, session) };
+      return { kind: 'signupOpened', recipients: await findMembersExcept(work, session, []) };
     case 'locked':
       return describeShortSession(work, session);
     case 'rollCallDue':
-      return { kind: event.type, userIds: await findSessionMemberIds(work.db, session, 'admin') };
+      return {
+        kind: event.type,
+        recipients: await findSessionMemberIds(work.db, session, 'admin'),
+      };
     case 'checkInClaimed':
       return {
         kind: event.type,
-        userIds: await findSessionMemberIds(work.db, session, 'admin'),
+        recipients: await findSessionMemberIds(work.db, session, 'admin'),
         actorId: event.userId,
       };
     default:

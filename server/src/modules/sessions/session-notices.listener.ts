@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { NoticesService } from '#modules/notices/notices.service';
+import { mergeRecipients } from '#modules/notices/recipients';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { SessionCommandsService, type SessionChange } from './session-commands.service';
 import { describeSessionEvent, type AddressedNotice } from './session-event-notices';
@@ -7,9 +8,10 @@ import { describeSessionEvent, type AddressedNotice } from './session-event-noti
 /** Joins the recipients of equal notices, so that adding a whole list takes one insert. */
 function mergeEqualNotices(addressedNotices: AddressedNotice[]): AddressedNotice[] {
   const merged = new Map<string, AddressedNotice>();
-  for (const { userIds, ...notice } of addressedNotices) {
+  for (const { recipients, ...notice } of addressedNotices) {
     const key = JSON.stringify(notice);
-    merged.set(key, { ...notice, userIds: [...(merged.get(key)?.userIds ?? []), ...userIds] });
+    const earlier = merged.get(key)?.recipients ?? [];
+    merged.set(key, { ...notice, recipients: mergeRecipients(earlier, recipients) });
   }
   return [...merged.values()];
 }
@@ -30,8 +32,8 @@ export class SessionNoticesListener {
       const addressed = await describeSessionEvent(work, after, event);
       if (addressed) addressedNotices.push(addressed);
     }
-    for (const { userIds, ...notice } of mergeEqualNotices(addressedNotices)) {
-      await this.notices.sendNotice(work, userIds, {
+    for (const { recipients, ...notice } of mergeEqualNotices(addressedNotices)) {
+      await this.notices.sendNotice(work, recipients, {
         ...notice,
         sessionId: after.id,
         groupId: after.groupId,

@@ -24,7 +24,7 @@ import type { JsonText } from '#platform/http/json-text';
 import type { CallerContext, RequestContext } from '#platform/http/route';
 import { GameMembershipEntity } from './game-membership.entity';
 import { SessionCommandsService } from './session-commands.service';
-import { findSessionMemberIds } from './session-members';
+import { filterSessionMemberIds } from './session-members';
 import { lockSession, toSessionColumns } from './session-storage';
 import { getSessionJson, getSessionView } from './session-views';
 import { SessionEntity } from './session.entity';
@@ -128,7 +128,7 @@ export class SessionsService {
     const session = await lockSession(db, params.id);
     const unlistedIds = userIds.filter((id) => !findSignup(session, id));
     if (unlistedIds.length === 0) return;
-    const memberIds = await findSessionMemberIds(db, session);
+    const memberIds = await filterSessionMemberIds(db, session, unlistedIds);
     if (!unlistedIds.every((id) => memberIds.includes(id))) throw new ApiError('not_found');
   }
 }
