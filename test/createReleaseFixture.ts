@@ -19,6 +19,7 @@ const DUMP_OPTIONS = [
   '--no-owner',
   '--no-privileges',
   '--no-comments',
+  '--no-toast-compression',
   // The stored responses would make up most of the file.
   '--exclude-table-data=idempotency_keys',
 ];

@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   addDaysTo,
   formatGst,
   formatGstDay,
@@ -63,6 +64,10 @@ export function formatWeekday({ locale }: Translator, weekday: number): string {
 
 export function formatPersonName({ t }: Translator, person: Pick<Person, 'displayName'>): string {
   return person.displayName || t('common.unnamedPerson');
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > LIMITS.badgeCount ? `${LIMITS.badgeCount}+` : String(count);
 }
 
 /** Joins the truthy `details` into one line. */

@@ -161,3 +161,14 @@ describe('a fully booked 24-court day', async () => {
     },
   );
 });
+
+it('lists each group that has asked the club for courts, once', async () => {
+  const fixture = await createClubFixture(server);
+  await addClubGroup(server, fixture, 'Night Owls');
+  await createRequest(server, fixture);
+  await createRequest(server, fixture, { time: '21:00' });
+
+  const { items } = await fixture.staff.call('listClubGroups', { params: { id: fixture.club.id } });
+
+  expect(items).toEqual([{ id: fixture.group.id, name: 'Dawn Patrol' }]);
+});

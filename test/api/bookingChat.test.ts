@@ -63,6 +63,22 @@ it("counts other people's messages after the last one read", async () => {
   expect(await countUnread(admin)).toBe(1);
 });
 
+it.each([
+  [99, 99],
+  [150, 100],
+])("counts %i unread messages as %i for the club's badge", async (messageCount, expectedCount) => {
+  const { staff, admin, club, params } = await setUpChat();
+  await server.database.query(
+    `INSERT INTO booking_messages ("requestId", "senderId", text, at)
+    SELECT $1, $2, 'Hello', now() FROM generate_series(1, $3)`,
+    [params.id, admin.id, messageCount],
+  );
+
+  const { unreadCount } = await staff.call('countClubRequests', { params: { id: club.id } });
+
+  expect(unreadCount).toBe(expectedCount);
+});
+
 it('stores a message once when it is retried with its key', async () => {
   const { player, staff, params, countUnread } = await setUpChat();
   const input = { params, body: { text: 'Hello' } };

@@ -1,15 +1,9 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
+import { countBlockedQueries, holdLocks } from '../support/databaseLocks';
 import { createGroup, createSession } from '../support/factories';
 import { setUpServer } from './setUpServer';
 
 const server = await setUpServer();
-
-async function countBlockedQueries() {
-  const { rowCount } = await server.database.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-}
 
 it.each([
   ['a join', ({ player, params }) => player.request('joinSession', { params })],
@@ -30,14 +24,12 @@ it.each([
     const [player] = fixture.players;
     const params = { id: (await createSession(server, fixture)).id };
     // The request passes its access check and then blocks on this lock.
-    const lockHolder = await server.database.connect();
-    onTestFinished(() => lockHolder.release(true));
-    await lockHolder.query('BEGIN; SELECT FROM sessions FOR NO KEY UPDATE');
+    const lockHolder = await holdLocks(server, 'SELECT FROM sessions FOR NO KEY UPDATE');
     const placeRequest = requestPlace({ admin, player, params });
-    await expect.poll(countBlockedQueries).toBe(1);
+    await expect.poll(() => countBlockedQueries(server)).toBe(1);
 
     const removal = admin.call('removeMember', { params: { id: group.id, userId: player.id } });
-    await expect.poll(countBlockedQueries).toBe(2);
+    await expect.poll(() => countBlockedQueries(server)).toBe(2);
     await lockHolder.query('COMMIT');
     await Promise.all([placeRequest, removal]);
 

@@ -1,12 +1,17 @@
 import {
   createRange,
+  findNameCandidates,
   getListSnapshot,
   isListed,
   type RosterEntry,
   type Session,
 } from '@arba/domain';
+import { indexMemberNames } from '@arba/server/modules/groups/index-member-names';
+import fc from 'fast-check';
+import { DataSource } from 'typeorm';
 import { describe, expect, it } from 'vitest';
 import { createGroup, createSession, getInstantIn } from '../support/factories';
+import { nameArbitrary } from '../support/nameArbitrary';
 import { createNameOnlyPlayer } from '../support/nameOnlyFactories';
 import { listNoticeKinds } from '../support/sessionFactories';
 import { countQueries } from './countQueries';
@@ -74,16 +79,70 @@ describe('finding candidates', () => {
     expect(await fixture.findCandidateNames('Mo')).toEqual(['محمد']);
   });
 
+  it('knows a member by the name-only record that an admin merged into them', async () => {
+    const fixture = await createRosterSession();
+    const params = await createNameOnlyPlayer(fixture, 'Mo');
+
+    await fixture.admin.call('mergeNameOnlyPlayer', {
+      params,
+      body: { userId: fixture.players[0].id },
+    });
+
+    expect(await fixture.findCandidateNames('Mo')).toEqual(['Omar']);
+  });
+
+  it.each([
+    ['Zaid', ['Zaid']],
+    ['Omar', []],
+  ])('answers %s with %j once Omar is renamed to Zaid', async (name, expectedNames) => {
+    const { players, findCandidateNames } = await createRosterSession();
+
+    await players[0].call('updateMe', { body: { displayName: 'Zaid' } });
+
+    expect(await findCandidateNames(name)).toEqual(expectedNames);
+  });
+
+  it('knows a renamed name-only player by the new name', async () => {
+    const fixture = await createRosterSession();
+    const params = await createNameOnlyPlayer(fixture);
+
+    await fixture.admin.call('updateNameOnlyPlayer', {
+      params,
+      body: { displayName: 'Zaid', level: 3 },
+    });
+
+    expect(await fixture.findCandidateNames('Zaid')).toEqual(['Zaid']);
+  });
+
+  it('gives the same candidates as a comparison with every member', async () => {
+    const fixture = await createRosterSession();
+    const { admin, group, params } = fixture;
+    const names = fc.sample(nameArbitrary, { seed: 4_444, numRuns: 300 });
+    for (const name of names.slice(0, 100)) await createNameOnlyPlayer(fixture, name);
+    const { rows: members } = await server.database.query(
+      `SELECT id, "displayName" FROM users JOIN memberships ON "userId" = id
+      WHERE "groupId" = $1 ORDER BY "displayName", id`,
+      [group.id],
+    );
+    const people = members.map((person) => ({ person, names: [person.displayName] }));
+
+    const { candidates } = await admin.call('findRosterCandidates', { params, body: { names } });
+
+    expect(candidates).toMatchObject(findNameCandidates(names, people));
+  });
+
   it('finds one name among 2,000 members', async () => {
     const { group, findCandidateNames } = await createRosterSession();
-    await server.database.query(
+    const { rows } = await server.database.query(
       `WITH added AS (
         INSERT INTO users ("displayName", "createdAt")
         SELECT 'Zaid ' || number, now() FROM generate_series(1001, 2994) AS number RETURNING id)
       INSERT INTO memberships ("groupId", "userId", role, "joinedAt")
-      SELECT $1, id, 'player', now() FROM added`,
+      SELECT $1, id, 'player', now() FROM added RETURNING "userId"`,
       [group.id],
     );
+    const userIds = rows.map((row) => row.userId);
+    await indexMemberNames(server.app.get(DataSource).manager, userIds);
 
     expect(await findCandidateNames('zaid 2994')).toEqual(['Zaid 2994']);
   });

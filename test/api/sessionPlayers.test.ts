@@ -30,6 +30,33 @@ describe('adding a player', () => {
     ]);
   });
 
+  it('orders names without regard to case or accents, across pages', async () => {
+    const { admin, params } = await createPartlyJoinedSession();
+    await admin.call('updateMe', { body: { displayName: 'émile' } });
+
+    const first = await admin.call('listSessionCandidates', { params, query: { limit: 1 } });
+    const second = await admin.call('listSessionCandidates', {
+      params,
+      query: { cursor: first.nextCursor, limit: 1 },
+    });
+
+    expect([...first.items, ...second.items]).toMatchObject([
+      { displayName: 'émile' },
+      { displayName: 'Mei' },
+    ]);
+  });
+
+  it("offers a friend game's members", async () => {
+    const fixture = await createGroup(server);
+    const params = { id: (await createSession(server, fixture, { groupId: null })).id };
+    const { code } = await fixture.admin.call('createGameInvite', { params });
+    await fixture.players[0].call('acceptInvite', { params: { code } });
+
+    const { items } = await fixture.admin.call('listSessionCandidates', { params });
+
+    expect(items).toMatchObject([{ displayName: 'Omar' }]);
+  });
+
   it.each([
     [' RA ', ['Raj', 'Sara']],
     ['%', []],

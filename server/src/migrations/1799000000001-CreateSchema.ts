@@ -51,6 +51,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_4b203df4cda3893de09a8257c4" ON "clubs" ("contactEmail")
+            WHERE "contactEmail" IS NOT NULL
+        `);
+    await queryRunner.query(`
             CREATE INDEX "IDX_fb4bc497bfa8b8d75e67f6049a" ON "clubs" ("createdBy")
         `);
     await queryRunner.query(`
@@ -163,6 +167,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             CREATE INDEX "IDX_187d573e43b2c2aa3960df20b7" ON "memberships" ("userId")
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_97c164c479270fb184595df486" ON "memberships" ("groupId", "foldedName", "userId")
+        `);
+    await queryRunner.query(`
             CREATE INDEX "IDX_eb0ed3422aa2370747c2d5bc86" ON "memberships" ("groupId", "role", "foldedName", "userId")
         `);
     await queryRunner.query(`
@@ -221,9 +228,13 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "requestHash" text NOT NULL,
                 "status" smallint NOT NULL,
                 "body" json NOT NULL,
+                "mentionedIds" uuid array NOT NULL DEFAULT '{}',
                 "createdAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
                 CONSTRAINT "PK_9c0cd5f4363be416d112d6ce689" PRIMARY KEY ("userId", "key")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "idempotency_keys_mentioned_ids" ON "idempotency_keys" USING gin ("mentionedIds")
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_39829cdd18d40184d32a8a4abe" ON "idempotency_keys" ("createdAt")
@@ -300,6 +311,13 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "club_groups" (
+                "clubId" uuid NOT NULL,
+                "groupId" uuid NOT NULL,
+                CONSTRAINT "PK_7acbf54471c11c5f9259f122735" PRIMARY KEY ("clubId", "groupId")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "club_rates" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "sequence" BIGSERIAL NOT NULL,
@@ -353,10 +371,11 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             WHERE "holdExpiresAt" IS NOT NULL
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_fe9aff0daa771f59ee3ca4cf1e" ON "court_requests" ("clubId", "groupId")
+            CREATE INDEX "IDX_ab79608cb531611d8ee508e288" ON "court_requests" ("clubId", "lastMessageAt", "sequence")
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_ab79608cb531611d8ee508e288" ON "court_requests" ("clubId", "lastMessageAt", "sequence")
+            CREATE INDEX "IDX_2320e7f07800494cab24e41538" ON "court_requests" ("clubId", "start", "sequence")
+            WHERE state IN ('pending', 'suggested')
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_d6023dcecda0b3b44801098024" ON "court_requests" ("clubId", "start", "sequence")
@@ -475,6 +494,18 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "member_name_keys" (
+                "groupId" uuid NOT NULL,
+                "key" text COLLATE "C" NOT NULL,
+                "userId" uuid NOT NULL,
+                "names" jsonb NOT NULL,
+                CONSTRAINT "PK_1a461fe3e7875cbba046802d7dd" PRIMARY KEY ("groupId", "key", "userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_85590547fd2b11dd122670223a" ON "member_name_keys" ("userId")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "club_guides" (
                 "groupId" uuid NOT NULL,
                 "clubId" uuid NOT NULL,
@@ -586,6 +617,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_5974115c505b210ca593b1186b" ON "payment_reminders" ("userId")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "splits" (
                 "sessionId" uuid NOT NULL,
                 "payeeId" uuid,
@@ -671,6 +705,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "expiresAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
                 CONSTRAINT "PK_6a1aeb646cd078c5adf5e6f03e7" PRIMARY KEY ("reminderId", "userId")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_987585a22f46cf85d3ae334871" ON "sent_reminders" ("userId")
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_f776cc3b8b8246e24b16468856" ON "sent_reminders" ("expiresAt")
@@ -846,6 +883,14 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ADD CONSTRAINT "FK_bd2c27ce5b15bc47b30f663f28e" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "club_groups"
+            ADD CONSTRAINT "FK_855503036c30c4fcb8f0f177247" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_groups"
+            ADD CONSTRAINT "FK_ce17ee35154fdba04fc059e8b90" FOREIGN KEY ("groupId") REFERENCES "groups"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "club_rates"
             ADD CONSTRAINT "FK_a46a867771e5434eed7e317e74b" FOREIGN KEY ("clubId") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -920,6 +965,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "draws"
             ADD CONSTRAINT "FK_567003ac08f715d98ee6f387c55" FOREIGN KEY ("sessionId") REFERENCES "sessions"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "member_name_keys"
+            ADD CONSTRAINT "FK_d6baf9c5c0435e1df99e5b3ac24" FOREIGN KEY ("groupId", "userId") REFERENCES "memberships"("groupId", "userId") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "club_guides"
@@ -1149,6 +1198,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             ALTER TABLE "club_guides" DROP CONSTRAINT "FK_f16efb9b3308adb9719c855ae7a"
         `);
     await queryRunner.query(`
+            ALTER TABLE "member_name_keys" DROP CONSTRAINT "FK_d6baf9c5c0435e1df99e5b3ac24"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "draws" DROP CONSTRAINT "FK_567003ac08f715d98ee6f387c55"
         `);
     await queryRunner.query(`
@@ -1204,6 +1256,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "club_rates" DROP CONSTRAINT "FK_a46a867771e5434eed7e317e74b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_groups" DROP CONSTRAINT "FK_ce17ee35154fdba04fc059e8b90"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "club_groups" DROP CONSTRAINT "FK_855503036c30c4fcb8f0f177247"
         `);
     await queryRunner.query(`
             ALTER TABLE "external_identities" DROP CONSTRAINT "FK_bd2c27ce5b15bc47b30f663f28e"
@@ -1296,6 +1354,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP INDEX "public"."IDX_f776cc3b8b8246e24b16468856"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_987585a22f46cf85d3ae334871"
+        `);
+    await queryRunner.query(`
             DROP TABLE "sent_reminders"
         `);
     await queryRunner.query(`
@@ -1338,6 +1399,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP TABLE "splits"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_5974115c505b210ca593b1186b"
+        `);
+    await queryRunner.query(`
             DROP TABLE "payment_reminders"
         `);
     await queryRunner.query(`
@@ -1378,6 +1442,12 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "club_guides"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_85590547fd2b11dd122670223a"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "member_name_keys"
         `);
     await queryRunner.query(`
             DROP TABLE "draws"
@@ -1425,10 +1495,10 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP INDEX "public"."IDX_d6023dcecda0b3b44801098024"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_ab79608cb531611d8ee508e288"
+            DROP INDEX "public"."IDX_2320e7f07800494cab24e41538"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_fe9aff0daa771f59ee3ca4cf1e"
+            DROP INDEX "public"."IDX_ab79608cb531611d8ee508e288"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_501981f93f901745097784e66e"
@@ -1441,6 +1511,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "club_rates"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "club_groups"
         `);
     await queryRunner.query(`
             DROP TABLE "sign_in_nonces"
@@ -1479,6 +1552,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
             DROP INDEX "public"."IDX_39829cdd18d40184d32a8a4abe"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."idempotency_keys_mentioned_ids"
+        `);
+    await queryRunner.query(`
             DROP TABLE "idempotency_keys"
         `);
     await queryRunner.query(`
@@ -1504,6 +1580,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_eb0ed3422aa2370747c2d5bc86"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_97c164c479270fb184595df486"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_187d573e43b2c2aa3960df20b7"
@@ -1549,6 +1628,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_fb4bc497bfa8b8d75e67f6049a"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_4b203df4cda3893de09a8257c4"
         `);
     await queryRunner.query(`
             DROP TABLE "clubs"

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
+import { formatBadgeCount } from '@/i18n';
 import { COLUMN_WIDTH, MAX_BAR_FONT_SCALE, RADIUS, SPACING, createStyles } from '@/theme';
 
 const TEXT_PROPS = { variant: 'micro', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
@@ -52,7 +53,7 @@ function TabButtons({
         {badgeCount > 0 && (
           <View style={styles.badge}>
             <Text {...TEXT_PROPS} color="onAccent" align="center">
-              {badgeCount > 99 ? '99+' : badgeCount}
+              {formatBadgeCount(badgeCount)}
             </Text>
           </View>
         )}

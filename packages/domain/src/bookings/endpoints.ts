@@ -63,7 +63,7 @@ export const bookingEndpoints = {
   countClubRequests: {
     method: 'GET',
     path: '/clubs/:id/requests/counts',
-    summary: "Count a club's pending requests, and the caller's unread messages of the past week",
+    summary: "Count a club's pending requests, and up to 100 unread messages of the past week",
     params: idParamsSchema,
     response: z.object({ pendingCount: z.int(), unreadCount: z.int() }),
     topics: ['booking'],

@@ -18,4 +18,5 @@ export const LIMITS = {
   signInCodesPerEmailPerHour: 6,
   signInCodesPerAddressPerHour: 300,
   pageSize: 100,
+  badgeCount: 99,
 } as const;

@@ -1,6 +1,5 @@
-import type { Person } from '../users/schemas';
 import { foldText } from '../input/foldText';
-import { NAME_FITS, type NameCandidate, type NameFit } from './schemas';
+import { NAME_FITS, type NameFit } from './schemas';
 
 const MAX_CANDIDATES = 20;
 const MIN_SHORT_NAME_LENGTH = 2;
@@ -10,7 +9,7 @@ const NAME_PARTICLE = /(^| )(abd|abdul|abdel|abu|al|el|عبد|ابو|ال) /g;
 const ARTICLE = /^(?:al|el|ال)/;
 
 /** A person with every name that a list may use for them. */
-export interface NamedPerson {
+export interface NamedPerson<Person> {
   person: Person;
   names: string[];
 }
@@ -28,8 +27,12 @@ export function getNameKey(name: string): string {
   return toNameWords(name).join('');
 }
 
+function removeArticle(word: string): string {
+  return word.replace(ARTICLE, '');
+}
+
 function isShortFor(shortWord: string, word: string): boolean {
-  return word.startsWith(shortWord) || word.replace(ARTICLE, '').startsWith(shortWord);
+  return word.startsWith(shortWord) || removeArticle(word).startsWith(shortWord);
 }
 
 function compareNameWords(written: string[], known: string[]): NameFit | null {
@@ -58,11 +61,41 @@ export function getNameFit(writtenName: string, knownName: string): NameFit | nu
   return compareNameWords(toNameWords(writtenName), toNameWords(knownName));
 }
 
+/** Two words share one of these whenever either is short for the other. */
+function getInitials(word: string): string[] {
+  return [word, removeArticle(word)].flatMap((form) => [...form].slice(0, 1));
+}
+
+/**
+ * The keys under which an index stores `knownName`. If a written name fits it, one of them starts
+ * with one of that name's `getNameIndexPrefixes`. Changing them needs a migration of the stored keys.
+ */
+export function getNameIndexKeys(knownName: string): string[] {
+  const words = toNameWords(knownName);
+  const [first, ...rest] = words;
+  return [
+    `whole:${words.join('')}.`,
+    ...rest.map((word) => `surname:${word}.`),
+    ...rest.flatMap(getInitials).map((initial) => `initial:${initial}:${first}`),
+  ];
+}
+
+export function getNameIndexPrefixes(writtenName: string): string[] {
+  const words = toNameWords(writtenName);
+  const [first, second] = words;
+  if (!second) return [`whole:${first}`, `surname:${first}.`];
+  return [
+    `whole:${words.join('')}.`,
+    `whole:${first}.`,
+    ...getInitials(second).map((initial) => `initial:${initial}:${first}`),
+  ];
+}
+
 /** For each of `writtenNames`, who could be meant: the best fits first, then in the given order. */
-export function findNameCandidates(
+export function findNameCandidates<Person>(
   writtenNames: string[],
-  people: NamedPerson[],
-): NameCandidate[][] {
+  people: NamedPerson<Person>[],
+): { person: Person; fit: NameFit }[][] {
   const knownPeople = people.map(({ person, names }) => {
     const wordLists = names.map(toNameWords);
     return { person, wordLists, initials: new Set(wordLists.flat().map((word) => word[0])) };

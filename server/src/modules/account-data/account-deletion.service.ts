@@ -8,12 +8,15 @@ import { MemberRolesService } from '#modules/members/member-roles.service';
 import { SignupEntity } from '#modules/sessions/signup.entity';
 import { lockAccount } from '#modules/users/lock-account';
 import { UserEntity } from '#modules/users/user.entity';
-import type { RequestContext } from '#platform/http/route';
+import type { CallerContext, RequestContext } from '#platform/http/route';
 import { LiveUpdates } from '#platform/live/live-updates';
-import { ClubDeparturesService } from './club-departures.service';
+import { ClubDeparturesService, findOrphanedRequests } from './club-departures.service';
 import { GameDeparturesService } from './game-departures.service';
 import { DELETED_PERSON, anonymizeStoredResponses } from './stored-responses';
 import { USER_REFERENCES } from './user-references';
+
+/** Deletions run one at a time: two people's notices and stored responses overlap in no fixed order. */
+const DELETION_LOCK_ID = 4_444_002;
 
 /**
  * The other user rows that can hold the name of `userId`: the name-only records merged into the
@@ -26,16 +29,23 @@ async function findLinkedUserIds(db: EntityManager, userId: string): Promise<str
 }
 
 /** The longest-standing other admin or, without one, the longest-standing other account. */
-async function findNextOwner(
+function findNextOwner(
   db: EntityManager,
   groupId: string,
   ownerId: string,
-): Promise<MembershipEntity | undefined> {
-  const candidates = await db.find(MembershipEntity, {
-    where: { groupId, userId: Not(ownerId), user: { kind: 'account' } },
-    order: { joinedAt: 'ASC' },
-  });
-  return candidates.find((candidate) => candidate.role === 'admin') ?? candidates[0];
+): Promise<MembershipEntity | null> {
+  return db
+    .createQueryBuilder(MembershipEntity, 'membership')
+    .innerJoin('membership.user', 'person', `person.kind = 'account'`)
+    .where({ groupId, userId: Not(ownerId) })
+    .orderBy(`membership.role = 'admin'`, 'DESC')
+    .addOrderBy('membership.joinedAt')
+    .limit(1)
+    .getOne();
+}
+
+function findMemberships({ db, userId }: CallerContext): Promise<MembershipEntity[]> {
+  return db.findBy(MembershipEntity, { userId });
 }
 
 /** The user's row stays, without a name, because charges and audit entries refer to it. */
@@ -64,20 +74,27 @@ export class AccountDeletionService {
 
   async deleteAccount(context: RequestContext<'deleteMe'>): Promise<void> {
     const { db, userId } = context;
+    await db.query('SELECT pg_advisory_xact_lock($1)', [DELETION_LOCK_ID]);
+    await this.lockAffectedGroups(context);
     const user = await lockAccount(context);
     const linkedUserIds = await findLinkedUserIds(db, userId);
-    await anonymizeStoredResponses(db, userId, linkedUserIds);
 
-    const memberships = await db.find(MembershipEntity, {
-      where: { userId },
-      order: { groupId: 'ASC' },
-    });
-    for (const { groupId } of memberships) await this.leaveGroup(context, groupId);
+    for (const { groupId } of await findMemberships(context))
+      await this.leaveGroup(context, groupId);
     await this.gameDepartures.leaveGames(context);
     await this.clubDepartures.leaveClubs(context);
 
+    // After the departures, whose locks waited for the writes in progress on the same sessions.
+    await anonymizeStoredResponses(db, userId, linkedUserIds);
     await erasePersonalData(db, user, linkedUserIds);
     this.live.reconnectUser(context, userId);
+  }
+
+  /** Locks, before any session, every group whose sessions the deletion can change. */
+  private async lockAffectedGroups(context: CallerContext): Promise<void> {
+    const rows = [...(await findMemberships(context)), ...(await findOrphanedRequests(context))];
+    const groupIds = new Set(rows.flatMap(({ groupId }) => groupId ?? []));
+    for (const groupId of [...groupIds].sort()) await lockGroup(context.db, groupId);
   }
 
   private async leaveGroup(context: RequestContext<'deleteMe'>, groupId: string): Promise<void> {

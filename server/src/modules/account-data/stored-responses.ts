@@ -17,7 +17,7 @@ interface StoredResponse {
 
 const FIND_RESPONSES_SQL = `
   SELECT "userId", key, body::text AS json FROM idempotency_keys
-  WHERE "userId" <> $1 AND body::text ~ $2`;
+  WHERE "userId" <> $1 AND "mentionedIds" && $2`;
 
 const UPDATE_RESPONSES_SQL = `
   UPDATE idempotency_keys AS stored SET body = changed.body
@@ -49,8 +49,8 @@ export async function anonymizeStoredResponses(
     return value;
   }
 
-  const idPattern = [personId, ...linkedUserIds, ...hostedGameIds].join('|');
-  const responses: StoredResponse[] = await db.query(FIND_RESPONSES_SQL, [personId, idPattern]);
+  const ids = [personId, ...linkedUserIds, ...hostedGameIds];
+  const responses: StoredResponse[] = await db.query(FIND_RESPONSES_SQL, [personId, ids]);
   const changes = responses.map(({ json, ...primaryKey }) => ({
     ...primaryKey,
     body: JSON.parse(json, anonymizeValue),

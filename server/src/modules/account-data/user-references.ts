@@ -9,6 +9,7 @@ import { CalendarFeedEntity } from '#modules/calendar/calendar-feed.entity';
 import { ClubStaffEntity } from '#modules/clubs/club-staff.entity';
 import { ClubEntity } from '#modules/clubs/club.entity';
 import { GroupEntity } from '#modules/groups/group.entity';
+import { MemberNameKeyEntity } from '#modules/groups/member-name-key.entity';
 import { MembershipEntity } from '#modules/groups/membership.entity';
 import { SessionOutcomeEntity } from '#modules/history/session-outcome.entity';
 import { ImageEntity } from '#modules/images/image.entity';
@@ -82,6 +83,7 @@ export const USER_REFERENCES: UserReference[] = [
   defineReference(BlockedPersonEntity, 'blockedId', 'delete'),
   defineReference(CalendarFeedEntity, 'userId', 'delete'),
   defineReference(IdempotencyKeyEntity, 'userId', 'delete'),
+  defineReference(MemberNameKeyEntity, 'userId', 'delete'),
   defineReference(NoticeEntity, 'actorId', 'delete'),
   defineReference(PaymentReminderEntity, 'userId', 'delete'),
   defineReference(ReadMarkerEntity, 'userId', 'delete'),

@@ -1,10 +1,23 @@
 import type { NamedItem, Page } from '@arba/domain';
 import type { EntityManager } from 'typeorm';
-import { CourtRequestEntity } from '#modules/bookings/court-request.entity';
 import { GroupEntity } from '#modules/groups/group.entity';
 import { loadPage, mapPage } from '#platform/database/pagination';
 import { ApiError } from '#platform/http/api-error';
 import type { RequestContext } from '#platform/http/route';
+import { ClubGroupEntity } from './club-group.entity';
+
+export async function recordClubGroup(
+  db: EntityManager,
+  clubGroup: ClubGroupEntity,
+): Promise<void> {
+  await db
+    .createQueryBuilder()
+    .insert()
+    .into(ClubGroupEntity)
+    .values(clubGroup)
+    .orIgnore()
+    .execute();
+}
 
 export async function listClubGroups({
   db,
@@ -13,7 +26,7 @@ export async function listClubGroups({
 }: RequestContext<'listClubGroups'>): Promise<Page<NamedItem>> {
   const builder = db
     .createQueryBuilder(GroupEntity, 'group')
-    .where('group.id IN (SELECT "groupId" FROM court_requests WHERE "clubId" = :id)', params);
+    .where('group.id IN (SELECT "groupId" FROM club_groups WHERE "clubId" = :id)', params);
   return mapPage(await loadPage(builder, query, ['name', 'id']), ({ id, name }) => ({ id, name }));
 }
 
@@ -23,7 +36,7 @@ export async function requireKnownGroup(
   clubId: string,
   groupId: string | null,
 ): Promise<void> {
-  if (groupId && !(await db.existsBy(CourtRequestEntity, { clubId, groupId }))) {
+  if (groupId && !(await db.existsBy(ClubGroupEntity, { clubId, groupId }))) {
     throw new ApiError('not_found');
   }
 }

@@ -11,6 +11,7 @@ import {
   type SessionCommand,
 } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
+import { recordClubGroup } from '#modules/availability/club-groups';
 import { CourtAllocationEntity } from '#modules/availability/court-allocation.entity';
 import { selectConnectedClubs } from '#modules/clubs/club-visibility';
 import { SessionCommandsService } from '#modules/sessions/session-commands.service';
@@ -72,6 +73,7 @@ export class BookingsService {
       requestedBy: work.actorId,
       lastMessageAt: now,
     });
+    if (groupId) await recordClubGroup(db, { clubId, groupId });
     await this.chat.announceChange(work, await loadRequest(db, id));
     return id;
   }

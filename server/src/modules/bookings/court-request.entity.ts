@@ -19,8 +19,8 @@ import { InstantColumn, SequenceColumn } from '#platform/database/columns';
 @Index(['sessionId'], { unique: true, where: `state NOT IN ('declined', 'cancelled')` })
 @Index(['sessionId', 'sequence'])
 @Index(['clubId', 'start', 'sequence'])
+@Index(['clubId', 'start', 'sequence'], { where: `state IN ('pending', 'suggested')` })
 @Index(['clubId', 'lastMessageAt', 'sequence'])
-@Index(['clubId', 'groupId'])
 @Index(['holdExpiresAt'], { where: '"holdExpiresAt" IS NOT NULL' })
 @Check(`(state = 'suggested') = ("suggestedStart" IS NOT NULL AND "holdExpiresAt" IS NOT NULL)`)
 export class CourtRequestEntity implements BookingState {
@@ -86,10 +86,10 @@ export class CourtRequestEntity implements BookingState {
   clubName!: string;
 
   @VirtualColumn('text', {
-    query: (alias) => `SELECT COALESCE(groups.name, users."displayName") FROM sessions
-      LEFT JOIN groups ON groups.id = sessions."groupId"
-      LEFT JOIN users ON users.id = sessions."hostId"
-      WHERE sessions.id = ${alias}."sessionId"`,
+    query: (alias) => `SELECT COALESCE(
+      (SELECT name FROM groups WHERE id = ${alias}."groupId"),
+      (SELECT "displayName" FROM users
+        WHERE id = (SELECT "hostId" FROM sessions WHERE id = ${alias}."sessionId")))`,
   })
   partyName!: string;
 }

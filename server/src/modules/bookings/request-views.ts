@@ -1,5 +1,6 @@
 import {
   BOOKED_REQUEST_STATES,
+  LIMITS,
   UNANSWERED_REQUEST_STATES,
   addMinutesTo,
   assessSlot,
@@ -25,11 +26,19 @@ import { loadRequest, selectRequestsEndingAfter } from './request-queries';
 const UNREAD_BADGE_WINDOW_MIN = 7 * 24 * 60;
 
 /** The messages by other people, not blocked by user `$1`, that they have not read in `request`. */
-const UNREAD_COUNT_SQL = `(SELECT count(*)::int FROM booking_messages
+const UNREAD_MESSAGES_SQL = `(SELECT FROM booking_messages
   WHERE "requestId" = request.id AND "senderId" <> $1
     AND "senderId" NOT IN (SELECT "blockedId" FROM blocked_people WHERE "blockerId" = $1)
     AND sequence > COALESCE((SELECT "messageSequence" FROM booking_read_markers
       WHERE "userId" = $1 AND "requestId" = request.id), 0))`;
+
+/** Those in the requests to club `$2` with a message after `$3`, up to one more than a badge shows. */
+const COUNT_CLUB_UNREAD_SQL = `
+  SELECT count(*)::int AS "unreadCount" FROM (
+    SELECT FROM court_requests AS request, LATERAL ${UNREAD_MESSAGES_SQL} AS message
+    WHERE "clubId" = $2 AND "lastMessageAt" > $3
+    ORDER BY "lastMessageAt" DESC LIMIT ${LIMITS.badgeCount + 1}
+  ) AS unread`;
 
 type CallerDetails = Pick<CourtRequest, 'id' | 'role' | 'unreadCount'>;
 
@@ -52,7 +61,8 @@ async function toRequestViews(
   entities: CourtRequestEntity[],
 ): Promise<CourtRequest[]> {
   const rows: CallerDetails[] = await context.db.query(
-    `SELECT request.id, ${REQUEST_ROLE_SQL} AS role, ${UNREAD_COUNT_SQL} AS "unreadCount"
+    `SELECT request.id, ${REQUEST_ROLE_SQL} AS role,
+      (SELECT count(*)::int FROM ${UNREAD_MESSAGES_SQL} AS message) AS "unreadCount"
     FROM ${REQUEST_WITH_SESSION_SQL} WHERE request.id = ANY($2)`,
     [context.userId, entities.map(({ id }) => id)],
   );
@@ -126,11 +136,11 @@ export async function countClubRequests({
   const pendingCount = await selectRequestsEndingAfter(db, params.id, now)
     .andWhere({ state: 'pending' })
     .getCount();
-  const [{ unreadCount }]: [{ unreadCount: number }] = await db.query(
-    `SELECT COALESCE(sum(${UNREAD_COUNT_SQL}), 0)::int AS "unreadCount"
-    FROM court_requests AS request WHERE "clubId" = $2 AND "lastMessageAt" > $3`,
-    [userId, params.id, addMinutesTo(now, -UNREAD_BADGE_WINDOW_MIN)],
-  );
+  const [{ unreadCount }]: [{ unreadCount: number }] = await db.query(COUNT_CLUB_UNREAD_SQL, [
+    userId,
+    params.id,
+    addMinutesTo(now, -UNREAD_BADGE_WINDOW_MIN),
+  ]);
   return { pendingCount, unreadCount };
 }
 

@@ -27,6 +27,7 @@ export class ClubEntity {
   @Column('text', { default: '' })
   phone!: string;
 
+  @Index({ where: '"contactEmail" IS NOT NULL' })
   @Column('text', { nullable: true })
   contactEmail!: string | null;
 

@@ -6,6 +6,7 @@ import { GroupEntity } from './group.entity';
 
 @Entity('memberships')
 @Index(['groupId', 'role', 'foldedName', 'userId'])
+@Index(['groupId', 'foldedName', 'userId'])
 export class MembershipEntity {
   @PrimaryColumn('uuid')
   groupId!: string;
@@ -23,7 +24,7 @@ export class MembershipEntity {
   @Column('text')
   role!: GroupRole;
 
-  /** The member's folded name, which triggers keep current so that the index can order a page. */
+  /** The member's folded name, which triggers keep current so that an index can order a page. */
   @Column({ type: 'text', default: '', select: false, insert: false, update: false })
   foldedName!: string;
 

@@ -5,6 +5,7 @@ import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import { LiveUpdates } from '#platform/live/live-updates';
 import { GroupEntity } from './group.entity';
+import { indexMemberNames } from './index-member-names';
 import { lockGroup } from './lock-group';
 import { MembershipEntity } from './membership.entity';
 
@@ -45,6 +46,7 @@ export class MembershipsService {
       MembershipEntity,
       userIds.map((userId) => ({ groupId, userId, role, joinedAt: now })),
     );
+    await indexMemberNames(db, userIds);
     await db.increment(GroupEntity, { id: groupId }, 'memberCount', userIds.length);
     await recordAudit(
       work,

@@ -1,5 +1,5 @@
 import type { Instant } from '@arba/domain';
-import { Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { UserEntity } from '#modules/users/user.entity';
 import { InstantColumn } from '#platform/database/columns';
 
@@ -9,6 +9,7 @@ export class PaymentReminderEntity {
   @PrimaryColumn('uuid')
   ledgerId!: string;
 
+  @Index()
   @PrimaryColumn('uuid')
   @ForeignKey(() => UserEntity)
   userId!: string;

@@ -21,7 +21,7 @@ async function loadMemberships({
     .addOrderBy('membership.userId')
     .limit(limit + 1);
   if (kind) builder.andWhere('person.kind = :kind', { kind });
-  if (search) builder.andWhere(buildNameSearchSql('person.displayName'), { search });
+  if (search) builder.andWhere(buildNameSearchSql('membership.foldedName'), { search });
   if (cursor) {
     const [role, name, userId] = decodeCursor(cursor, 3);
     builder.andWhere(

@@ -1,5 +1,6 @@
 import type { NameOnlyPlayerDetails, Person, PlayerScope } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
+import { indexMemberNames } from '#modules/groups/index-member-names';
 import { lockGroup } from '#modules/groups/lock-group';
 import { MembershipsService } from '#modules/groups/memberships.service';
 import { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
@@ -51,6 +52,7 @@ export class NameOnlyPlayersService {
   async updatePlayer(context: RequestContext<'updateNameOnlyPlayer'>): Promise<Person> {
     const { db, params, body } = context;
     await db.update(UserEntity, params.id, body);
+    await indexMemberNames(db, [params.id]);
     const scope = await findPlayerScope(db, params.id);
     if (scope) await this.publishScope(context, scope);
     return toPerson(await db.findOneByOrFail(UserEntity, params));

@@ -2,6 +2,7 @@ import type { PlayerScope } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { recordAudit } from '#modules/audit/record-audit';
+import { indexMemberNames } from '#modules/groups/index-member-names';
 import { lockGroup } from '#modules/groups/lock-group';
 import { MembershipEntity } from '#modules/groups/membership.entity';
 import { MembershipsService } from '#modules/groups/memberships.service';
@@ -77,6 +78,7 @@ export class PlayerMergesService {
     if ('groupId' in scope) await this.memberships.deleteMembership(work, scope.groupId, playerId);
     else await db.delete(GameMembershipEntity, { ...scope, userId: playerId });
     await db.update(UserEntity, playerId, { mergedIntoId: accountId });
+    await indexMemberNames(db, [accountId]);
     await recordAudit(work, {
       groupId: null,
       ...scope,

@@ -9,6 +9,7 @@ export class SentReminderEntity {
   @PrimaryColumn('text')
   reminderId!: string;
 
+  @Index()
   @PrimaryColumn('uuid')
   @ForeignKey(() => UserEntity)
   userId!: string;

@@ -1,5 +1,4 @@
 import {
-  findNameCandidates,
   getSponsorIndex,
   hasListChanged,
   toRosterCommand,
@@ -20,7 +19,7 @@ import { SessionsService } from '#modules/sessions/sessions.service';
 import { ApiError } from '#platform/http/api-error';
 import type { RequestContext } from '#platform/http/route';
 
-import { loadRosterPeople } from './roster-people';
+import { findRosterCandidates, loadRosterPeople } from './roster-people';
 
 type PlayerIdentity = Pick<Person, 'id' | 'kind'>;
 
@@ -40,8 +39,8 @@ export class RostersService {
     context: RequestContext<'findRosterCandidates'>,
   ): Promise<ResponseOf<'findRosterCandidates'>> {
     const { db, params, body } = context;
-    const people = await loadRosterPeople(db, await loadSession(db, params.id));
-    return { candidates: findNameCandidates(body.names, people) };
+    const session = await loadSession(db, params.id);
+    return { candidates: await findRosterCandidates(db, session, body.names) };
   }
 
   async applyRoster(context: RequestContext<'applyRoster'>): Promise<Session> {
@@ -51,8 +50,8 @@ export class RostersService {
     const session = await lockSession(db, params.id);
     if (hasListChanged(session, body.reviewedList)) throw new ApiError('roster_changed');
 
-    const people = await loadRosterPeople(db, session);
-    const knownPlayers = new Map(people.map(({ person }) => [person.id, person]));
+    const knownIds = body.entries.flatMap((entry) => ('userId' in entry ? entry.userId : []));
+    const knownPlayers = await loadRosterPeople(db, session, knownIds);
     const newPlayers = await this.insertNewPlayers(context);
     const entries = body.entries.map((entry) => {
       const player = 'userId' in entry ? knownPlayers.get(entry.userId) : newPlayers.get(entry);

@@ -1,32 +1,41 @@
 import type { Page, Person, Session } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
+import { MembershipEntity } from '#modules/groups/membership.entity';
 import { UserEntity } from '#modules/users/user.entity';
 import { ApiError } from '#platform/http/api-error';
 import type { RequestContext } from '#platform/http/route';
+import { GameMembershipEntity } from './game-membership.entity';
 import { searchPeople } from './people-search';
 import { lockSessionRole } from './session-access';
+import { SessionEntity } from './session.entity';
 import { SessionsService } from './sessions.service';
 import { SignupEntity } from './signup.entity';
 
-const CANDIDATE_IDS_SQL = `
-  SELECT "userId" FROM memberships JOIN sessions USING ("groupId") WHERE sessions.id = :id
-  UNION SELECT "userId" FROM game_memberships WHERE "sessionId" = :id
-  EXCEPT SELECT "userId" FROM signups WHERE "sessionId" = :id AND position > 0`;
+const IS_UNLISTED_SQL =
+  'member.userId NOT IN (SELECT "userId" FROM signups WHERE "sessionId" = :id AND position > 0)';
 
 /** How an admin fills a session's list. */
 @Injectable()
 export class SessionPlayersService {
   constructor(private readonly sessions: SessionsService) {}
 
-  listCandidates({
+  async listCandidates({
     db,
     params,
     query,
   }: RequestContext<'listSessionCandidates'>): Promise<Page<Person>> {
+    const { groupId } = await db.findOneByOrFail(SessionEntity, params);
     const candidates = db
       .createQueryBuilder(UserEntity, 'person')
-      .where(`person.id IN (${CANDIDATE_IDS_SQL})`, params);
-    return searchPeople(candidates, query);
+      .innerJoin(
+        groupId ? MembershipEntity : GameMembershipEntity,
+        'member',
+        'member.userId = person.id',
+      )
+      .where(IS_UNLISTED_SQL, params);
+    if (!groupId) return searchPeople(candidates.andWhere('member.sessionId = :id'), query);
+    candidates.andWhere('member.groupId = :groupId', { groupId });
+    return searchPeople(candidates, query, ['member.foldedName', 'member.userId']);
   }
 
   /** Adds a member, or gives a place to anyone on standby, guests included. */

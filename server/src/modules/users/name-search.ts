@@ -1,7 +1,7 @@
 /**
- * SQL that is true when `expression` contains the `:search` parameter. The database's `fold_name`
- * lowers their case and removes accents, Arabic vowel marks and hamzas.
+ * SQL that is true when `foldedNameSql` contains the `:search` parameter. The database's `fold_name`
+ * lowers a name's case and removes accents, Arabic vowel marks and hamzas.
  */
-export function buildNameSearchSql(expression: string): string {
-  return `strpos(fold_name(${expression}), fold_name(:search)) > 0`;
+export function buildNameSearchSql(foldedNameSql: string): string {
+  return `strpos(${foldedNameSql}, fold_name(:search)) > 0`;
 }

@@ -1,5 +1,6 @@
 import type { Account } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
+import { indexMemberNames } from '#modules/groups/index-member-names';
 import { ImagesService } from '#modules/images/images.service';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import type { CallerContext, RequestContext } from '#platform/http/route';
@@ -49,6 +50,7 @@ export class UsersService {
   ): Promise<Account> {
     const { db, userId } = context;
     await db.save(UserEntity, { id: userId, ...changes });
+    if (changes.displayName) await indexMemberNames(db, [userId]);
     this.live.publish(context, [userId], { topic: 'account', ids: [userId] });
     return this.getAccount(context);
   }

@@ -11,14 +11,15 @@ import type { CommandIdentity } from './command-identity';
 import { IdempotencyKeyEntity } from './idempotency-key.entity';
 
 const KEY_RETENTION_MIN = 14 * 24 * 60;
+const UUID_VALUE_PATTERN = /"([\da-f]{8}-[\da-f]{4}-[\da-f]{4}-[\da-f]{4}-[\da-f]{12})"/g;
 
 const CLAIM_KEY_SQL = markPrepared(`
-  INSERT INTO idempotency_keys ("userId", key, "requestHash", status, body, "createdAt")
-  VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING RETURNING key`);
+  INSERT INTO idempotency_keys ("userId", key, status, body, "mentionedIds", "requestHash", "createdAt")
+  VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING RETURNING key`);
 
-const STORE_RESPONSE_SQL = markPrepared(
-  'UPDATE idempotency_keys SET status = $3, body = $4 WHERE "userId" = $1 AND key = $2',
-);
+const STORE_RESPONSE_SQL = markPrepared(`
+  UPDATE idempotency_keys SET status = $3, body = $4, "mentionedIds" = $5
+  WHERE "userId" = $1 AND key = $2`);
 
 interface CommandResponse {
   status: number;
@@ -27,6 +28,13 @@ interface CommandResponse {
 
 /** Holds a claimed key's row until the same transaction stores the real response. */
 const UNANSWERED: CommandResponse = { status: 0, body: {} };
+
+/** The values of the `status`, `body` and `mentionedIds` columns. */
+function toResponseColumns({ status, body }: CommandResponse): unknown[] {
+  const json = serializeBody(body);
+  const ids = Array.from(json.matchAll(UUID_VALUE_PATTERN), ([, id]) => id);
+  return [status, json, [...new Set(ids)]];
+}
 
 /** Whether a repeat of the request should get this error again instead of a new attempt. */
 function isFinalRefusal(error: unknown): error is ApiError {
@@ -58,10 +66,9 @@ export class CommandRunner {
       if (firstResponse) return firstResponse;
 
       const result = await handle(work);
-      const { status, body } =
-        result instanceof ApiError ? result : { status: 200, body: result ?? {} };
-      await work.db.query(STORE_RESPONSE_SQL, [userId, key, status, serializeBody(body)]);
-      return { status, body };
+      const response = result instanceof ApiError ? result : { status: 200, body: result ?? {} };
+      await work.db.query(STORE_RESPONSE_SQL, [userId, key, ...toResponseColumns(response)]);
+      return response;
     };
 
     try {
@@ -80,9 +87,9 @@ export class CommandRunner {
   private async claimKey(
     { db, now }: UnitOfWork,
     { userId, key, requestHash }: CommandIdentity,
-    { status, body }: CommandResponse,
+    response: CommandResponse,
   ): Promise<CommandResponse | null> {
-    const row = [userId, key, requestHash, status, serializeBody(body), now];
+    const row = [userId, key, ...toResponseColumns(response), requestHash, now];
     const insertedRows: unknown[] = await db.query(CLAIM_KEY_SQL, row);
     if (insertedRows.length > 0) return null;
 

@@ -20,6 +20,11 @@ export class IdempotencyKeyEntity {
   @Column('json')
   body!: object;
 
+  /** Every id in `body`, by which deleting an account finds the responses that name the person. */
+  @Index('idempotency_keys_mentioned_ids', { type: 'gin' })
+  @Column('uuid', { array: true, default: '{}', select: false })
+  mentionedIds!: string[];
+
   @Index()
   @InstantColumn()
   createdAt!: Instant;

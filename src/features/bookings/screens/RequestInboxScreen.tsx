@@ -7,7 +7,7 @@ import { SidePane } from '@/features/clubs/components/SidePane';
 import { useWorkplace } from '@/features/clubs/hooks/useWorkplace';
 import { useWorkspaceLayout } from '@/features/clubs/hooks/useWorkspaceLayout';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { joinDetails, useTranslation } from '@/i18n';
+import { formatBadgeCount, joinDetails, useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
 import { RequestList } from '../components/RequestList';
 import { RequestPane } from '../components/RequestPane';
@@ -26,7 +26,7 @@ export function RequestInboxScreen(): ReactNode {
     value,
     label: joinDetails(
       t(`requestInbox.filters.${value}.label`),
-      counts[value] > 0 && String(counts[value]),
+      counts[value] > 0 && formatBadgeCount(counts[value]),
     ),
   }));
 
