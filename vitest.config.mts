@@ -11,7 +11,7 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['{packages,server}/**/__tests__/*.test.ts'] },
+        test: { name: 'unit', include: ['{packages,server,bench}/**/__tests__/*.test.ts'] },
       },
       { extends: true, test: { name: 'api', include: ['test/api/**/*.test.ts'] } },
     ],
