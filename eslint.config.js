@@ -70,10 +70,9 @@ module.exports = defineConfig([
     // Playwright requires `{}` as the parameter of a fixture that depends on no other.
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
-  restrictImports(['index.ts'], []),
+  restrictImports(['index.ts', 'index.web.ts', 'webApp.ts'], []),
   restrictImports(['server/src/**'], ['../../*']),
   restrictImports(['app/**', 'src/**'], ['@/infrastructure/*', '../../*']),
-  restrictImports(['app/(signed-in)/**'], ['@/infrastructure/*', '../../*', '**/screens/*']),
   restrictImports(['src/{components,hooks,store,theme,i18n}/**'], [...APP_LAYERS, '../../*']),
   restrictImports(['src/core/**'], [...APP_LAYERS, '@/components/*', '@/hooks/*', '@/store/*']),
   restrictImports(['src/infrastructure/**'], ['@/features/*', '@/components/*', '@/hooks/*']),

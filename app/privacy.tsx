@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('PrivacyScreen');
+export { PrivacyScreen as default } from '@/features/account/screens/PrivacyScreen';

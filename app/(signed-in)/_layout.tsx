@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('SignedInLayout');
+export { SignedInLayout as default } from '@/features/shell/screens/SignedInLayout';

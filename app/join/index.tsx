@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('EnterInviteScreen');
+export { EnterInviteScreen as default } from '@/features/invites/screens/EnterInviteScreen';

@@ -19,6 +19,9 @@ export interface ApiFailure {
 
 export type ApiResult<Name extends EndpointName> = Result<ResponseOf<Name>, ApiFailure>;
 
+/** `serverTime` is the server's clock, if a response arrived. */
+export type ApiResponse<Name extends EndpointName> = ApiResult<Name> & { serverTime?: Instant };
+
 export interface ApiCallOptions {
   token: string | null;
   idempotencyKey?: string;
@@ -26,12 +29,12 @@ export interface ApiCallOptions {
 
 export interface Api {
   baseUrl: string;
-  /** Never rejects. `serverTime` is the server's clock, if a response arrived. */
+  /** Never rejects. */
   call<Name extends EndpointName>(
     name: Name,
     input: InputOf<Name>,
     options: ApiCallOptions,
-  ): Promise<ApiResult<Name> & { serverTime?: Instant }>;
+  ): Promise<ApiResponse<Name>>;
 }
 
 /** Whether the same request may succeed if it is sent again. */

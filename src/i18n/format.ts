@@ -1,3 +1,4 @@
+import type { Instant, Interval, Person } from '@arba/domain';
 import {
   LIMITS,
   addDaysTo,
@@ -7,10 +8,7 @@ import {
   toGstDate,
   toGstTime,
   toInstant,
-  type Instant,
-  type Interval,
-  type Person,
-} from '@arba/domain';
+} from '@arba/domain/base';
 import type { Translator } from './translator';
 
 const MINUTES_PER_DAY = 24 * 60;

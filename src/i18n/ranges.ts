@@ -1,4 +1,4 @@
-import { WEEKDAYS } from '@arba/domain';
+import { WEEKDAYS } from '@arba/domain/base';
 import { formatWeekday } from './format';
 import type { Translator } from './translator';
 

@@ -1,4 +1,5 @@
-import { formatMessageParams, type Locale, type MessageParams } from '@arba/domain';
+import type { Locale, MessageParams } from '@arba/domain';
+import { formatMessageParams } from '@arba/domain/base';
 import { I18n } from 'i18n-js';
 import { ar as getArabicPluralForm, en as getEnglishPluralForm } from 'make-plural';
 import type { ApiFailure } from '@/core/api';

@@ -10,6 +10,7 @@ import type {
 import type { InfiniteData } from '@tanstack/react-query';
 import { callApi } from './callApi';
 import type { Stores } from './createStores';
+import { unwrapResult } from './queryClient';
 import { findSnapshot } from './snapshots';
 import type { ApiQueryKey } from './state';
 
@@ -33,15 +34,12 @@ interface PagedQueryOptions<Response> extends SeededOptions<InfiniteData<Respons
 
 type PageOf<Name extends PagedEndpointName> = ResponseOf<Name> & Page<PageItemOf<Name>>;
 
-/** TanStack Query expects a failure to be thrown. */
 async function fetchResponse<Name extends EndpointName>(
   stores: Stores,
   name: Name,
   input: InputOf<Name>,
 ): Promise<ResponseOf<Name>> {
-  const result = await callApi(stores, name, input);
-  if (!result.ok) throw result.error;
-  return result.value;
+  return unwrapResult(await callApi(stores, name, input));
 }
 
 /** Starts a query from the device's snapshot, if there is one. */

@@ -1,10 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isTransientFailure, type ApiFailure } from '@/core/api';
 import type { Services } from '@/core/services';
 import { DEFAULT_LOOK } from '@/theme';
 import { createOutboxStore, type OutboxStore } from './outboxStore';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
+import { createQueryClient } from './queryClient';
 import {
   authStateSchema,
   preferencesStateSchema,
@@ -16,14 +16,6 @@ import {
   type PreferencesState,
   type SnapshotsState,
 } from './state';
-
-const FAILED_READ_RETRY_INTERVAL_MS = 10_000;
-
-declare module '@tanstack/react-query' {
-  interface Register {
-    defaultError: ApiFailure;
-  }
-}
 
 export interface Stores {
   services: Services;
@@ -37,23 +29,6 @@ export interface Stores {
   permissions: StoreApi<PermissionsState>;
   /** Fetches, pages and shares the server data that is on screen. */
   queryClient: QueryClient;
-}
-
-/** Live updates and reconnection invalidate queries, so only a failed read is repeated on a timer. */
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        staleTime: 10_000,
-        gcTime: 60 * 60_000,
-        refetchOnWindowFocus: false,
-        refetchInterval: ({ state: { error } }) =>
-          error !== null && isTransientFailure(error) && FAILED_READ_RETRY_INTERVAL_MS,
-      },
-    },
-  });
 }
 
 export function createStores(services: Services): Stores {

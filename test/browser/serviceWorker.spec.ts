@@ -63,9 +63,9 @@ test('a new release installs in the background and shows on the next load', asyn
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
 });
 
-test('a failed download of the screens can be retried', async ({ openApp }) => {
+test('a failed download of the app can be retried', async ({ openApp }) => {
   const page = await openApp(null, '/manifest.json');
-  await page.route('**/screenRegistry-*.js', (route) => route.abort());
+  await page.route('**/webApp-*.js', (route) => route.abort());
   await page.goto('/');
   await getButton(page, 'Try again').waitFor();
   await page.unrouteAll();

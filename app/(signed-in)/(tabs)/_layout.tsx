@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('PlayerTabs');
+export { PlayerTabs as default } from '@/features/shell/screens/PlayerTabs';

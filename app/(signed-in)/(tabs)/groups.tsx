@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GroupsScreen');
+export { GroupsScreen as default } from '@/features/groups/screens/GroupsScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('InboxScreen');
+export { InboxScreen as default } from '@/features/inbox/screens/InboxScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('HomeScreen');
+export { HomeScreen as default } from '@/features/home/screens/HomeScreen';

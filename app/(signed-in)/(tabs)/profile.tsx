@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('ProfileScreen');
+export { ProfileScreen as default } from '@/features/profile/screens/ProfileScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('ClubSetupScreen');
+export { ClubSetupScreen as default } from '@/features/clubs/screens/ClubSetupScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('NewGroupScreen');
+export { NewGroupScreen as default } from '@/features/groups/screens/NewGroupScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('BalanceScreen');
+export { BalanceScreen as default } from '@/features/profile/screens/BalanceScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('EditProfileScreen');
+export { EditProfileScreen as default } from '@/features/account/screens/EditProfileScreen';

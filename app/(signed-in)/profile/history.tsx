@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('HistoryScreen');
+export { HistoryScreen as default } from '@/features/profile/screens/HistoryScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('ReliabilityScreen');
+export { ReliabilityScreen as default } from '@/features/profile/screens/ReliabilityScreen';

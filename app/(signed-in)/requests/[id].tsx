@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('RequestScreen');
+export { RequestScreen as default } from '@/features/bookings/screens/RequestScreen';

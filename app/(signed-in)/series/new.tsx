@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('NewSeriesScreen');
+export { NewSeriesScreen as default } from '@/features/series/screens/NewSeriesScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('NewSessionScreen');
+export { NewSessionScreen as default } from '@/features/sessionForm/screens/NewSessionScreen';

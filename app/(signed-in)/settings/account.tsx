@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('AccountScreen');
+export { AccountScreen as default } from '@/features/account/screens/AccountScreen';

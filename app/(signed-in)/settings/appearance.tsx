@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('AppearanceScreen');
+export { AppearanceScreen as default } from '@/features/appearance/screens/AppearanceScreen';

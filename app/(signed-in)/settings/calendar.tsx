@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('CalendarScreen');
+export { CalendarScreen as default } from '@/features/calendar/screens/CalendarScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('EmailSettingsScreen');
+export { EmailSettingsScreen as default } from '@/features/inbox/screens/EmailSettingsScreen';

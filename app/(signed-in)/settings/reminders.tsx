@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('RemindersScreen');
+export { RemindersScreen as default } from '@/features/reminders/screens/RemindersScreen';

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
+import { StoresContext } from '@/store/useStores';
 import { COLUMN_WIDTH, SPACING, createStyles, usePalette } from '@/theme';
 import { KeyboardStickyView } from './keyboard';
 import { OfflineStrip } from './OfflineStrip';
@@ -36,6 +37,8 @@ export function ScreenFrame({
   const { glow, page } = usePalette();
   const insets = useSafeAreaInsets();
   const hasBottomBar = use(BottomBarContext);
+  // A browser shows a few screens before it has loaded the app, and with it the stores.
+  const hasStores = use(StoresContext) !== null;
   const column = !isWide && styles.column;
   return (
     <SafeAreaView
@@ -44,7 +47,7 @@ export function ScreenFrame({
       style={styles.page}
     >
       <LinearGradient colors={[glow, page]} style={styles.gradient} />
-      <OfflineStrip />
+      {hasStores && <OfflineStrip />}
       {title !== undefined && (
         <View style={[styles.header, column]}>
           <ScreenHeader title={title} {...header} />

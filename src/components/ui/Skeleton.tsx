@@ -1,4 +1,4 @@
-import { createRange } from '@arba/domain';
+import { createRange } from '@arba/domain/base';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/i18n';

@@ -1,4 +1,5 @@
-import { normalizeRules, type Rules } from '@arba/domain';
+import type { Rules } from '@arba/domain';
+import { normalizeRules } from '@arba/domain/base';
 import type { IconName } from '@/components/ui';
 import type { Translator } from '@/i18n';
 

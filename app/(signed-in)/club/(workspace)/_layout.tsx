@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('ClubWorkspace');
+export { ClubWorkspace as default } from '@/features/clubs/screens/ClubWorkspace';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('BlocksScreen');
+export { BlocksScreen as default } from '@/features/availability/screens/BlocksScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('DeskScreen');
+export { DeskScreen as default } from '@/features/desk/screens/DeskScreen';

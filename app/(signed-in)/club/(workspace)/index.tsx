@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GridScreen');
+export { GridScreen as default } from '@/features/availability/screens/GridScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('RatesScreen');
+export { RatesScreen as default } from '@/features/availability/screens/RatesScreen';

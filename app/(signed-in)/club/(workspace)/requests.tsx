@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('RequestInboxScreen');
+export { RequestInboxScreen as default } from '@/features/bookings/screens/RequestInboxScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('ClubSettingsScreen');
+export { ClubSettingsScreen as default } from '@/features/clubs/screens/ClubSettingsScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GroupAnnouncementsScreen');
+export { GroupAnnouncementsScreen as default } from '@/features/announcements/screens/GroupAnnouncementsScreen';

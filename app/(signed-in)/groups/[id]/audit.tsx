@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GroupAuditScreen');
+export { GroupAuditScreen as default } from '@/features/audit/screens/AuditScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GroupScreen');
+export { GroupScreen as default } from '@/features/groups/screens/GroupScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GroupInvitesScreen');
+export { GroupInvitesScreen as default } from '@/features/invites/screens/GroupInvitesScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('LedgerScreen');
+export { LedgerScreen as default } from '@/features/ledger/screens/LedgerScreen';

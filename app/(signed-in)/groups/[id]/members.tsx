@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('MembersScreen');
+export { MembersScreen as default } from '@/features/groups/screens/MembersScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GroupSeriesScreen');
+export { GroupSeriesScreen as default } from '@/features/series/screens/GroupSeriesScreen';

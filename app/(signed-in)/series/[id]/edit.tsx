@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('EditSeriesScreen');
+export { EditSeriesScreen as default } from '@/features/series/screens/EditSeriesScreen';

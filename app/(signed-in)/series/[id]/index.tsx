@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('SeriesScreen');
+export { SeriesScreen as default } from '@/features/series/screens/SeriesScreen';

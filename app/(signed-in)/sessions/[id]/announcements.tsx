@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('SessionAnnouncementsScreen');
+export { SessionAnnouncementsScreen as default } from '@/features/announcements/screens/SessionAnnouncementsScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('SessionAuditScreen');
+export { SessionAuditScreen as default } from '@/features/audit/screens/AuditScreen';

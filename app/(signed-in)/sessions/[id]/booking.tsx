@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('SessionBookingScreen');
+export { SessionBookingScreen as default } from '@/features/bookings/screens/SessionBookingScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('DrawScreen');
+export { DrawScreen as default } from '@/features/draws/screens/DrawScreen';

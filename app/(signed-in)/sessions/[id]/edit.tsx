@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('EditSessionScreen');
+export { EditSessionScreen as default } from '@/features/sessionForm/screens/EditSessionScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GameDayScreen');
+export { GameDayScreen as default } from '@/features/gameDay/screens/GameDayScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('SessionScreen');
+export { SessionScreen as default } from '@/features/sessions/screens/SessionScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GameInvitesScreen');
+export { GameInvitesScreen as default } from '@/features/friendGames/screens/GameInvitesScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('PasteListScreen');
+export { PasteListScreen as default } from '@/features/rosters/screens/PasteListScreen';

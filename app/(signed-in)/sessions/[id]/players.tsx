@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('PlayersScreen');
+export { PlayersScreen as default } from '@/features/attendance/screens/PlayersScreen';

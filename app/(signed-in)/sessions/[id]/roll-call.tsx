@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('RollCallScreen');
+export { RollCallScreen as default } from '@/features/attendance/screens/RollCallScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('ShareScreen');
+export { ShareScreen as default } from '@/features/rosters/screens/ShareScreen';

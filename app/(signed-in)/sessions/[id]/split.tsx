@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('SplitScreen');
+export { SplitScreen as default } from '@/features/ledger/screens/SplitScreen';

@@ -40,6 +40,9 @@ export interface Endpoint {
   isCachedOffline?: boolean;
 }
 
+/** The part of an endpoint that a client needs to send a request. */
+export type HttpRoute = Pick<Endpoint, 'method' | 'path' | 'consumes' | 'produces'>;
+
 export type EndpointMap = Record<string, Endpoint>;
 
 export type ErrorMap = Record<string, { status: number; message: string }>;

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { reportAs } from '../api/issues';
 import { filsSchema, gstTimeSchema, idSchema, nameSchema, textSchema } from '../api/schemas';
-import { LIMITS } from '../common';
+import { LIMITS, WEEKDAYS } from '../common';
 import { normalizeDigits, normalizeLine } from '../input/normalize';
 import { emailSchema } from '../input/schemas';
 
 export const DEFAULT_COURT_COUNT = 4;
 export const MAX_OPENING_PERIODS = 14;
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 const PHONE_SEPARATORS = /[\s().\p{Pd}]/gu;
 const PHONE_FORMAT = /^(\+?\d{5,15})?$/;

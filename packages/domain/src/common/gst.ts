@@ -14,6 +14,8 @@ export type GstDate = string;
 /** A time of day in Gulf Standard Time, as `HH:mm`. */
 export type GstTime = string;
 
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
 /** Gulf Standard Time is UTC+4 all year. */
 const GST_OFFSET_MIN = 4 * 60;
 

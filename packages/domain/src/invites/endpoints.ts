@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { EndpointMap } from '../api/definitions';
 import { createPageSchema, idParamsSchema, instantSchema, pageQuerySchema } from '../api/schemas';
 import { inviteCodeSchema } from '../input/schemas';
+import { previewInviteRoute } from './routes';
 import { inviteDestinationSchema, invitePreviewSchema, inviteSchema } from './schemas';
 
 const codeParamsSchema = z.object({ code: inviteCodeSchema });
@@ -63,8 +64,7 @@ export const inviteEndpoints = {
     summary: "List a name-only player's valid personal invites, newest first",
   },
   previewInvite: {
-    method: 'GET',
-    path: '/invites/:code',
+    ...previewInviteRoute,
     summary: 'Read what an invite is for, without signing in; 410 if it is revoked or expired',
     params: codeParamsSchema,
     response: invitePreviewSchema,

@@ -1,5 +1,5 @@
-import { WEEKDAYS } from '../clubs/schemas';
 import {
+  WEEKDAYS,
   addDaysTo,
   createRange,
   getLater,

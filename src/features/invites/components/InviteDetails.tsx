@@ -1,4 +1,5 @@
-import { formatGstDayAndTime, type InvitePreview } from '@arba/domain';
+import type { InvitePreview } from '@arba/domain';
+import { formatGstDayAndTime } from '@arba/domain/base';
 import type { ReactNode } from 'react';
 import { Banner, Column, Logo, Section, Text } from '@/components/ui';
 import { RulesSummary } from '@/features/rules/components/RulesSummary';

@@ -1,14 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button, Screen, getUsableData } from '@/components/ui';
+import { getUsableData } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useTranslation } from '@/i18n';
 import { useStores } from '@/store/useStores';
 import { getDestinationHref } from '../getDestinationHref';
-import { InviteDetails } from './InviteDetails';
+import { InvitePreviewView } from './InvitePreviewView';
 import { InviteStatus } from './InviteStatus';
-import { OpenAppButton } from './OpenAppButton';
 
 interface InviteReviewProps {
   code: string;
@@ -17,7 +15,6 @@ interface InviteReviewProps {
 
 /** Asks whether to accept the invite. Someone who already belongs there is taken straight in. */
 export function InviteReview({ code, onAgree }: InviteReviewProps): ReactNode {
-  const { t } = useTranslation();
   const router = useRouter();
   const isSignedIn = useStore(useStores().auth, (state) => state.user !== null);
   const input = { params: { code } };
@@ -35,21 +32,5 @@ export function InviteReview({ code, onAgree }: InviteReviewProps): ReactNode {
   if (!preview || memberHref || (destinationQuery.isFetching && !destinationQuery.data)) {
     return <InviteStatus failure={previewQuery.error} onRetry={previewQuery.refetch} />;
   }
-  const agreeLabel = preview.playerName
-    ? t('invites.preview.claim', { name: preview.playerName })
-    : t(`invites.preview.accept.${preview.type}`);
-  return (
-    <Screen
-      title={t('invites.preview.title')}
-      parentHref="/"
-      footer={
-        <>
-          <Button label={agreeLabel} onPress={onAgree} />
-          <OpenAppButton code={code} />
-        </>
-      }
-    >
-      <InviteDetails preview={preview} />
-    </Screen>
-  );
+  return <InvitePreviewView code={code} preview={preview} onAgree={onAgree} parentHref="/" />;
 }

@@ -1,15 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { getScreen } from '@/features/shell/getScreen';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { AuthGate } from '@/features/auth/components/AuthGate';
+import { InviteAcceptance } from '../components/InviteAcceptance';
 import { InviteReview } from '../components/InviteReview';
-
-const AcceptInviteScreen = getScreen('AcceptInviteScreen');
+import { inviteAgreement } from '../inviteAgreement';
 
 /** Shows the invite to anyone. Sign-in and profile creation come only after they agree to it. */
 export function OpenInviteScreen(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
-  // Holds the code itself, so that agreeing to one invite never accepts the next link opened here.
-  const [agreedCode, setAgreedCode] = useState<string>();
-  if (agreedCode === code) return <AcceptInviteScreen />;
-  return <InviteReview code={code} onAgree={() => setAgreedCode(code)} />;
+  const hasAgreed = useStore(inviteAgreement, (agreement) => agreement.code === code);
+  useEffect(() => () => inviteAgreement.setState({ code: null }), []);
+
+  if (!hasAgreed)
+    return <InviteReview code={code} onAgree={() => inviteAgreement.setState({ code })} />;
+  return (
+    <AuthGate>
+      <InviteAcceptance code={code} />
+    </AuthGate>
+  );
 }

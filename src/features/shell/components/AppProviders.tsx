@@ -1,8 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ICON_FONT, KeyboardProvider, OverlayHost } from '@/components/ui';
+import { KeyboardProvider, OverlayHost } from '@/components/ui';
 import { useServices } from '@/core/services';
 import { AppearanceProvider } from '@/features/appearance/components/AppearanceProvider';
 import { trackConnectionStatus } from '@/store/connectionStatus';
@@ -10,15 +9,15 @@ import { createStores } from '@/store/createStores';
 import { followOtherTabs, hydrateStores } from '@/store/hydration';
 import { recordSnapshots } from '@/store/snapshots';
 import { StoresContext } from '@/store/useStores';
-import { FONT_ASSETS } from '@/theme';
+import { useAreFontsReady } from '../hooks/useAreFontsReady';
 
 /** Keeps the splash screen up until the fonts and everything stored on the device have loaded. */
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [stores] = useState(() => createStores(services));
   const [isHydrated, setIsHydrated] = useState(false);
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT });
-  const isReady = isHydrated && (areFontsLoaded || fontError !== null);
+  const areFontsReady = useAreFontsReady();
+  const isReady = isHydrated && areFontsReady;
 
   useEffect(() => {
     void hydrateStores(stores).then(() => setIsHydrated(true));

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GuideScreen');
+export { GuideScreen as default } from '@/features/guides/screens/GuideScreen';

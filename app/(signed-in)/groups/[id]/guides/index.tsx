@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('GuidesScreen');
+export { GuidesScreen as default } from '@/features/guides/screens/GuidesScreen';

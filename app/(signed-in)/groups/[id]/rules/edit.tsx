@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('EditRulesScreen');
+export { EditRulesScreen as default } from '@/features/rules/screens/EditRulesScreen';

@@ -1,3 +1,1 @@
-import { getScreen } from '@/features/shell/getScreen';
-
-export default getScreen('RulesScreen');
+export { RulesScreen as default } from '@/features/rules/screens/RulesScreen';

@@ -1,0 +1,53 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useAreFontsReady } from '@/features/shell/hooks/useAreFontsReady';
+import { STORAGE_KEYS } from '@/store/storageKeys';
+import { createAppChunk, type ImportApp } from './appChunk';
+import { VisitorProviders } from './components/VisitorProviders';
+import { LoadingScreen } from './screens/LoadingScreen';
+import { VisitorInviteScreen, type FetchInvitePreview } from './screens/VisitorInviteScreen';
+
+const INVITE_PATH = /^\/join\/(\w+)\/?$/;
+
+interface AppLoaderOptions {
+  importApp: ImportApp;
+  fetchInvitePreview: FetchInvitePreview;
+}
+
+/**
+ * Starts the web app. A visitor, whose browser stores no account, look or language, sees an invite
+ * without the app's chunk, which loads when they agree. Every other page loads it at once.
+ */
+export function mountAppLoader({ importApp, fetchInvitePreview }: AppLoaderOptions): void {
+  const isVisitor = Object.values(STORAGE_KEYS).every((key) => localStorage.getItem(key) === null);
+  const inviteCode = isVisitor ? INVITE_PATH.exec(location.pathname)?.[1] : undefined;
+  const chunk = createAppChunk(importApp);
+
+  function AppLoader(): ReactNode {
+    const { status, App, loadApp } = useStore(chunk);
+    const areFontsReady = useAreFontsReady();
+    const hasFailed = status === 'failed';
+
+    if (!areFontsReady) return null;
+    if (App) return <App />;
+    // Only the app reads the stored look and language, and a placeholder would flash the defaults.
+    if (!isVisitor && !hasFailed) return null;
+    return (
+      <VisitorProviders>
+        {inviteCode && !hasFailed ? (
+          <VisitorInviteScreen
+            code={inviteCode}
+            fetchPreview={fetchInvitePreview}
+            onAgree={loadApp}
+          />
+        ) : (
+          <LoadingScreen hasFailed={hasFailed} />
+        )}
+      </VisitorProviders>
+    );
+  }
+  registerRootComponent(AppLoader);
+  // `import()` works only after the first use of `expo`, which installs the chunk loader.
+  if (!inviteCode) chunk.getState().loadApp();
+}
