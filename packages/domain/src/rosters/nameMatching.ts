@@ -14,17 +14,25 @@ export interface NamedPerson<Person> {
   names: string[];
 }
 
-function toNameWords(name: string): string[] {
+/** A name's folded words, and their concatenation as `key`. */
+interface NameWords {
+  key: string;
+  first: string;
+  rest: string[];
+}
+
+function toNameWords(name: string): NameWords {
   const letters = foldText(name)
     .replace(/'/g, '')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
-  return (letters || name).replace(NAME_PARTICLE, '$1$2').split(' ');
+  const words = (letters || name).replace(NAME_PARTICLE, '$1$2').split(' ');
+  return { key: words.join(''), first: words[0] ?? '', rest: words.slice(1) };
 }
 
 /** Equal for two spellings of a name that differ only in case, accents, letter forms or spacing. */
 export function getNameKey(name: string): string {
-  return toNameWords(name).join('');
+  return toNameWords(name).key;
 }
 
 function removeArticle(word: string): string {
@@ -35,21 +43,22 @@ function isShortFor(shortWord: string, word: string): boolean {
   return word.startsWith(shortWord) || removeArticle(word).startsWith(shortWord);
 }
 
-function compareNameWords(written: string[], known: string[]): NameFit | null {
-  if (written.join('') === known.join('')) return 'exact';
-  const [writtenFirst = '', ...writtenRest] = written;
-  const [knownFirst = '', ...knownRest] = known;
-  const isRestCompatible = writtenRest.every((word) =>
-    knownRest.some((knownWord) => isShortFor(word, knownWord) || isShortFor(knownWord, word)),
+function isRestCompatible(written: NameWords, known: NameWords): boolean {
+  return written.rest.every((word) =>
+    known.rest.some((knownWord) => isShortFor(word, knownWord) || isShortFor(knownWord, word)),
   );
+}
 
-  if (writtenFirst === knownFirst) {
-    if (isRestCompatible) return 'close';
-    return knownRest.length === 0 ? 'partial' : null;
+function compareNameWords(written: NameWords, known: NameWords): NameFit | null {
+  if (written.key === known.key) return 'exact';
+  if (written.first === known.first) {
+    if (isRestCompatible(written, known)) return 'close';
+    return known.rest.length === 0 ? 'partial' : null;
   }
-  const isLongEnough = writtenRest.length > 0 || writtenFirst.length >= MIN_SHORT_NAME_LENGTH;
-  const isShortened = isLongEnough && isRestCompatible && knownFirst.startsWith(writtenFirst);
-  const isSurname = writtenRest.length === 0 && knownRest.includes(writtenFirst);
+  const isLongEnough = written.rest.length > 0 || written.first.length >= MIN_SHORT_NAME_LENGTH;
+  const isShortened =
+    isLongEnough && known.first.startsWith(written.first) && isRestCompatible(written, known);
+  const isSurname = written.rest.length === 0 && known.rest.includes(written.first);
   return isShortened || isSurname ? 'partial' : null;
 }
 
@@ -71,21 +80,20 @@ function getInitials(word: string): string[] {
  * with one of that name's `getNameIndexPrefixes`. Changing them needs a migration of the stored keys.
  */
 export function getNameIndexKeys(knownName: string): string[] {
-  const words = toNameWords(knownName);
-  const [first, ...rest] = words;
+  const { key, first, rest } = toNameWords(knownName);
   return [
-    `whole:${words.join('')}.`,
+    `whole:${key}.`,
     ...rest.map((word) => `surname:${word}.`),
     ...rest.flatMap(getInitials).map((initial) => `initial:${initial}:${first}`),
   ];
 }
 
 export function getNameIndexPrefixes(writtenName: string): string[] {
-  const words = toNameWords(writtenName);
-  const [first, second] = words;
+  const { key, first, rest } = toNameWords(writtenName);
+  const [second] = rest;
   if (!second) return [`whole:${first}`, `surname:${first}.`];
   return [
-    `whole:${words.join('')}.`,
+    `whole:${key}.`,
     `whole:${first}.`,
     ...getInitials(second).map((initial) => `initial:${initial}:${first}`),
   ];
@@ -96,20 +104,23 @@ export function findNameCandidates<Person>(
   writtenNames: string[],
   people: NamedPerson<Person>[],
 ): { person: Person; fit: NameFit }[][] {
-  const knownPeople = people.map(({ person, names }) => {
-    const wordLists = names.map(toNameWords);
-    return { person, wordLists, initials: new Set(wordLists.flat().map((word) => word[0])) };
-  });
+  const knownPeople = people.map(({ person, names }) => ({
+    person,
+    names: names.map(toNameWords),
+  }));
 
-  return writtenNames.map(toNameWords).map((written) =>
-    knownPeople
-      .filter(({ initials }) => initials.has(written[0]?.[0]))
-      .flatMap(({ person, wordLists }) => {
-        const fits = wordLists.map((known) => compareNameWords(written, known));
-        const fit = NAME_FITS.find((option) => fits.includes(option));
-        return fit ? [{ person, fit }] : [];
-      })
-      .sort((left, right) => NAME_FITS.indexOf(left.fit) - NAME_FITS.indexOf(right.fit))
-      .slice(0, MAX_CANDIDATES),
-  );
+  return writtenNames.map(toNameWords).map((written) => {
+    const isFit = (known: NameWords): boolean => compareNameWords(written, known) !== null;
+    const matches: Record<NameFit, Person[]> = { exact: [], close: [], partial: [] };
+    for (const { person, names } of knownPeople) {
+      if (!names.some(isFit)) continue;
+      const fits = names.map((known) => compareNameWords(written, known));
+      const fit = NAME_FITS.find((option) => fits.includes(option));
+      if (fit) matches[fit].push(person);
+    }
+    return NAME_FITS.flatMap((fit) => matches[fit].map((person) => ({ person, fit }))).slice(
+      0,
+      MAX_CANDIDATES,
+    );
+  });
 }

@@ -1,6 +1,11 @@
 import type { Account, Person } from '@arba/domain';
-import { In, type EntityManager } from 'typeorm';
-import { UserEntity } from './user.entity';
+import type { EntityManager } from 'typeorm';
+import { markPrepared } from '#platform/database/prepared-statements';
+import type { UserEntity } from './user.entity';
+
+const LOAD_PEOPLE_SQL = markPrepared(
+  'SELECT id, kind, "displayName", level, "avatarId", "photoUrl" FROM users WHERE id = ANY($1)',
+);
 
 export function toPerson({ id, kind, displayName, level, avatarId, photoUrl }: UserEntity): Person {
   return { id, kind, displayName, level, avatarId, photoUrl };
@@ -13,6 +18,6 @@ export function toAccount(user: UserEntity): Account {
 
 /** Loads the people that a response refers to by id, in one query. */
 export async function loadPeople(db: EntityManager, userIds: string[]): Promise<Person[]> {
-  const users = await db.findBy(UserEntity, { id: In([...new Set(userIds)]) });
-  return users.map(toPerson);
+  if (userIds.length === 0) return [];
+  return db.query(LOAD_PEOPLE_SQL, [[...new Set(userIds)]]);
 }
