@@ -118,9 +118,7 @@ export function findNameCandidates<Person>(
       const fit = NAME_FITS.find((option) => fits.includes(option));
       if (fit) matches[fit].push(person);
     }
-    return NAME_FITS.flatMap((fit) => matches[fit].map((person) => ({ person, fit }))).slice(
-      0,
-      MAX_CANDIDATES,
-    );
+    const ranked = NAME_FITS.flatMap((fit) => matches[fit].map((person) => ({ person, fit })));
+    return ranked.slice(0, MAX_CANDIDATES);
   });
 }

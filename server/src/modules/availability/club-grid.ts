@@ -16,7 +16,7 @@ import { LessThan } from 'typeorm';
 import type { CourtRequestEntity } from '#modules/bookings/court-request.entity';
 import { selectRequestsEndingAfter } from '#modules/bookings/request-queries';
 import type { RequestContext } from '#platform/http/route';
-import { loadSchedule, selectAllocatedRequests } from './club-schedule';
+import { loadSchedule, selectAllocatedRequests, selectBlocksAfter } from './club-schedule';
 
 function toRequestEntry(request: CourtRequestEntity, kind: GridEntry['kind']): GridEntry {
   const { id, partyName, courtNumbers } = request;
@@ -33,27 +33,35 @@ function toBlockEntries(block: CourtBlock, day: Interval): GridEntry[] {
   }));
 }
 
-/** Entries are in drawing order: a group's booking follows the block that is kept for it. */
-export async function loadClubGrid({
-  db,
-  now,
-  params,
-  query,
-}: RequestContext<'getClubGrid'>): Promise<ResponseOf<'getClubGrid'>> {
-  const day = getDayInterval(query.date);
-  const schedule = await loadSchedule(db, params.id, [day]);
-  const allocated = await selectAllocatedRequests(db, params.id, day).getMany();
+/** The day's pending requests, on the courts that each would get. */
+async function loadPendingEntries(
+  { db, now, params }: RequestContext<'getClubGrid'>,
+  day: Interval,
+): Promise<GridEntry[]> {
   const pending = await selectRequestsEndingAfter(db, params.id, getLater(day.start, now))
     .andWhere({ state: 'pending', start: LessThan(day.end) })
     .orderBy('request.sequence')
     .getMany();
+  if (pending.length === 0) return [];
+  const schedule = await loadSchedule(db, params.id, [day]);
+  return previewAssignments(schedule, pending).map((request) => toRequestEntry(request, 'request'));
+}
+
+/** Entries are in drawing order: a group's booking follows the block that is kept for it. */
+export async function loadClubGrid(
+  context: RequestContext<'getClubGrid'>,
+): Promise<ResponseOf<'getClubGrid'>> {
+  const { db, params, query } = context;
+  const day = getDayInterval(query.date);
+  const blocks = await selectBlocksAfter(db, params.id, day.start).getMany();
+  const allocated = await selectAllocatedRequests(db, params.id, day).getMany();
   return {
     entries: [
-      ...schedule.blocks.flatMap((block) => toBlockEntries(block, day)),
+      ...blocks.flatMap((block) => toBlockEntries(block, day)),
       ...allocated.map((request) =>
         toRequestEntry(request, isBooked(request) ? 'booking' : 'hold'),
       ),
-      ...previewAssignments(schedule, pending).map((request) => toRequestEntry(request, 'request')),
+      ...(await loadPendingEntries(context, day)),
     ],
   };
 }
