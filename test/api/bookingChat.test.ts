@@ -79,6 +79,17 @@ it.each([
   expect(unreadCount).toBe(expectedCount);
 });
 
+it("counts for the club's badge a message that follows the last one read", async () => {
+  const { staff, admin, club, params, sendMessage } = await setUpChat();
+  const { id: messageId } = await sendMessage(admin, 'read');
+  await staff.call('markBookingMessagesRead', { params, body: { messageId } });
+
+  await sendMessage(admin, 'unread');
+
+  const { unreadCount } = await staff.call('countClubRequests', { params: { id: club.id } });
+  expect(unreadCount).toBe(1);
+});
+
 it('stores a message once when it is retried with its key', async () => {
   const { player, staff, params, countUnread } = await setUpChat();
   const input = { params, body: { text: 'Hello' } };

@@ -357,6 +357,7 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "holdExpiresAt" TIMESTAMP(3) WITH TIME ZONE,
                 "reason" text NOT NULL,
                 "lastMessageAt" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "lastMessageSequence" bigint NOT NULL DEFAULT '0',
                 CONSTRAINT "CHK_9bd72b14bae0b3f8c1ef1ab148" CHECK (
                     (state = 'suggested') = (
                         "suggestedStart" IS NOT NULL
@@ -455,6 +456,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "messageSequence" bigint NOT NULL,
                 CONSTRAINT "PK_2ac07b780b801e62a13a5067c9b" PRIMARY KEY ("userId", "requestId")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_e7d0c8a7c46f14f909b23691cb" ON "booking_read_markers" ("userId", "messageSequence")
         `);
     await queryRunner.query(`
             CREATE TABLE "calendar_feeds" (
@@ -1463,6 +1467,9 @@ export class CreateSchema1799000000001 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "calendar_feeds"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_e7d0c8a7c46f14f909b23691cb"
         `);
     await queryRunner.query(`
             DROP TABLE "booking_read_markers"

@@ -101,6 +101,7 @@ export class BookingChatService {
       requestId: request.id,
       at: now,
     });
+    await db.update(CourtRequestEntity, request.id, { lastMessageSequence: message.sequence });
     await this.notifier.publishRequest(work, request);
     return message.id;
   }

@@ -80,6 +80,9 @@ export class CourtRequestEntity implements BookingState {
   @InstantColumn()
   lastMessageAt!: Instant;
 
+  @Column('bigint', { default: 0, select: false })
+  lastMessageSequence!: string;
+
   @VirtualColumn('text', {
     query: (alias) => `SELECT name FROM clubs WHERE id = ${alias}."clubId"`,
   })

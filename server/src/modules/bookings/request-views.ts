@@ -32,12 +32,21 @@ const UNREAD_MESSAGES_SQL = `(SELECT FROM booking_messages
     AND sequence > COALESCE((SELECT "messageSequence" FROM booking_read_markers
       WHERE "userId" = $1 AND "requestId" = request.id), 0))`;
 
-/** Those in the requests to club `$2` with a message after `$3`, up to one more than a badge shows. */
+/**
+ * Those in the requests to club `$2` with a message after `$3`, up to one more than a badge shows.
+ * Chats whose last message is read are skipped; `OFFSET 0` keeps the rest at one index scan each.
+ */
 const COUNT_CLUB_UNREAD_SQL = `
+  WITH request AS (
+    SELECT id, "lastMessageSequence" FROM court_requests WHERE "clubId" = $2 AND "lastMessageAt" > $3)
   SELECT count(*)::int AS "unreadCount" FROM (
-    SELECT FROM court_requests AS request, LATERAL ${UNREAD_MESSAGES_SQL} AS message
-    WHERE "clubId" = $2 AND "lastMessageAt" > $3
-    ORDER BY "lastMessageAt" DESC LIMIT ${LIMITS.badgeCount + 1}
+    SELECT FROM request, LATERAL (${UNREAD_MESSAGES_SQL} OFFSET 0) AS message
+    WHERE "lastMessageSequence" NOT IN (
+      SELECT "messageSequence" FROM booking_read_markers
+      WHERE "userId" = $1 AND "messageSequence"
+        BETWEEN (SELECT min("lastMessageSequence") FROM request)
+        AND (SELECT max("lastMessageSequence") FROM request))
+    LIMIT ${LIMITS.badgeCount + 1}
   ) AS unread`;
 
 type CallerDetails = Pick<CourtRequest, 'id' | 'role' | 'unreadCount'>;
