@@ -1,17 +1,17 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { addMinutesTo } from '@arba/domain';
-import getPort from 'get-port';
 import { SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, describe, expect, it } from 'vitest';
 import { startIdentityProvider } from '../../dev/identity/identityProvider';
 import { createApiClient } from '../../dev/support/apiClient';
+import { reservePort } from '../support/reservePort';
 import { TEST_START } from '../support/testClock';
 import { setUpServer } from './setUpServer';
 
 const START_SECONDS = Date.parse(TEST_START) / 1_000;
 
 // The server starts first, so every test also shows that it recovers from a provider outage.
-const providerPort = await getPort({ host: '127.0.0.1' });
+const providerPort = await reservePort();
 const variables = { OIDC_ISSUER: `http://127.0.0.1:${providerPort}`, OIDC_CLIENT_ID: 'arba' };
 const server = await setUpServer({ variables: { ...variables, LOG_LEVEL: 'silent' } });
 const responseDuringOutage = await server.visitor.request('startExternalSignIn');

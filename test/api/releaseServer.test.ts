@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
-import getPort from 'get-port';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../dev/support/apiClient';
+import { reservePort } from '../support/reservePort';
 import { startServerProcess } from '../support/serverProcess';
 import { createTestEnvironment } from '../support/testEnvironment';
 
@@ -24,7 +24,7 @@ it('applies each migration once when two processes start together', async () => 
 });
 
 it('exits with one line, without the password, when the database is unreachable', async () => {
-  const address = `127.0.0.1:${await getPort({ host: '127.0.0.1' })}`;
+  const address = `127.0.0.1:${await reservePort()}`;
   const env = { ...environment.getVariables(0), DATABASE_URL: `postgres://arba:secret@${address}` };
 
   const result = spawnSync(process.execPath, ['dist/server/main.mjs'], { env, encoding: 'utf8' });

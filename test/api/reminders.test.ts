@@ -1,8 +1,8 @@
 import { addMinutesTo, planReminders } from '@arba/domain';
 import * as serverEntry from '@arba/server/bootstrap';
-import getPort from 'get-port';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createGroup, createSession } from '../support/factories';
+import { reservePort } from '../support/reservePort';
 import { setUpServer } from './setUpServer';
 
 const server = await setUpServer();
@@ -99,7 +99,7 @@ describe("the server's reminders", () => {
 
   it('are sent once when two servers sweep at the same time', async () => {
     const { player, session } = await createConfirmedPlayer();
-    const variables = server.getVariables(await getPort({ host: '127.0.0.1' }));
+    const variables = server.getVariables(await reservePort());
     const settings = serverEntry.readSettings(variables).value;
     const otherServer = await serverEntry.bootstrap({ settings, clock: server.clock });
     onTestFinished(() => otherServer.app.close());

@@ -1,9 +1,9 @@
 import { formatGstDayAndTime, toInstant, type Series } from '@arba/domain';
 import { bootstrap, readSettings } from '@arba/server/bootstrap';
-import getPort from 'get-port';
 import { afterEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createClubFixture, createConnectedClub } from '../support/clubFactories';
 import { createGroup } from '../support/factories';
+import { reservePort } from '../support/reservePort';
 import { createSeries } from '../support/seriesFactories';
 import { listNoticeKinds } from '../support/sessionFactories';
 import { setUpServer } from './setUpServer';
@@ -35,7 +35,7 @@ async function countSessions(groupId: string) {
 
 /** Another server on the same database and clock. */
 async function startSecondServer() {
-  const settings = readSettings(server.getVariables(await getPort({ host: '127.0.0.1' })));
+  const settings = readSettings(server.getVariables(await reservePort()));
   if (!settings.ok) throw new Error(settings.error);
   const secondServer = await bootstrap({ settings: settings.value, clock: server.clock });
   onTestFinished(() => secondServer.app.close());

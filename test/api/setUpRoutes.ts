@@ -1,9 +1,9 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { endpoints, type Endpoint, type EndpointName } from '@arba/domain';
 import { Transactions } from '@arba/server/platform/database/transactions';
-import getPort from 'get-port';
 import { afterAll, beforeEach } from 'vitest';
 import { startIdentityProvider } from '../../dev/identity/identityProvider';
+import { reservePort } from '../support/reservePort';
 import { EXPECTED_ACCESS } from '../support/routes/expectedAccess';
 import { getSampleInputs } from '../support/routes/sampleInputs';
 import { getSignInInputFactories } from '../support/routes/signInInputs';
@@ -59,7 +59,7 @@ function rollBackTransactions({ app }: TestServer) {
  * writes do not commit, so every request meets the same data.
  */
 export async function setUpRoutes() {
-  const providerPort = await getPort({ host: '127.0.0.1' });
+  const providerPort = await reservePort();
   const provider = await startIdentityProvider(providerPort);
   afterAll(() => provider.close());
   const issuer = { url: `http://127.0.0.1:${providerPort}`, signingKey: provider.signingKey };

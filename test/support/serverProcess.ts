@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import getPort from 'get-port';
+import { reservePort } from './reservePort';
 import type { TestEnvironment } from './testEnvironment';
 
 const STARTUP_TIMEOUT_MS = 90_000;
@@ -24,7 +24,7 @@ export async function startServerProcess(
 ) {
   const env = {
     ...process.env,
-    ...environment.getVariables(await getPort({ host: '127.0.0.1' })),
+    ...environment.getVariables(await reservePort()),
     ...variables,
   };
   const origin = `http://127.0.0.1:${env.PORT}`;

@@ -3,6 +3,7 @@ import { hashSecret } from '@arba/server/platform/auth/hash-secret';
 import pg from 'pg';
 import { startMailbox } from '../../dev/mailbox/mailbox';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/support/postgres';
+import { reservePort } from './reservePort';
 
 const AUTH_SECRET = randomBytes(32).toString('hex');
 
@@ -20,7 +21,7 @@ export async function createTestEnvironment() {
   const databaseUrl = getDatabaseUrl(databaseName);
   const database = new pg.Pool({ connectionString: databaseUrl, max: 2 });
   database.on('error', (error) => console.debug(`Idle test connection closed: ${error.message}`));
-  const mailbox = await startMailbox();
+  const mailbox = await startMailbox(await reservePort());
 
   return {
     databaseName,

@@ -1,7 +1,7 @@
 import type { bootstrap as Bootstrap } from '@arba/server/bootstrap';
 import type { readSettings as ReadSettings } from '@arba/server/platform/settings';
-import getPort from 'get-port';
 import { createApiClient } from '../../dev/support/apiClient';
+import { reservePort } from './reservePort';
 import { TestClock } from './testClock';
 import { createTestEnvironment, type UserOptions } from './testEnvironment';
 
@@ -19,7 +19,7 @@ export async function startTestServer(
   const environment = await createTestEnvironment();
   const clock = new TestClock();
   const settings = entry.readSettings({
-    ...environment.getVariables(await getPort({ host: '127.0.0.1' })),
+    ...environment.getVariables(await reservePort()),
     ...variables,
   });
   if (!settings.ok) throw new Error(settings.error);
