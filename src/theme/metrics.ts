@@ -8,3 +8,5 @@ export const MIN_TARGET_SIZE = 44;
 
 /** The width of the centred column on a wide screen. */
 export const COLUMN_WIDTH = 640;
+
+export const TOAST_DURATION_MS = 6_000;

@@ -39,7 +39,9 @@ test('Arabic mirrors the layout and becomes the language of e-mail', async ({
 
   await page.getByRole('radio', { name: 'العربية' }).click();
 
-  const backButtonBox = await page.getByRole('button', { name: 'رجوع' }).boundingBox();
-  expect(backButtonBox.x).toBeGreaterThan(page.viewportSize().width / 2);
+  const backButton = page.getByRole('button', { name: 'رجوع' });
+  await expect
+    .poll(async () => (await backButton.boundingBox())?.x)
+    .toBeGreaterThan(page.viewportSize().width / 2);
   await expect.poll(async () => (await user.call('getMe')).locale).toBe('ar');
 });

@@ -14,6 +14,7 @@ import {
   readClipboard,
   test,
 } from './fixtures';
+import { dropFirstResponse } from './offlineSteps';
 
 async function sendMessage(page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
@@ -99,19 +100,20 @@ test('clears the unread count once the chat is opened', async ({ server, openApp
 test('posts a message once when its retry follows a lost response', async ({ server, openApp }) => {
   const fixture = await createClubFixture(server);
   const params = { id: (await createBooking(server, fixture)).id };
-  const page = await openApp(fixture.admin, `/requests/${params.id}`, { serviceWorkers: 'block' });
-  await expect(page.getByRole('log')).toBeVisible();
-  await page.route('**/messages', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  const earlierMessages = await fixture.admin.call('listBookingMessages', { params });
+  const page = await openApp(fixture.admin, 'about:blank');
+  await dropFirstResponse(page, '**/messages');
+  // A read that included the new message would confirm it, and remove the retry button.
+  await page.route('**/messages', (route) =>
+    route.request().method() === 'GET'
+      ? route.fulfill({ json: earlierMessages })
+      : route.fallback(),
+  );
+  await page.goto(`/requests/${params.id}`);
 
   await sendMessage(page, 'Ten minutes away');
   await expect(page.getByText('Not sent')).toBeVisible();
   await expectAccessible(page);
-  await page.route('**/messages', (route) =>
-    route.request().method() === 'POST' ? route.continue() : route.abort(),
-  );
   await getButton(page.getByRole('log'), 'Try again').click();
 
   await expect(page.getByText(/Not sent|Sending/)).toBeHidden();

@@ -2,6 +2,7 @@ import { createJoinedSession } from '../support/sessionFactories';
 import {
   expect,
   expectAccessible,
+  expectToast,
   getButton,
   getVisibleText,
   readClipboard,
@@ -15,6 +16,7 @@ test('a player copies their calendar link, then turns it off', async ({ server, 
   await getButton(page, 'Calendar').click();
   await getButton(page, 'Create my calendar link').click();
   await getButton(page, 'Copy link').click();
+  await expectToast(page, 'Copied');
   await expectAccessible(page);
   const url = await readClipboard(page);
   expect(await (await fetch(url)).text()).toContain(`UID:${params.id}`);

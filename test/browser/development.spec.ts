@@ -27,25 +27,30 @@ async function runLauncher(visitApp: (appUrl: string) => Promise<void>) {
 
 test.afterAll(() => dropDatabase(databaseName));
 
-test('a second npm run dev keeps what a test login created in the first', async ({ page }) => {
+test('a second npm run dev keeps what a test login created in the first', async ({ browser }) => {
   test.setTimeout(3 * STARTUP_TIMEOUT_MS);
 
+  /** Each page has its own storage, so the second run starts signed out and with nothing cached. */
   async function signInAt(url: string) {
+    const page = await browser.newPage();
     await page.goto(url, { timeout: STARTUP_TIMEOUT_MS });
     await getButton(page, 'Lina, organiser').click({ timeout: STARTUP_TIMEOUT_MS });
+    return page;
   }
 
   await runLauncher(async (appUrl) => {
-    await signInAt(`${appUrl}/groups/new`);
+    const page = await signInAt(`${appUrl}/groups/new`);
     await page.getByLabel('Group name').fill('Night Owls', { timeout: STARTUP_TIMEOUT_MS });
     await getButton(page, 'Create group').click();
-    await expect(getVisibleText(page, 'Night Owls').first()).toBeVisible();
-    await page.evaluate(() => localStorage.clear());
-    await page.goto('about:blank');
+    await expect(getVisibleText(page, 'Night Owls').first()).toBeVisible({
+      timeout: STARTUP_TIMEOUT_MS,
+    });
+    await page.close();
   });
 
   await runLauncher(async (appUrl) => {
-    await signInAt(`${appUrl}/groups`);
+    const page = await signInAt(`${appUrl}/groups`);
     await expect(getVisibleText(page, 'Night Owls')).toBeVisible({ timeout: STARTUP_TIMEOUT_MS });
+    await page.close();
   });
 });

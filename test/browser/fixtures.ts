@@ -8,6 +8,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { TOAST_DURATION_MS } from '../../src/theme/metrics';
 import { toStorageItem } from '../support/deviceStorage';
 import { TEST_START } from '../support/testClock';
 import { startTestServer, type TestServer, type TestUser } from '../support/testServer';
@@ -16,6 +17,8 @@ export { expect };
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
+
+const ACCESSIBILITY_TIMEOUT_MS = 60_000;
 
 /** Chromium logs each 4xx response and each connection that fails while a test is offline. */
 const NETWORK_LOG = /Failed to load resource|WebSocket connection to/;
@@ -41,6 +44,15 @@ async function createDeviceStorage(
   ];
 }
 
+/** Keeps each toast until the next replaces it, so that no test races the timer that removes it. */
+function disableToastTimer(context: BrowserContext) {
+  return context.addInitScript((toastDurationMs) => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (handler, delayMs, ...args) =>
+      delayMs === toastDurationMs ? 0 : startTimer(handler, delayMs, ...args);
+  }, TOAST_DURATION_MS);
+}
+
 export async function startReleaseServer(options: Parameters<typeof startTestServer>[1]) {
   return startTestServer(await import(pathToFileURL('dist/server/bootstrap.mjs').href), options);
 }
@@ -64,7 +76,8 @@ export const test = base.extend<
   ],
 
   async openApp({ browser, server }, provide) {
-    server.clock.setNow(TEST_START);
+    // Also waits for any sweep that is still running at the previous test's time.
+    await server.advanceTo(TEST_START);
     const contexts: BrowserContext[] = [];
     const consoleErrors: string[] = [];
 
@@ -81,6 +94,7 @@ export const test = base.extend<
         ...contextOptions,
       });
       contexts.push(context);
+      await disableToastTimer(context);
       context.on('weberror', (error) => consoleErrors.push(String(error.error().stack)));
       context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_LOG.test(message.text()))
@@ -105,6 +119,11 @@ export function getVisibleText(page: Pick<Page, 'getByText'>, text: string | Reg
   return page.getByText(text).filter({ visible: true });
 }
 
+/** Selects by `text`, because the strip about a slow connection has the same role. */
+export function expectToast(page: Page, text: string) {
+  return expect(page.getByRole('status').filter({ hasText: text })).toBeVisible();
+}
+
 export function readClipboard(page: Page) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
@@ -113,12 +132,15 @@ export function writeClipboard(page: Page, text: string) {
   return page.evaluate((value) => navigator.clipboard.writeText(value), text);
 }
 
-export async function expectAccessible(page: Page) {
+async function listViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
-  expect(
-    violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join('\n')}`),
-  ).toEqual([]);
+  return violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join('\n')}`);
+}
+
+/** Retries, because a control that was just pressed is dimmed until its animation ends. */
+export function expectAccessible(page: Page) {
+  return expect.poll(() => listViolations(page), { timeout: ACCESSIBILITY_TIMEOUT_MS }).toEqual([]);
 }

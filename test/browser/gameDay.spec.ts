@@ -62,6 +62,7 @@ test("keeps the player's own travel time, which needs no location", async ({ ser
   await getButton(page, 'Increase Travel time').click();
   await expectAccessible(page);
   await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.reload();
 
   await expect(getVisibleText(page, 'Leave by 12:10')).toBeVisible();

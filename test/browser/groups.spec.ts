@@ -62,6 +62,7 @@ test('a repeated late tier is reported until it is removed', async ({ server, op
 test('an admin promotes a member found by search', async ({ server, openApp }) => {
   const { admin, group } = await createGroup(server, { playerCount: 2 });
   const page = await openApp(admin, `/groups/${group.id}/members`);
+  await getButton(page, /^Omar/).waitFor();
 
   await page.getByLabel('Search by name').fill('sar');
   await expect(getButton(page, /^Omar/)).toBeHidden();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../support/testServer';
 import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
-import { createOpenSession } from './offlineSteps';
+import { createOpenSession, goOffline } from './offlineSteps';
 
 /** `player` is first on standby with an empty Inbox; `promotePlayer` frees a place for them. */
 async function createFullSession(server: TestServer) {
@@ -76,7 +76,7 @@ test('an e-mail switch moves back when the change cannot be sent', async ({ serv
   const page = await openApp(await server.createUser(), '/settings/notices');
   const feesSwitch = page.getByRole('switch', { name: 'Fees' });
   await feesSwitch.waitFor();
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await feesSwitch.click();
 

@@ -5,10 +5,10 @@ import {
   expectAccessible,
   getButton,
   getVisibleText,
-  readClipboard,
   test,
   writeClipboard,
 } from './fixtures';
+import { createInviteLink } from './sessionSteps';
 import { createProfile, signInByEmail } from './signInSteps';
 
 test('acceptance 7: a revoked link shows "Invite no longer valid"', async ({ server, openApp }) => {
@@ -121,11 +121,10 @@ test('a personal link brings a name-only player their history and balance', asyn
   const adminPage = await openApp(fixture.admin, `/groups/${fixture.group.id}/members`);
   await getButton(adminPage, /^Khalid/).click();
   await getButton(adminPage, /^Send personal link/).click();
-  await getButton(adminPage, 'Create link').click();
-  await getButton(adminPage, 'Copy link').click();
+  const personalLink = await createInviteLink(adminPage);
   await expectAccessible(adminPage);
 
-  const page = await openApp(null, await readClipboard(adminPage));
+  const page = await openApp(null, personalLink);
   await getButton(page, "I'm Khalid").click();
   await signInByEmail(page, server.mailbox, 'khalid@example.com');
   await createProfile(page, 'Khalid');

@@ -14,6 +14,16 @@ async function sendAction(page: Page, label: string, statusText: string) {
   await expect(getVisibleText(page, 'Pending')).toHaveCount(0);
 }
 
+/** Reloads after the server's clock has jumped. Until a response arrives, a tap has the old time. */
+async function reloadAtServerTime(page: Page, instant: string) {
+  const readAppTimeMs = () =>
+    page.evaluate(
+      () => Date.now() + JSON.parse(localStorage.getItem('arba.preferences')).state.clockOffsetMs,
+    );
+  await page.reload();
+  await expect.poll(readAppTimeMs).toBeGreaterThanOrEqual(Date.parse(instant));
+}
+
 test('five people go from sign-in to the fee split', async ({ server, openApp }) => {
   test.slow();
   async function signUp(page: Page, name: string) {
@@ -61,13 +71,15 @@ test('five people go from sign-in to the fee split', async ({ server, openApp })
   });
 
   await test.step('three check in on time, and Mei 12 minutes late', async () => {
-    await server.advanceTo(toInstant(DATE, '18:50'));
+    const earlyArrival = toInstant(DATE, '18:50');
+    await server.advanceTo(earlyArrival);
     for (const page of [adminPage, saraPage, rajPage]) {
-      await page.reload();
+      await reloadAtServerTime(page, earlyArrival);
       await sendAction(page, 'Check in', 'Checked in');
     }
-    await server.advanceTo(toInstant(DATE, '19:12'));
-    await meiPage.reload();
+    const lateArrival = toInstant(DATE, '19:12');
+    await server.advanceTo(lateArrival);
+    await reloadAtServerTime(meiPage, lateArrival);
     await sendAction(meiPage, 'Check in', 'Checked in');
   });
 

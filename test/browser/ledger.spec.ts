@@ -4,7 +4,7 @@ import { parse as parseCsv } from 'csv-parse/sync';
 import { BOOKING_DATE, createBooking, createClubFixture } from '../support/clubFactories';
 import { createGroup, getInstantIn } from '../support/factories';
 import { createPlayedSession } from '../support/ledgerFactories';
-import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import { expect, expectAccessible, expectToast, getButton, getVisibleText, test } from './fixtures';
 
 /** Three AED 300 sessions of Omar and Sara, on 1, 2 and 3 March. Omar missed the last one. */
 async function setUpLedger(server) {
@@ -25,7 +25,7 @@ test('an admin settles all that one player owes in two taps, and can undo it', a
 
   await getButton(page, /^Omar/).click();
   await getButton(page, 'Settle all · AED 350.00').click();
-  await expect(page.getByRole('status')).toContainText('AED 350.00 settled for Omar');
+  await expectToast(page, 'AED 350.00 settled for Omar');
   await expect(getButton(page, /^Omar/)).toHaveCount(0);
 
   await getButton(page, 'Undo').click();
@@ -52,7 +52,7 @@ test("an admin marks an excused player's desk payment as returned", async ({ ser
   await getButton(page, /^Omar/).click();
   await getButton(page, 'Mark AED 150.00 as returned').click();
 
-  await expect(page.getByRole('status')).toContainText('AED 150.00 settled for Omar');
+  await expectToast(page, 'AED 150.00 settled for Omar');
   await expect(getButton(page, /^Omar/)).toHaveCount(0);
 });
 
@@ -104,6 +104,7 @@ test("a reminder leads the player to I've paid, which the admin declines and the
     await getButton(playerPage, "Yes, I've paid").click();
     await expect(getVisibleText(playerPage, 'Waiting for an admin')).toBeVisible();
     await getButton(adminPage, answer).click();
+    await expect(getButton(adminPage, answer)).toBeHidden();
   }
 
   await expect(playerPage.getByRole('main')).toContainText(/You owe\s*AED\s300\.00/);

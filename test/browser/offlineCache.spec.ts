@@ -86,6 +86,7 @@ test('signing out offline asks about unsent actions, then clears every tab', asy
 }) => {
   const { player } = await createOpenSession(server);
   const accountTab = await openApp(player, '/settings/account');
+  await getButton(accountTab, /On this device only/).waitFor();
   const homeTab = await accountTab.context().newPage();
   await homeTab.goto('/');
   await joinOffline(homeTab);
@@ -101,5 +102,7 @@ test('signing out offline asks about unsent actions, then clears every tab', asy
   await expect(getButton(accountTab, 'Send code')).toBeVisible();
   await expect(accountTab).toHaveURL('/');
   await expect(getButton(homeTab, 'Send code')).toBeVisible();
-  expect(await readDeviceStorage(homeTab)).not.toMatch(new RegExp(`${player.id}|Al Quoz`));
+  await expect
+    .poll(() => readDeviceStorage(homeTab))
+    .not.toMatch(new RegExp(`${player.id}|Al Quoz`));
 });

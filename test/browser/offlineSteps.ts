@@ -21,10 +21,28 @@ export function getPendingTag(page: Page) {
   return getVisibleText(page, /^Pending$/);
 }
 
+/** Waits for the offline strip, which moves the content under it. */
+export async function goOffline(page: Page) {
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, "You're offline")).toBeVisible();
+}
+
+/** The server handles the first request to `url`, then `onHandled` runs and the response is lost. */
+export function dropFirstResponse(page: Page, url: string, onHandled?: () => Promise<unknown>) {
+  let isFirstRequest = true;
+  return page.route(url, async (route) => {
+    if (!isFirstRequest) return route.continue();
+    isFirstRequest = false;
+    await route.fetch();
+    await onHandled?.();
+    return route.abort();
+  });
+}
+
 /** Goes offline once Home has loaded, and taps the first Join. */
 export async function joinOffline(page: Page) {
   await getButton(page, 'Join').first().waitFor();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await getButton(page, 'Join').first().click();
   await expect(getPendingTag(page)).toBeVisible();
 }

@@ -5,7 +5,9 @@ import type { TestServer, TestUser } from '../support/testServer';
 import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
 import {
   createOpenSession,
+  dropFirstResponse,
   getPendingTag,
+  goOffline,
   joinOffline,
   readDeviceStorage,
   reconnectAndSync,
@@ -71,7 +73,7 @@ test('join, drop and join replay in order', async ({ server, openApp }) => {
 
   await reconnectAndSync(page);
 
-  expect(writes).toEqual(['join', 'drop', 'join']);
+  await expect.poll(() => writes).toEqual(['join', 'drop', 'join']);
   expect(await readSignup(player)).toMatchObject({ status: 'confirmed' });
 });
 
@@ -92,16 +94,8 @@ test('a join whose response was lost is not applied a second time', async ({ ser
   const { player, params, readSignup } = await createOpenSession(server);
   const page = await openApp(player);
   const writes = recordWrites(page);
-  await page.route(
-    '**/join',
-    async (route) => {
-      await route.fetch();
-      // A second application of the join would undo this drop from another device.
-      await player.call('dropSession', { params });
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  // A second application of the join would undo this drop from another device.
+  await dropFirstResponse(page, '**/join', () => player.call('dropSession', { params }));
 
   await getButton(page, 'Join').click();
 
@@ -136,7 +130,7 @@ test("a second account neither sees nor sends the first account's queue", async 
 
   await expect.poll(() => readSignup(others[0])).toMatchObject({ status: 'confirmed' });
   await expect(getPendingTag(page)).toBeHidden();
-  expect(writes).toEqual(['join']);
+  await expect.poll(() => writes).toEqual(['join']);
   expect(await readSignup(player)).toBeUndefined();
   expect(await readDeviceStorage(page)).toContain('arba.outbox.');
 });
@@ -152,7 +146,7 @@ test("an offline check-in has the server's time on a device that is an hour behi
   // The Check in button shows only after a response that the device received with its wrong clock.
   await player.call('joinSession', { params });
   await getButton(page, 'Check in').waitFor();
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   const tappedAt = server.clock.getNow();
   await getButton(page, 'Check in').click();
@@ -173,6 +167,7 @@ test("two tabs keep each other's queued actions", async ({ server, openApp }) =>
   await expect(getButton(secondTab, 'Join')).toHaveCount(2);
 
   await joinOffline(firstTab);
+  await expect(getPendingTag(secondTab)).toBeVisible();
   await getButton(secondTab, 'Join').last().click();
   await firstTab.close();
   await expect(getPendingTag(secondTab)).toHaveCount(2);

@@ -1,5 +1,5 @@
 import { createJoinedSession, createLockedSession } from '../support/sessionFactories';
-import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import { expect, expectAccessible, expectToast, getButton, getVisibleText, test } from './fixtures';
 import { getVisibleField, openAdminTool } from './sessionSteps';
 
 test('a player widens an offer and then withdraws it', async ({ server, openApp }) => {
@@ -64,7 +64,7 @@ test('releasing a court asks before players lose their place', async ({ server, 
   await expect(getVisibleText(page, 'The last 2 players')).toBeVisible();
   await getButton(page, 'Change courts').click();
 
-  await expect(page.getByRole('status')).toContainText('Now 1 court for AED 150.00');
+  await expectToast(page, 'Now 1 court for AED 150.00');
   await expectAccessible(page);
 });
 

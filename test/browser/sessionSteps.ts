@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, readClipboard } from './fixtures';
+import { expectToast, getButton, readClipboard } from './fixtures';
 
 interface SessionFormText {
   date: string;
@@ -33,6 +33,6 @@ export async function openAdminTool(page: Page, name: string | RegExp) {
 export async function createInviteLink(page: Page) {
   await getButton(page, 'Create link').click();
   await getButton(page, 'Copy link').click();
-  await page.getByText('Copied').waitFor();
+  await expectToast(page, 'Copied');
   return readClipboard(page);
 }

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
-import { createProfile, signInByEmail } from './signInSteps';
+import { createProfile, readSignInCode, signInByEmail } from './signInSteps';
 
 test('an opened link survives sign-in and profile creation', async ({ server, openApp }) => {
   const page = await openApp(null, '/groups');
@@ -27,7 +27,7 @@ test('a wrong code says so, and a new code signs in', async ({ server, openApp }
   await page.getByLabel('E-mail').fill('omar@example.com');
   await getButton(page, 'Send code').click();
   await page.getByLabel('Sign-in code').waitFor();
-  const getLatestCode = () => server.mailbox.messages.at(-1).subject.match(/\d{6}/)[0];
+  const getLatestCode = () => readSignInCode(server.mailbox, 'omar@example.com');
 
   await page.getByLabel('Sign-in code').fill(getLatestCode() === '000000' ? '000001' : '000000');
   await expect(getVisibleText(page, 'That code is wrong')).toBeVisible();

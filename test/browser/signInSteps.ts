@@ -2,13 +2,20 @@ import type { Page } from '@playwright/test';
 import type { Mailbox } from '../../dev/mailbox/mailbox';
 import { getButton } from './fixtures';
 
+/** The newest code sent to `email`. A notice can arrive in `mailbox` after it. */
+export function readSignInCode(mailbox: Mailbox, email: string) {
+  return mailbox.messages
+    .filter((mail) => mail.recipient === email)
+    .flatMap((mail) => mail.subject.match(/\d{6}/) ?? [])
+    .at(-1);
+}
+
 /** Signs in from the sign-in screen with the code that arrives in `mailbox`. */
 export async function signInByEmail(page: Page, mailbox: Mailbox, email: string) {
   await page.getByLabel('E-mail').fill(email);
   await getButton(page, 'Send code').click();
   await page.getByLabel('Sign-in code').waitFor();
-  const { subject } = mailbox.messages.findLast((mail) => mail.recipient === email);
-  await page.getByLabel('Sign-in code').fill(subject.match(/\d{6}/)[0]);
+  await page.getByLabel('Sign-in code').fill(readSignInCode(mailbox, email));
 }
 
 export async function createProfile(page: Page, displayName: string) {

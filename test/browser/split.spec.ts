@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createGroup } from '../support/factories';
 import { createPlayedSession, findCharge } from '../support/ledgerFactories';
 import { createJoinedSession } from '../support/sessionFactories';
-import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
+import { expect, expectAccessible, expectToast, getButton, getVisibleText, test } from './fixtures';
 
 /** A finished AED 305 session of Omar, who was late, Sara and Raj. Mei did not join. */
 async function setUpSplit(server) {
@@ -122,13 +122,17 @@ test('someone who is no longer an admin gets the refusal message when they waive
   const page = await openApp(admin, path);
   await getButton(page, /^Sara/).click();
   await getButton(page, 'Waive').click();
-  await server.database.query(`UPDATE memberships SET role = 'player' WHERE "userId" = $1`, [
-    admin.id,
-  ]);
+  // Any earlier, a background read could close the sheet before the tap.
+  await page.route('**/waive', async (route) => {
+    await server.database.query(`UPDATE memberships SET role = 'player' WHERE "userId" = $1`, [
+      admin.id,
+    ]);
+    await route.continue();
+  });
 
   await getButton(page, 'Waive AED 100.00').click();
 
-  await expect(page.getByRole('status')).toContainText('Only an admin can do that.');
+  await expectToast(page, 'Only an admin can do that.');
 });
 
 test('a player sees at once that a member paid for the court', async ({ server, openApp }) => {

@@ -2,14 +2,19 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Toast } from '@/store/state';
 import { useStores } from '@/store/useStores';
-import { COLUMN_WIDTH, RADIUS, SPACING, createStyles, usePalette } from '@/theme';
+import {
+  COLUMN_WIDTH,
+  RADIUS,
+  SPACING,
+  TOAST_DURATION_MS,
+  createStyles,
+  usePalette,
+} from '@/theme';
 import { TONE_ICONS } from './Banner';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-
-const TOAST_DURATION_MS = 6_000;
 
 export function ToastView({ toast }: { toast: Toast }): ReactNode {
   const styles = useStyles();

@@ -39,6 +39,7 @@ function createNotification(id, overrides = {}) {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   pending.clear();
   Object.assign(nativeScheduler, {
     getAllScheduledNotificationsAsync: async () => [...pending.values()],

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createFakeScenario } from '@test/fakes/fakeScenario';
 import { advanceTime, renderApp } from '@test/fakes/renderApp';
+import { TOAST_DURATION_MS } from '@/theme';
 
 function pressButton(name: string | RegExp) {
   return userEvent.press(screen.getByRole('button', { name }));
@@ -25,6 +26,28 @@ describe('Home', () => {
 
     expect(screen.queryByText('Pending')).toBeNull();
     expect(readSignup(player.id).status).toBe('confirmed');
+  });
+
+  it('ignores the second tap of a double tap on Join', async () => {
+    const { device, player, readSignup } = createFakeScenario();
+    await renderApp('/', { device, user: player });
+
+    await pressButton('Join');
+    await pressButton('Drop out');
+    await advanceTime(1_000);
+
+    expect(readSignup(player.id).status).toBe('confirmed');
+  });
+
+  it('removes the toast about a refused join after its duration', async () => {
+    const { device, players, params } = await joinOffline();
+    for (const other of players.slice(1)) other.request('joinSession', { params });
+    act(() => device.setOnline(true));
+    await screen.findByText(/The session filled up/);
+
+    await advanceTime(TOAST_DURATION_MS);
+
+    expect(screen.queryByText(/The session filled up/)).toBeNull();
   });
 
   it("shows another player's join without a refresh", async () => {
