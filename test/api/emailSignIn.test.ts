@@ -5,6 +5,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../dev/support/apiClient';
 import typedValues from '../fixtures/cases/typed-values.json';
 import { findTablesContaining } from '../support/databaseSearch';
+import { readSignInCode } from '../support/signInCode';
 import { TEST_START } from '../support/testClock';
 import { setUpServer } from './setUpServer';
 
@@ -17,7 +18,7 @@ function createEmail() {
 
 async function requestCode(email = createEmail()) {
   await server.visitor.call('requestEmailCode', { body: { email } });
-  return { email, code: server.mailbox.messages.at(-1).subject.match(/\d{6}/)[0] };
+  return { email, code: readSignInCode(server.mailbox, email) };
 }
 
 function verifyCode(body: { email: string; code: string }) {

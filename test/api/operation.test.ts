@@ -6,6 +6,7 @@ import { SMTPServer } from 'smtp-server';
 import { DataSource } from 'typeorm';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createGroup } from '../support/factories';
+import { readSignInCode } from '../support/signInCode';
 import { TEST_START } from '../support/testClock';
 import { startTestServer, type TestServer } from '../support/testServer';
 
@@ -48,7 +49,7 @@ describe('the log', () => {
     const { admin, invite } = await createGroup(server, { playerCount: 1 });
     const { email } = admin;
     await server.visitor.call('requestEmailCode', { body: { email } });
-    const [code] = server.mailbox.messages.at(-1).subject.match(/\d{6}/);
+    const code = readSignInCode(server.mailbox, email);
     const { token } = await server.visitor.call('verifyEmailCode', { body: { email, code } });
     await fetch(`${server.origin}/api/unknown/${invite.code}`);
 

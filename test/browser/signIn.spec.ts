@@ -1,5 +1,6 @@
+import { readSignInCode } from '../support/signInCode';
 import { expect, expectAccessible, getButton, getVisibleText, test } from './fixtures';
-import { createProfile, readSignInCode, signInByEmail } from './signInSteps';
+import { createProfile, signInByEmail } from './signInSteps';
 
 test('an opened link survives sign-in and profile creation', async ({ server, openApp }) => {
   const page = await openApp(null, '/groups');

@@ -1,14 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Mailbox } from '../../dev/mailbox/mailbox';
+import { readSignInCode } from '../support/signInCode';
 import { getButton } from './fixtures';
-
-/** The newest code sent to `email`. A notice can arrive in `mailbox` after it. */
-export function readSignInCode(mailbox: Mailbox, email: string) {
-  return mailbox.messages
-    .filter((mail) => mail.recipient === email)
-    .flatMap((mail) => mail.subject.match(/\d{6}/) ?? [])
-    .at(-1);
-}
 
 /** Signs in from the sign-in screen with the code that arrives in `mailbox`. */
 export async function signInByEmail(page: Page, mailbox: Mailbox, email: string) {
