@@ -9,7 +9,13 @@ import { seedDatabase, type SeededData } from '../dev/seed/seedDatabase';
 import { createApiClient } from '../dev/support/apiClient';
 import { createOutboxStore } from '../src/store/outboxStore';
 import { createPersistedStore } from '../src/store/persistedStore';
-import { authStateSchema, preferencesStateSchema, snapshotsStateSchema } from '../src/store/state';
+import {
+  authStateSchema,
+  chatsStateSchema,
+  preferencesStateSchema,
+  revocationsStateSchema,
+  snapshotsStateSchema,
+} from '../src/store/state';
 import { RELEASE_NAME, RELEASE_VARIABLES, getReleasePaths } from './support/releaseFixtures';
 import { TEST_START } from './support/testClock';
 import { startTestServer, type TestServer } from './support/testServer';
@@ -54,8 +60,9 @@ function loadSnapshots(client, { groupId, sessionIds }: SeededData) {
   );
 }
 
-/** Omar's phone, on which a drop from the full session waits to be sent. */
+/** Omar's phone, on which a drop, a chat message and an earlier sign-out wait to be sent. */
 async function createDeviceData(server: TestServer, seeded: SeededData) {
+  const signedOut = await issueCredentials(server.app, 'omar@example.com');
   const { token, user } = await issueCredentials(server.app, 'omar@example.com');
   const snapshots = await loadSnapshots(createApiClient(server.origin, token), seeded);
   const deviceData = { secureStorage: {}, storage: {} };
@@ -66,6 +73,17 @@ async function createDeviceData(server: TestServer, seeded: SeededData) {
     createPersistedStore(name, target, schema, {}).setState(schema.parse(state));
 
   storeState('auth', secureStorage, authStateSchema, { token, user });
+  storeState('revocations', secureStorage, revocationsStateSchema, { tokens: [signedOut.token] });
+  storeState('chats', storage, chatsStateSchema, {
+    chats: [
+      {
+        userId: user.id,
+        requestId: seeded.requestId,
+        draft: 'Is there parking',
+        messages: [{ clientId: randomUUID(), text: 'Ten minutes away' }],
+      },
+    ],
+  });
   storeState('snapshots', storage, snapshotsStateSchema, { userId: user.id, snapshots });
   storeState('preferences', storage, preferencesStateSchema, {
     look: user.look,

@@ -1,5 +1,6 @@
 import type { Credentials } from '@arba/domain';
 import { Image } from 'expo-image';
+import { removeChats } from './chats';
 import type { Stores } from './createStores';
 import { getUnsentEntries } from './outbox';
 
@@ -9,15 +10,16 @@ export function storeCredentials({ auth, snapshots }: Stores, { token, user }: C
   auth.setState({ token, user });
 }
 
-/** Returns to sign-in after the server rejected `token`. The account's outbox and snapshots stay. */
+/** Returns to sign-in after the server rejected `token`. The account's other data stays. */
 export function expireToken({ auth }: Stores, token: string): void {
   if (auth.getState().token === token) auth.setState({ token: null, user: null });
 }
 
-/** Removes the token, the cache and the unsent actions of the account `userId` from this device. */
+/** Removes the token, the cache and everything unsent of the account `userId` from this device. */
 export function clearAccount(stores: Stores, userId: string): void {
   stores.auth.setState({ token: null, user: null });
   stores.snapshots.setState({ userId: null, snapshots: [] });
   for (const entry of getUnsentEntries(stores, userId)) stores.outbox.removeEntry(entry.id);
+  removeChats(stores, userId);
   void Image.clearDiskCache();
 }

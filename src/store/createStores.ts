@@ -7,23 +7,29 @@ import { createPersistedStore, type PersistedStore } from './persistedStore';
 import { createQueryClient } from './queryClient';
 import {
   authStateSchema,
+  chatsStateSchema,
   preferencesStateSchema,
+  revocationsStateSchema,
   snapshotsStateSchema,
   type AuthState,
+  type ChatsState,
   type ConnectionState,
   type OverlaysState,
   type PermissionsState,
   type PreferencesState,
+  type RevocationsState,
   type SnapshotsState,
 } from './state';
 
 export interface Stores {
   services: Services;
   auth: PersistedStore<AuthState>;
+  revocations: PersistedStore<RevocationsState>;
   preferences: PersistedStore<PreferencesState>;
   /** The server data that is kept on the device. */
   snapshots: PersistedStore<SnapshotsState>;
   outbox: OutboxStore;
+  chats: PersistedStore<ChatsState>;
   overlays: StoreApi<OverlaysState>;
   connection: StoreApi<ConnectionState>;
   permissions: StoreApi<PermissionsState>;
@@ -46,6 +52,9 @@ export function createStores(services: Services): Stores {
   return {
     services,
     auth,
+    revocations: createPersistedStore('revocations', secureStorage, revocationsStateSchema, {
+      tokens: [],
+    }),
     preferences: createPersistedStore('preferences', storage, preferencesStateSchema, {
       look: DEFAULT_LOOK,
       locale: null,
@@ -58,6 +67,7 @@ export function createStores(services: Services): Stores {
       snapshots: [],
     }),
     outbox: createOutboxStore(storage),
+    chats: createPersistedStore('chats', storage, chatsStateSchema, { chats: [] }),
     overlays: createStore<OverlaysState>(() => ({ toast: null, confirmation: null, hostIds: [] })),
     connection: createStore<ConnectionState>(() => ({ isOnline: true, isDelayed: false })),
     permissions: createStore<PermissionsState>(() => ({})),

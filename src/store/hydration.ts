@@ -5,8 +5,14 @@ type Persistence = Pick<Stores['auth']['persist'], 'rehydrate'> & {
   getOptions: () => { name?: string };
 };
 
-function getPersistences({ snapshots, preferences, auth }: Stores): Persistence[] {
-  return [snapshots.persist, preferences.persist, auth.persist];
+function getPersistences({
+  snapshots,
+  preferences,
+  chats,
+  revocations,
+  auth,
+}: Stores): Persistence[] {
+  return [snapshots, preferences, chats, revocations, auth].map((store) => store.persist);
 }
 
 /** Loads everything that is stored on the device. Never rejects. */

@@ -1,17 +1,14 @@
 import { notifyManager } from '@tanstack/react-query';
-import { isTransientFailure, type ApiFailure, type ApiResult } from '@/core/api';
+import type { ApiFailure, ApiResult } from '@/core/api';
 import type { Unsubscribe } from '@/core/connection';
 import { TRANSLATORS } from '@/i18n';
 import { callApi } from './callApi';
-import { subscribeToReconnection } from './connectionStatus';
 import type { Stores } from './createStores';
 import { selectLocale } from './locale';
 import { getUnsentEntries } from './outbox';
+import { isRetryable, startQueueSender } from './queueSender';
 import { cacheSession, refreshSession } from './sessionCache';
 import type { OutboxEntry } from './state';
-
-const FIRST_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 15_000;
 
 function sendEntry(
   stores: Stores,
@@ -30,11 +27,6 @@ function sendEntry(
   }
 }
 
-/** After a 401 or a 429 the server has not considered the action, so that is no refusal of it. */
-function isRetryable(failure: ApiFailure): boolean {
-  return isTransientFailure(failure) || failure.status === 401 || failure.status === 429;
-}
-
 function showRefusal({ overlays, preferences }: Stores, failure: ApiFailure): void {
   const { describeError } = TRANSLATORS[selectLocale(preferences.getState())];
   const { toast } = overlays.getState();
@@ -47,7 +39,8 @@ function showRefusal({ overlays, preferences }: Stores, failure: ApiFailure): vo
 /** Returns false when the entry must stay in the outbox to be sent again. */
 async function deliverEntry(stores: Stores, entry: OutboxEntry): Promise<boolean> {
   const result = await sendEntry(stores, entry);
-  if (!result.ok && isRetryable(result.error)) return false;
+  // After a 401 the entry waits for its account to sign in again.
+  if (!result.ok && (isRetryable(result.error) || result.error.status === 401)) return false;
 
   const latest = result.ok
     ? result
@@ -67,37 +60,10 @@ async function deliverEntry(stores: Stores, entry: OutboxEntry): Promise<boolean
 
 /** Sends `userId`'s entries one at a time, oldest first, until the returned function is called. */
 export function startOutboxSender(stores: Stores, userId: string): Unsubscribe {
-  let isSending = false;
-  let isStopped = false;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  async function sendNextEntry(): Promise<void> {
-    const [entry] = getUnsentEntries(stores, userId);
-    const isSignedIn = stores.auth.getState().user?.id === userId;
-    if (!entry || !isSignedIn || isSending || isStopped) return;
-    clearTimeout(retryTimer);
-
-    isSending = true;
-    const isDelivered = await deliverEntry(stores, entry);
-    isSending = false;
-
-    if (isDelivered) {
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
-      return sendNextEntry();
-    }
-    retryTimer = setTimeout(sendNextEntry, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-  }
-
-  const unsubscribeFromOutbox = stores.outbox.subscribe(sendNextEntry);
-  const unsubscribeFromReconnection = subscribeToReconnection(stores, sendNextEntry);
-  void sendNextEntry();
-
-  return () => {
-    isStopped = true;
-    clearTimeout(retryTimer);
-    unsubscribeFromOutbox();
-    unsubscribeFromReconnection();
-  };
+  const isSignedIn = (): boolean => stores.auth.getState().user?.id === userId;
+  return startQueueSender(stores, {
+    subscribe: stores.outbox.subscribe,
+    getNextItem: () => (isSignedIn() ? getUnsentEntries(stores, userId)[0] : undefined),
+    deliverItem: (entry) => deliverEntry(stores, entry),
+  });
 }

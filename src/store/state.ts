@@ -17,6 +17,11 @@ export const authStateSchema = z.object({
   user: accountSchema.nullable(),
 });
 
+export const revocationsStateSchema = z.object({
+  /** The tokens of sign-outs that have not reached the server. Their only use is to be revoked. */
+  tokens: z.array(z.string()),
+});
+
 export const preferencesStateSchema = z.object({
   look: accountSchema.shape.look,
   /** Null follows the device's language. */
@@ -72,12 +77,32 @@ export const outboxEntrySchema = z.object({
   action: outboxActionSchema,
 });
 
+const unsentMessageSchema = z.object({
+  /** Also the Idempotency-Key of every attempt, so that a retry cannot post the message twice. */
+  clientId: idSchema,
+  text: z.string(),
+});
+
+/** What one account has typed in one booking's chat, and the server has not confirmed. */
+const unsentChatSchema = z.object({
+  userId: idSchema,
+  requestId: idSchema,
+  draft: z.string(),
+  messages: z.array(unsentMessageSchema),
+});
+
+export const chatsStateSchema = z.object({ chats: z.array(unsentChatSchema) });
+
 export type AuthState = z.output<typeof authStateSchema>;
+export type RevocationsState = z.output<typeof revocationsStateSchema>;
 export type PreferencesState = z.output<typeof preferencesStateSchema>;
 export type Snapshot = z.output<typeof snapshotSchema>;
 export type SnapshotsState = z.output<typeof snapshotsStateSchema>;
 export type OutboxAction = z.output<typeof outboxActionSchema>;
 export type OutboxEntry = z.output<typeof outboxEntrySchema>;
+export type UnsentMessage = z.output<typeof unsentMessageSchema>;
+export type UnsentChat = z.output<typeof unsentChatSchema>;
+export type ChatsState = z.output<typeof chatsStateSchema>;
 
 export interface OutboxState {
   entries: OutboxEntry[];

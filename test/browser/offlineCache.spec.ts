@@ -3,6 +3,7 @@ import { expect, expectAccessible, getButton, getVisibleText, test } from './fix
 import {
   createOpenSession,
   getPendingTag,
+  goOffline,
   joinOffline,
   readDeviceStorage,
   waitForServiceWorker,
@@ -105,4 +106,20 @@ test('signing out offline asks about unsent actions, then clears every tab', asy
   await expect
     .poll(() => readDeviceStorage(homeTab))
     .not.toMatch(new RegExp(`${player.id}|Al Quoz`));
+});
+
+test('signing out offline revokes the token when the connection returns', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const page = await openApp(user, '/settings/account');
+  await getButton(page, /On this device only/).waitFor();
+  await goOffline(page);
+  await getButton(page, /On this device only/).click();
+  await getButton(page, 'Send code').waitFor();
+
+  await page.context().setOffline(false);
+
+  await expect.poll(async () => (await user.request('getMe')).status).toBe(401);
 });

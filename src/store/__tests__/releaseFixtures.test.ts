@@ -6,6 +6,8 @@ import { renderApp } from '@test/fakes/renderApp';
 import { readReleaseFixtures } from '@test/support/releaseFixtures';
 import { TEST_START } from '@test/support/testClock';
 
+const STORE_NAMES = ['auth', 'revocations', 'preferences', 'snapshots', 'chats'];
+
 beforeEach(() => jest.useFakeTimers({ now: new Date(TEST_START) }));
 
 describe.each(readReleaseFixtures())('the device data of $name', ({ deviceData }) => {
@@ -22,7 +24,7 @@ describe.each(readReleaseFixtures())('the device data of $name', ({ deviceData }
     return device;
   }
 
-  it.each(['auth', 'preferences', 'snapshots'])('restores the %s store in full', async (name) => {
+  it.each(STORE_NAMES)('restores the %s store in full', async (name) => {
     const stores = await loadStores(createOfflineDevice());
 
     expect(stores[name].getState()).toMatchObject(storedValues[`arba.${name}`].state);

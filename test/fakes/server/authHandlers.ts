@@ -40,4 +40,11 @@ export const signInHandlers: Handlers = {
 export const accountHandlers: Handlers = {
   getMe: (state, { userId }) => state.users.get(userId),
   updateMe: (state, { userId, body }) => Object.assign(state.users.get(userId), body),
+  signOut(state, { userId, token, body }) {
+    for (const [issuedToken, ownerId] of state.userIdsByToken) {
+      const isRevoked = body.everywhere ? ownerId === userId : issuedToken === token;
+      if (isRevoked) state.userIdsByToken.delete(issuedToken);
+    }
+    return {};
+  },
 };

@@ -38,7 +38,7 @@ export function createRequestPipeline(state: FakeState, handlers: Handlers) {
     const endpoint: Endpoint = endpoints[name];
     const userId = state.userIdsByToken.get(token);
     const runHandler = () =>
-      toResult(() => handlers[name](state, { ...parseInput(endpoint, input), userId }));
+      toResult(() => handlers[name](state, { ...parseInput(endpoint, input), userId, token }));
 
     if (!handlers[name]) return createRefusal('not_found');
     if (name in signInHandlers) return runHandler();

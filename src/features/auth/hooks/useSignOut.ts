@@ -5,12 +5,14 @@ import { useToast } from '@/hooks/useToast';
 import { useTranslation } from '@/i18n';
 import { clearAccount } from '@/store/account';
 import { callApi } from '@/store/callApi';
+import { countUnsentMessages } from '@/store/chats';
 import { getUnsentEntries } from '@/store/outbox';
+import { enqueueRevocation } from '@/store/tokenRevocation';
 import { useStores } from '@/store/useStores';
 
 /**
  * Returns a function that signs out and removes the account's data from this device, after asking
- * if any action is unsent. `here` works offline; `everywhere` needs the server's response.
+ * if anything is unsent. `here` works offline; `everywhere` needs the server's response.
  */
 export function useSignOut(): (scope: 'here' | 'everywhere') => Promise<void> {
   const { t } = useTranslation();
@@ -20,12 +22,17 @@ export function useSignOut(): (scope: 'here' | 'everywhere') => Promise<void> {
   const confirm = useConfirm();
   const toast = useToast();
 
-  async function confirmLossOfUnsentActions(): Promise<boolean> {
-    const count = getUnsentEntries(stores, userId).length;
-    if (count === 0) return true;
+  async function confirmLossOfUnsentData(): Promise<boolean> {
+    const actionCount = getUnsentEntries(stores, userId).length;
+    const messageCount = countUnsentMessages(stores, userId);
+    const sentences = [
+      actionCount > 0 && t('connection.unsent.actions', { count: actionCount }),
+      messageCount > 0 && t('connection.unsent.messages', { count: messageCount }),
+    ].filter(Boolean);
+    if (sentences.length === 0) return true;
     return confirm({
       title: t('connection.unsent.title'),
-      message: t('connection.unsent.message', { count }),
+      message: sentences.join(' '),
       confirmLabel: t('connection.unsent.confirm'),
       cancelLabel: t('connection.unsent.cancel'),
       isDestructive: true,
@@ -33,18 +40,14 @@ export function useSignOut(): (scope: 'here' | 'everywhere') => Promise<void> {
   }
 
   return async (scope) => {
-    if (!(await confirmLossOfUnsentActions())) return;
+    if (!(await confirmLossOfUnsentData())) return;
 
-    const everywhere = scope === 'everywhere';
-    const revocation = callApi(
-      stores,
-      'signOut',
-      { body: { everywhere } },
-      stores.services.createUuid(),
-    );
-    if (everywhere) {
-      const result = await revocation;
+    if (scope === 'everywhere') {
+      const input = { body: { everywhere: true } };
+      const result = await callApi(stores, 'signOut', input, stores.services.createUuid());
       if (!result.ok) return toast.showFailure(result.error);
+    } else {
+      enqueueRevocation(stores);
     }
     router.dismissTo('/');
     clearAccount(stores, userId);

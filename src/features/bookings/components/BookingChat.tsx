@@ -15,11 +15,8 @@ import { SystemMessage } from './SystemMessage';
 export function BookingChat({ request }: { request: CourtRequest }): ReactNode {
   const { t } = useTranslation();
   const messages = usePagedQuery('listBookingMessages', { params: { id: request.id } });
-  const outgoing = useOutgoingMessages(request.id);
+  const outgoing = useOutgoingMessages(request.id, messages.data);
   const [selected, setSelected] = useState<BookingMessage | null>(null);
-  const unconfirmed = outgoing.messages.filter(
-    ({ clientId }) => !messages.data?.some((message) => message.clientId === clientId),
-  );
   useMarkChatRead(request, messages.data?.[0]?.id);
 
   return (
@@ -42,7 +39,7 @@ export function BookingChat({ request }: { request: CourtRequest }): ReactNode {
             }
             ListHeaderComponent={
               <Column>
-                {unconfirmed.map((message) => (
+                {outgoing.messages.map((message) => (
                   <UnconfirmedMessage
                     key={message.clientId}
                     message={message}

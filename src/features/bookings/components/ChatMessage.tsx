@@ -69,7 +69,7 @@ export function UnconfirmedMessage({ message, outgoing }: UnconfirmedMessageProp
             isCompact
             variant="plain"
             label={t('common.discard.confirm')}
-            onPress={() => outgoing.discardMessage(message)}
+            onPress={() => outgoing.removeMessage(message)}
           />
           <Button
             isCompact

@@ -1,17 +1,12 @@
-import { useState } from 'react';
+import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/useAccount';
+import { findChat, updateChat } from '@/store/chats';
+import { useStores } from '@/store/useStores';
 
-const draftsByKey = new Map<string, string>();
-
-/** The account's unsent text in one chat. It is kept while the user looks at other screens. */
-export function useMessageDraft(requestId: string): [string, (text: string) => void] {
-  const key = `${useAccount().id}/${requestId}`;
-  const [draft, setDraft] = useState(draftsByKey.get(key) ?? '');
-
-  function saveDraft(text: string): void {
-    draftsByKey.set(key, text);
-    setDraft(text);
-  }
-
-  return [draft, saveDraft];
+/** The account's unsent text in one chat. It is stored on the device. */
+export function useMessageDraft(requestId: string): [string, (draft: string) => void] {
+  const stores = useStores();
+  const key = { userId: useAccount().id, requestId };
+  const draft = useStore(stores.chats, (state) => findChat(state, key)?.draft ?? '');
+  return [draft, (text) => updateChat(stores, key, () => ({ draft: text }))];
 }

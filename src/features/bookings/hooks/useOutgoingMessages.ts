@@ -1,69 +1,83 @@
+import type { BookingMessage } from '@arba/domain';
 import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { isTransientFailure, type ApiFailure } from '@/core/api';
+import { useAccount } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 import { callApi } from '@/store/callApi';
+import { findChat, updateChat } from '@/store/chats';
+import type { UnsentMessage } from '@/store/state';
 import { useStores } from '@/store/useStores';
 
-interface MessageDraft {
-  /** Also the Idempotency-Key of every attempt, so that a retry cannot post the message twice. */
-  clientId: string;
-  text: string;
-}
-
-export interface OutgoingMessage extends MessageDraft {
+export interface OutgoingMessage extends UnsentMessage {
+  /** True while no request for the message is in progress, as after a restart. */
   hasFailed: boolean;
 }
 
 export interface OutgoingMessages {
   messages: OutgoingMessage[];
   sendMessage: (text: string) => void;
-  retryMessage: (message: OutgoingMessage) => void;
-  discardMessage: (message: OutgoingMessage) => void;
+  retryMessage: (message: UnsentMessage) => void;
+  removeMessage: (message: UnsentMessage) => void;
 }
 
-/** Unconfirmed messages live in the mutation cache, so they persist across navigation. */
-export function useOutgoingMessages(requestId: string): OutgoingMessages {
+/** The account's messages that are not among `postedMessages` yet. They are stored on the device. */
+export function useOutgoingMessages(
+  requestId: string,
+  postedMessages: BookingMessage[] = [],
+): OutgoingMessages {
   const stores = useStores();
   const toast = useToast();
   const mutationKey = ['sendBookingMessage', requestId];
+  const chatKey = { userId: useAccount().id, requestId };
+  const messages = useStore(stores.chats, (state) => findChat(state, chatKey)?.messages) ?? [];
 
-  const { mutate } = useMutation<void, ApiFailure, MessageDraft>({
+  function updateMessages(update: (current: UnsentMessage[]) => UnsentMessage[]): void {
+    updateChat(stores, chatKey, (chat) => ({ messages: update(chat.messages) }));
+  }
+
+  function removeMessage({ clientId }: UnsentMessage): void {
+    updateMessages((current) => current.filter((message) => message.clientId !== clientId));
+  }
+
+  function isPosted({ clientId }: UnsentMessage): boolean {
+    return postedMessages.some((message) => message.clientId === clientId);
+  }
+
+  const { mutate } = useMutation<void, ApiFailure, UnsentMessage>({
     mutationKey,
     networkMode: 'always',
-    gcTime: Infinity,
     scope: { id: requestId },
-    async mutationFn(body) {
-      const input = { params: { id: requestId }, body };
-      const result = await callApi(stores, 'sendBookingMessage', input, body.clientId);
+    async mutationFn({ clientId, text }) {
+      const input = { params: { id: requestId }, body: { clientId, text } };
+      const result = await callApi(stores, 'sendBookingMessage', input, clientId);
       if (!result.ok) throw result.error;
       await stores.queryClient.invalidateQueries({ queryKey: ['listBookingMessages'] });
     },
+    onSuccess: (_, message) => removeMessage(message),
     onError(failure) {
       if (!isTransientFailure(failure)) toast.showFailure(failure);
     },
   });
-  const messages = useMutationState({
-    filters: { mutationKey, predicate: ({ state }) => ['pending', 'error'].includes(state.status) },
-    select: ({ state }) => ({
-      ...(state.variables as MessageDraft),
-      hasFailed: state.status === 'error',
-    }),
+  const pendingIds = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => (state.variables as UnsentMessage).clientId,
   });
 
-  function discardMessage({ clientId }: MessageDraft): void {
-    const cache = stores.queryClient.getMutationCache();
-    for (const mutation of cache.findAll({ mutationKey })) {
-      if ((mutation.state.variables as MessageDraft).clientId === clientId) cache.remove(mutation);
-    }
-  }
+  // A message whose response was lost is confirmed by the next read of the chat.
+  useEffect(() => messages.filter(isPosted).forEach(removeMessage));
 
   return {
-    messages,
-    discardMessage,
-    sendMessage: (text) => mutate({ text, clientId: stores.services.createUuid() }),
-    retryMessage({ clientId, text }) {
-      discardMessage({ clientId, text });
-      mutate({ clientId, text });
+    messages: messages
+      .filter((message) => !isPosted(message))
+      .map((message) => ({ ...message, hasFailed: !pendingIds.includes(message.clientId) })),
+    removeMessage,
+    retryMessage: mutate,
+    sendMessage(text) {
+      const message = { clientId: stores.services.createUuid(), text };
+      mutate(message);
+      updateMessages((current) => [...current, message]);
     },
   };
 }
