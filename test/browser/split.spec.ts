@@ -3,7 +3,15 @@ import type { Page } from '@playwright/test';
 import { createGroup } from '../support/factories';
 import { createPlayedSession, findCharge } from '../support/ledgerFactories';
 import { createJoinedSession } from '../support/sessionFactories';
-import { expect, expectAccessible, expectToast, getButton, getVisibleText, test } from './fixtures';
+import {
+  PHONE,
+  expect,
+  expectAccessible,
+  expectToast,
+  getButton,
+  getVisibleText,
+  test,
+} from './fixtures';
 
 /** A finished AED 305 session of Omar, who was late, Sara and Raj. Mei did not join. */
 async function setUpSplit(server) {
@@ -177,3 +185,20 @@ test('a desk payment shows to the player, and an admin settles it in one tap', a
 
   await expect(getVisibleText(playerPage, "You're settled up")).toBeVisible();
 });
+
+for (const language of ['en', 'ar'] as const) {
+  test(`no amount in the working breaks across lines: ${language}`, async ({ server, openApp }) => {
+    const { admin, path } = await setUpSplit(server);
+    const page = await openApp(admin, path, { language });
+    const amounts = page.getByRole('listitem').getByText(/^AED [\d.]+$/);
+    await amounts.first().waitFor();
+
+    for (let width = 320; width <= PHONE.width; width += 10) {
+      await page.setViewportSize({ ...PHONE, width });
+      const lineCounts = await amounts.evaluateAll((elements) =>
+        elements.map((element) => new Set([...element.getClientRects()].map(({ y }) => y)).size),
+      );
+      expect(new Set(lineCounts), `at ${width} px`).toEqual(new Set([1]));
+    }
+  });
+}

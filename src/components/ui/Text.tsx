@@ -15,8 +15,11 @@ import {
   type TextVariant,
   type Tone,
 } from '@/theme';
+import { UnbreakableText } from './UnbreakableText';
 
 const ARABIC_LETTER = /[\u0621-\u064a]/;
+/** Captures the output of `formatFils`, so `split` returns each amount at an odd index. */
+const AMOUNT = /(AED -?[\d,]+\.\d\d)/;
 
 export type TextColor = Tone | 'text' | 'quiet' | 'onAccent' | 'court';
 
@@ -44,17 +47,25 @@ function getArabicLineHeight(variant: TextVariant): number {
   return Math.ceil(TEXT_VARIANTS[variant].fontSize * ARABIC_LINE_HEIGHT_EM);
 }
 
+function preventAmountBreaks(text: string): ReactNode {
+  if (!AMOUNT.test(text)) return text;
+  return text
+    .split(AMOUNT)
+    .map((part, index) => (index % 2 === 1 ? <UnbreakableText key={index} text={part} /> : part));
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   align = 'start',
   grow,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const styles = useStyles();
   const textAlign = useTextAlign(align);
-  const isArabic = typeof props.children === 'string' && ARABIC_LETTER.test(props.children);
+  const isArabic = typeof children === 'string' && ARABIC_LETTER.test(children);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -68,7 +79,9 @@ export function Text({
         grow && styles.grow,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? preventAmountBreaks(children) : children}
+    </NativeText>
   );
 }
 
