@@ -1,10 +1,10 @@
 import {
   findSignup,
-  getCourtPlaces,
   getFeeAtStakeFils,
   getMinutesBetween,
   isPastCutoff,
   toGstTime,
+  type CourtPlaces,
   type Instant,
   type Session,
   type Signup,
@@ -45,13 +45,18 @@ export function formatCutoffCountdown(
   return translator.t('sessions.cutoffIn', { duration: formatDuration(translator, remainingMin) });
 }
 
-/** At most two lines, however many courts need players. */
-export function formatCourtNeeds({ t }: Translator, session: Session): string[] {
-  const needs = getCourtPlaces(session)
-    .filter((court) => court.freeCount > 0)
-    .map((court) => t('sessions.courtNeeds', { court: court.courtNumber, count: court.freeCount }));
-  if (needs.length <= MAX_NAMED_COURTS) return needs;
-  return [...needs.slice(0, 1), t('sessions.moreEmptyCourts', { count: needs.length - 1 })];
+/** One line for each court that needs players. Of many courts, the later empty ones share a line. */
+export function formatCourtNeeds({ t }: Translator, courts: CourtPlaces<Signup>[]): string[] {
+  const shortCourts = courts.filter((court) => court.freeCount > 0);
+  const namedCourts =
+    shortCourts.length <= MAX_NAMED_COURTS
+      ? shortCourts
+      : shortCourts.filter((court, index) => index === 0 || court.signups.length > 0);
+  const needs = namedCourts.map((court) =>
+    t('sessions.courtNeeds', { court: court.courtNumber, count: court.freeCount }),
+  );
+  const count = shortCourts.length - namedCourts.length;
+  return count > 0 ? [...needs, t('sessions.moreEmptyCourts', { count })] : needs;
 }
 
 /** What an offer costs, depending on whether someone takes it. */

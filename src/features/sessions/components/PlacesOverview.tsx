@@ -1,4 +1,5 @@
 import {
+  arrangeCourtPlaces,
   findSignup,
   getCapacity,
   getCourtPlaces,
@@ -7,11 +8,14 @@ import {
   getStandbyQueue,
   hasEnded,
   isActive,
+  type CourtPlaces,
   type Session,
+  type Signup,
 } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Row, Text } from '@/components/ui';
+import { useCachedDraw } from '@/features/draws/hooks/useLatestDraw';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
@@ -20,23 +24,28 @@ import { formatCourtNeeds } from '../sessionText';
 import { SignupCourt } from './SignupCourt';
 
 /** One bar for each court, filled as far as the court is. */
-function CourtMeter({ session }: { session: Session }): ReactNode {
+function CourtMeter({ courts }: { courts: CourtPlaces<Signup>[] }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.meter}>
-      {getCourtPlaces(session).map(({ courtNumber, signups }) => (
+      {courts.map(({ courtNumber, signups, freeCount }) => (
         <View key={courtNumber} style={styles.track}>
-          <View style={[styles.fill, { flex: signups.length / session.rules.maxPerCourt }]} />
+          <View style={[styles.fill, { flex: signups.length / (signups.length + freeCount) }]} />
         </View>
       ))}
     </View>
   );
 }
 
-function OpenPlaces({ session }: { session: Session }): ReactNode {
+interface OpenPlacesProps {
+  session: Session;
+  courts: CourtPlaces<Signup>[];
+}
+
+function OpenPlaces({ session, courts }: OpenPlacesProps): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
-  const needs = formatCourtNeeds(translator, session);
+  const needs = formatCourtNeeds(translator, courts);
   const offerCount = getOffers(session).length;
   const standbyCount = getStandbyQueue(session).length;
   const lines =
@@ -68,7 +77,8 @@ export function PlacesOverview({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const { id: userId } = useAccount();
   const now = useNow();
-  const courts = getCourtPlaces(session);
+  const draw = useCachedDraw(session.id);
+  const courts = draw ? arrangeCourtPlaces(session, draw) : getCourtPlaces(session);
   const shownCourt =
     courts.find((court) => court.freeCount > 0 && court.signups.length > 0) ??
     courts.find((court) => findSignup(court, userId)) ??
@@ -77,7 +87,7 @@ export function PlacesOverview({ session }: { session: Session }): ReactNode {
     <Row gap="md">
       <Column aria-hidden gap="xs" style={styles.drawing}>
         {shownCourt && <SignupCourt court={shownCourt} isCompact />}
-        {courts.length > 1 && <CourtMeter session={session} />}
+        {courts.length > 1 && <CourtMeter courts={courts} />}
       </Column>
       <Column grow gap="none">
         <Text variant="strong">
@@ -86,7 +96,9 @@ export function PlacesOverview({ session }: { session: Session }): ReactNode {
             capacity: getCapacity(session),
           })}
         </Text>
-        {isActive(session) && !hasEnded(session, now) && <OpenPlaces session={session} />}
+        {isActive(session) && !hasEnded(session, now) && (
+          <OpenPlaces session={session} courts={courts} />
+        )}
       </Column>
     </Row>
   );

@@ -28,6 +28,34 @@ describe('Home', () => {
     expect(readSignup(player.id).status).toBe('confirmed');
   });
 
+  it('joins the currency to its number with a no-break space', async () => {
+    const { device, player } = createFakeScenario();
+
+    await renderApp('/', { device, user: player });
+
+    expect(screen.getByText(/AED\u00a075\.00/, { normalizer: (text) => text })).toBeOnTheScreen();
+  });
+
+  it('seats the players of its court drawing by the draw', async () => {
+    const { device, admin, players, params } = createFakeScenario({ joinerCount: 4 });
+    players.forEach((player, index) => player.request('updateMe', { body: { level: 7 - index } }));
+    await renderApp('/', { device, user: players[0] });
+
+    admin.request('createDraw', { params });
+    await advanceTime(1_000);
+
+    const initials = screen.getAllByText(/^[OSRM]$/, { includeHiddenElements: true });
+    expect(initials.map((initial) => initial.props.children)).toEqual(['O', 'M', 'S', 'R']);
+  });
+
+  it('requests no draw for a session that the player has not joined', async () => {
+    const { device, player } = createFakeScenario();
+
+    await renderApp('/', { device, user: player });
+
+    expect(device.services.api.call.mock.calls.map(([name]) => name)).not.toContain('listDraws');
+  });
+
   it('ignores the second tap of a double tap on Join', async () => {
     const { device, player, readSignup } = createFakeScenario();
     await renderApp('/', { device, user: player });
