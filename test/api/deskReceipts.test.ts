@@ -232,6 +232,66 @@ it('tells a player who paid at the desk of their refund when the session is canc
   expect(await listNoticeKinds(player)).toContain('deskRefundDue');
 });
 
+describe("a cancelled session's receipt", () => {
+  async function setUpCancelledReceipt() {
+    const fixture = await setUpReceipt();
+    await fixture.admin.call('cancelSession', { params: fixture.params });
+    return fixture;
+  }
+
+  function markReturned({ admin, group, player }) {
+    return admin.call('settleBalance', { params: { id: group.id, userId: player.id } });
+  }
+
+  it("is to be returned in the player's balance", async () => {
+    const { player, club, params } = await setUpCancelledReceipt();
+
+    expect((await player.call('listMyDebts')).items).toMatchObject([
+      { id: club.id, dueFils: -10_000 },
+    ]);
+    expect((await player.call('listMyOpenSessions')).items).toMatchObject([
+      { session: params, pendingDeskFils: 10_000 },
+    ]);
+  });
+
+  it('comes back from the desk although the player was recorded as the payee', async () => {
+    const { admin, player, params } = await setUpReceipt();
+    await admin.call('setSessionPayee', { params, body: { payeeId: player.id } });
+
+    await admin.call('cancelSession', { params });
+
+    expect((await player.call('listMyDebts')).items).toMatchObject([{ type: 'desk' }]);
+    expect((await player.call('listMyOpenSessions')).items).toMatchObject([
+      { session: { payee: null } },
+    ]);
+  });
+
+  it('leaves the balance when the desk unticks it', async () => {
+    const { player, removeReceipt } = await setUpCancelledReceipt();
+
+    await removeReceipt();
+
+    expect((await player.call('listMyDebts')).items).toEqual([]);
+  });
+
+  it('leaves the balance when an admin marks it as returned', async () => {
+    const fixture = await setUpCancelledReceipt();
+
+    await markReturned(fixture);
+
+    expect((await fixture.player.call('listMyDebts')).items).toEqual([]);
+  });
+
+  it('is to be returned again when the admin undoes that', async () => {
+    const fixture = await setUpCancelledReceipt();
+    const body = await markReturned(fixture);
+
+    await fixture.admin.call('undoChargeEntries', { params: { id: fixture.group.id }, body });
+
+    expect((await fixture.player.call('listMyDebts')).items).toMatchObject([{ dueFils: -10_000 }]);
+  });
+});
+
 describe('a move to another club', () => {
   async function setUpMovedReceipt() {
     const fixture = await setUpReceipt();

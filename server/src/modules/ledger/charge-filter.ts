@@ -61,8 +61,9 @@ export function selectCharges(
 }
 
 /**
- * The unsettled desk receipts of finished sessions, which count as `open` with or without a charge.
- * The payee's own receipts are part of what they paid for the court, so they are left out.
+ * The unsettled desk receipts of finished and cancelled sessions, which count as `open` with or
+ * without a charge. The payee's own receipts are part of what they paid for the court, so they are
+ * left out; a cancelled session has no payee.
  * Parameters are named, so that one statement can combine this query with `selectCharges`.
  */
 export function selectPendingReceipts(
@@ -72,8 +73,8 @@ export function selectPendingReceipts(
   const builder = db
     .createQueryBuilder(DeskReceiptEntity, 'receipt')
     .innerJoin(SessionEntity, 'session', 'session.id = receipt.sessionId')
-    .innerJoin(SplitEntity, 'split', 'split.sessionId = receipt.sessionId')
-    .where(`receipt.pendingFils > 0 AND session.state IN ('played', 'settled')`)
+    .leftJoin(SplitEntity, 'split', `split.sessionId = session.id AND session.state <> 'cancelled'`)
+    .where(`receipt.pendingFils > 0 AND session.state IN ('played', 'settled', 'cancelled')`)
     .andWhere('receipt.userId IS DISTINCT FROM split.payeeId');
   if (ledgerId) builder.andWhere(':ledgerId IN (session.groupId, session.id)', { ledgerId });
   if (sessionId) builder.andWhere('receipt.sessionId = :sessionId', { sessionId });

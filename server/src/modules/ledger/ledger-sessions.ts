@@ -22,15 +22,18 @@ export async function loadLedgerSessions(
     select: {
       id: true,
       start: true,
+      state: true,
       club: { id: true, name: true },
       group: { id: true, name: true },
     },
     where: { id: In(sessionIds) },
     relations: { club: true, group: true },
   });
+  // What was paid for a cancelled session comes back from the desk, whoever paid for the court.
+  const uncancelledIds = sessions.filter(({ state }) => state !== 'cancelled').map(({ id }) => id);
   const splits = await db.find(SplitEntity, {
     select: { sessionId: true, payeeId: true },
-    where: { sessionId: In(sessionIds) },
+    where: { sessionId: In(uncancelledIds) },
   });
   const payeeIds = new Map(splits.map((split) => [split.sessionId, split.payeeId]));
   const payees = await loadPeople(

@@ -28,11 +28,11 @@ const LIST_DEBTS_SQL = `
     UNION ALL
     SELECT "sessionId", -"pendingFils" FROM desk_receipts WHERE "userId" = $1 AND "pendingFils" > 0
   ) AS balance
-  JOIN splits AS split USING ("sessionId")
   JOIN sessions AS session ON session.id = balance."sessionId"
   JOIN clubs AS club ON club.id = session."clubId"
+  LEFT JOIN splits AS split ON split."sessionId" = session.id AND session.state <> 'cancelled'
   LEFT JOIN users AS payee ON payee.id = split."payeeId"
-  WHERE session.state IN ('played', 'settled') AND split."payeeId" IS DISTINCT FROM $1
+  WHERE session.state IN ('played', 'settled', 'cancelled') AND split."payeeId" IS DISTINCT FROM $1
   GROUP BY 1, 2, 3
   HAVING sum(balance."dueFils") <> 0
   ORDER BY "dueFils" DESC, id`;

@@ -20,9 +20,11 @@ export function BalanceScreen(): ReactNode {
         debts.length > 0 && (
           <>
             <DebtsCard debts={debts} />
-            <Text variant="caption" color="quiet">
-              {t('profile.balance.howToPay')}
-            </Text>
+            {debts.some((debt) => debt.dueFils > 0) && (
+              <Text variant="caption" color="quiet">
+                {t('profile.balance.howToPay')}
+              </Text>
+            )}
           </>
         )
       }
