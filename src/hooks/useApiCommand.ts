@@ -13,6 +13,11 @@ interface ApiCommand<Name extends EndpointName> {
   isPending: boolean;
 }
 
+interface CommandOptions {
+  /** Resolves without waiting for the refresh. Only for a write that changes nothing shown next. */
+  refreshesInBackground?: boolean;
+}
+
 function serializeInput(input: unknown): string {
   return JSON.stringify(input, (_, value: unknown) =>
     value instanceof Uint8Array ? value.length : value,
@@ -20,7 +25,10 @@ function serializeInput(input: unknown): string {
 }
 
 /** A write that needs a connection. Before it resolves, the queries on screen have been refreshed. */
-export function useApiCommand<Name extends EndpointName>(name: Name): ApiCommand<Name> {
+export function useApiCommand<Name extends EndpointName>(
+  name: Name,
+  { refreshesInBackground = false }: CommandOptions = {},
+): ApiCommand<Name> {
   const stores = useStores();
   const toast = useToast();
   const [pendingCount, setPendingCount] = useState(0);
@@ -35,7 +43,8 @@ export function useApiCommand<Name extends EndpointName>(name: Name): ApiCommand
     setPendingCount((count) => count + 1);
     const result = await callApi(stores, name, input, key);
     if (result.ok || !isTransientFailure(result.error)) {
-      await stores.queryClient.invalidateQueries();
+      const refresh = stores.queryClient.invalidateQueries();
+      if (!refreshesInBackground) await refresh;
       pendingKeysByInput.current.delete(serializedInput);
     }
     setPendingCount((count) => count - 1);

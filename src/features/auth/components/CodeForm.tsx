@@ -17,8 +17,8 @@ interface CodeFormProps {
 export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
   const { t, locale } = useTranslation();
   const stores = useStores();
-  const requestCode = useApiCommand('requestEmailCode');
-  const verifyCode = useApiCommand('verifyEmailCode');
+  const requestCode = useApiCommand('requestEmailCode', { refreshesInBackground: true });
+  const verifyCode = useApiCommand('verifyEmailCode', { refreshesInBackground: true });
   const form = useApiForm({
     schema: endpoints.verifyEmailCode.body.pick({ code: true }),
     defaultValues: { code: '' },

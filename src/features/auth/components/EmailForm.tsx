@@ -13,7 +13,7 @@ interface EmailFormProps {
 
 export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNode {
   const { t, locale } = useTranslation();
-  const requestCode = useApiCommand('requestEmailCode');
+  const requestCode = useApiCommand('requestEmailCode', { refreshesInBackground: true });
   const form = useApiForm({
     schema: endpoints.requestEmailCode.body.pick({ email: true }),
     defaultValues: { email: initialEmail },

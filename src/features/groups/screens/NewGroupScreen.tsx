@@ -17,7 +17,7 @@ const newGroupSchema = z.object({ name: nameSchema, template: z.enum(RULES_TEMPL
 export function NewGroupScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const createGroup = useApiCommand('createGroup');
+  const createGroup = useApiCommand('createGroup', { refreshesInBackground: true });
   const form = useApiForm({
     schema: newGroupSchema,
     defaultValues: { name: '', template: 'standard' },

@@ -28,7 +28,7 @@ export function BalanceActions({
   const account = useAccount();
   const settleBalance = useApiCommand('settleBalance');
   const declineClaim = useApiCommand('declinePaymentClaim');
-  const sendReminder = useApiCommand('sendPaymentReminder');
+  const sendReminder = useApiCommand('sendPaymentReminder', { refreshesInBackground: true });
   const { offerUndo } = useUndoEntries(ledgerId);
 
   const { outstandingFils, claimedFils, pendingDeskFils, openCount } = sums;

@@ -17,7 +17,7 @@ interface ReportFormProps {
 export function ReportForm({ personId, name, messageId, onSent }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const report = useApiCommand('reportPerson');
+  const report = useApiCommand('reportPerson', { refreshesInBackground: true });
   const form = useApiForm({
     schema: endpoints.reportPerson.body,
     defaultValues: { reason: 'abuse', note: '', messageId },

@@ -17,7 +17,7 @@ type MatchNames = (
 
 /** Returns a function that matches `players` to the session's people and appends their rows. */
 export function useNameMatching(session: Session): MatchNames {
-  const findCandidates = useApiCommand('findRosterCandidates');
+  const findCandidates = useApiCommand('findRosterCandidates', { refreshesInBackground: true });
   return async (earlierRows, players) => {
     const result = await findCandidates.send({
       params: { id: session.id },

@@ -16,7 +16,7 @@ import { createBlankSeriesInput, seriesFormSchema } from '../seriesFormValues';
 function NewSeriesForm({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const createSeries = useApiCommand('createSeries');
+  const createSeries = useApiCommand('createSeries', { refreshesInBackground: true });
   const form = useApiForm({
     schema: seriesFormSchema,
     defaultValues: createBlankSeriesInput(useNow()),

@@ -65,7 +65,7 @@ export function NewSessionForm({ initialGroup, source }: NewSessionFormProps): R
   const { t } = useTranslation();
   const router = useRouter();
   const now = useNow();
-  const createSession = useApiCommand('createSession');
+  const createSession = useApiCommand('createSession', { refreshesInBackground: true });
   const [group, setGroup] = useState(initialGroup);
   const [templateName, setTemplateName] = useState(findTemplateName(source));
   const rules = group?.rules ?? RULES_TEMPLATES[templateName];
