@@ -18,7 +18,7 @@ function createEmail() {
 
 async function requestCode(email = createEmail()) {
   await server.visitor.call('requestEmailCode', { body: { email } });
-  return { email, code: readSignInCode(server.mailbox, email) };
+  return { email, code: readSignInCode(server.mailbox, email.trim().toLowerCase()) };
 }
 
 function verifyCode(body: { email: string; code: string }) {
