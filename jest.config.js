@@ -41,5 +41,6 @@ function createSeededProject(platform) {
 
 module.exports = {
   projects: [...PLATFORMS.map(createProject), ...PLATFORMS.map(createSeededProject)],
-  testTimeout: 120_000,
+  // With a cold cache, the first test of a file also compiles the app.
+  testTimeout: 300_000,
 };
