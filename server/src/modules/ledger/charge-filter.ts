@@ -22,6 +22,8 @@ export interface ChargeFilter {
   status?: ChargeStatus;
   /** The GST month in which the session starts. */
   month?: GstMonth;
+  /** Adds the receipts of cancelled sessions, which concern only the player and the desk. */
+  includesCancelled?: boolean;
 }
 
 function getMonthRange(month: GstMonth): { monthStart: Instant; monthEnd: Instant } {
@@ -61,20 +63,20 @@ export function selectCharges(
 }
 
 /**
- * The unsettled desk receipts of finished and cancelled sessions, which count as `open` with or
- * without a charge. The payee's own receipts are part of what they paid for the court, so they are
- * left out; a cancelled session has no payee.
+ * The unsettled desk receipts of finished sessions, which count as `open` with or without a charge.
+ * The payee's own receipts are part of what they paid for the court, so they are left out.
  * Parameters are named, so that one statement can combine this query with `selectCharges`.
  */
 export function selectPendingReceipts(
   db: EntityManager,
-  { ledgerId, sessionId, userId, status = 'open', month }: ChargeFilter,
+  { ledgerId, sessionId, userId, status = 'open', month, includesCancelled }: ChargeFilter,
 ): SelectQueryBuilder<DeskReceiptEntity> {
+  const sessionStates = ['played', 'settled', ...(includesCancelled ? ['cancelled'] : [])];
   const builder = db
     .createQueryBuilder(DeskReceiptEntity, 'receipt')
     .innerJoin(SessionEntity, 'session', 'session.id = receipt.sessionId')
     .leftJoin(SplitEntity, 'split', `split.sessionId = session.id AND session.state <> 'cancelled'`)
-    .where(`receipt.pendingFils > 0 AND session.state IN ('played', 'settled', 'cancelled')`)
+    .where('receipt.pendingFils > 0 AND session.state IN (:...sessionStates)', { sessionStates })
     .andWhere('receipt.userId IS DISTINCT FROM split.payeeId');
   if (ledgerId) builder.andWhere(':ledgerId IN (session.groupId, session.id)', { ledgerId });
   if (sessionId) builder.andWhere('receipt.sessionId = :sessionId', { sessionId });

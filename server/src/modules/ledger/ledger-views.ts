@@ -123,5 +123,5 @@ export function listMyOpenSessions({
   userId,
   query,
 }: RequestContext<'listMyOpenSessions'>): Promise<Page<SessionSums>> {
-  return loadSessionSumsPage(db, { userId, status: 'open' }, query);
+  return loadSessionSumsPage(db, { userId, status: 'open', includesCancelled: true }, query);
 }

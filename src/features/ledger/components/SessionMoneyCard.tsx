@@ -1,4 +1,4 @@
-import { getDueFils, isFinished, sumBilledTo, type Session } from '@arba/domain';
+import { isFinished, sumBilledTo, type Session } from '@arba/domain';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
@@ -14,7 +14,7 @@ export function SessionMoneyCard({ session }: { session: Session }): ReactNode {
   if (!charges) return null;
   if (isFinished(session)) return <OwnChargesCard session={session} charges={charges} />;
 
-  const amountFils = -getDueFils(sumBilledTo(userId, charges.items, charges.receipts));
+  const amountFils = sumBilledTo(userId, charges.items, charges.receipts).pendingDeskFils;
   if (amountFils === 0) return null;
   const isCancelled = session.state === 'cancelled';
   return (
