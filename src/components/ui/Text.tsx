@@ -47,8 +47,10 @@ function getArabicLineHeight(variant: TextVariant): number {
   return Math.ceil(TEXT_VARIANTS[variant].fontSize * ARABIC_LINE_HEIGHT_EM);
 }
 
+/** An amount on its own wraps only where it cannot fit, and should then break at its space. */
 function preventAmountBreaks(text: string): ReactNode {
-  if (!AMOUNT.test(text)) return text;
+  const firstAmount = AMOUNT.exec(text)?.[0];
+  if (firstAmount === undefined || firstAmount === text) return text;
   return text
     .split(AMOUNT)
     .map((part, index) => (index % 2 === 1 ? <UnbreakableText key={index} text={part} /> : part));
