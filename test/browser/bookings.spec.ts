@@ -106,7 +106,10 @@ test('posts a message once when its retry follows a lost response', async ({ ser
   // A read that included the new message would confirm it, and remove the retry button.
   await page.route('**/messages', (route) =>
     route.request().method() === 'GET'
-      ? route.fulfill({ json: earlierMessages })
+      ? route.fulfill({
+          json: earlierMessages,
+          headers: { 'x-server-time': server.clock.getNow() },
+        })
       : route.fallback(),
   );
   await page.goto(`/requests/${params.id}`);

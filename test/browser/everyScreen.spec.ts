@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seedTestServer } from '../support/seedTestServer';
-import { PHONE, expect, expectAccessible, test } from './fixtures';
+import { PHONE, expect, expectAccessible, test, writeClipboard } from './fixtures';
 import { getScreenVisit, listRoutes } from './screenVisits';
 
 const VARIANTS = [
@@ -38,6 +38,8 @@ for (const { name, ...options } of VARIANTS) {
     const seed = await seedTestServer(server);
     const pagesByUserId = new Map<string, Page>();
     const contactedOrigins = new Set<string>();
+    // The paste screen reads the clipboard, which outlives the contexts of earlier tests.
+    await writeClipboard(await openApp(null), '');
 
     for (const route of listRoutes()) {
       await test.step(route, async () => {
