@@ -56,6 +56,33 @@ test("an admin marks an excused player's desk payment as returned", async ({ ser
   await expect(getButton(page, /^Omar/)).toHaveCount(0);
 });
 
+test("a cancelled session's desk payment is to be returned until the desk unticks it", async ({
+  server,
+  openApp,
+}) => {
+  const fixture = await createClubFixture(server, { playerCount: 2 });
+  const { admin, staff, players } = fixture;
+  const booking = await createBooking(server, fixture, {
+    joiners: players,
+    start: getInstantIn(server, 30),
+  });
+  await staff.call('recordDeskReceipt', {
+    params: { id: booking.id, playerId: players[0].id },
+    body: { amountFils: 15_000 },
+  });
+  await admin.call('cancelSession', { params: { id: booking.sessionId } });
+  const playerPage = await openApp(players[0], '/profile/balance');
+  const deskPage = await openApp(staff, '/club/desk');
+  await expect(playerPage.getByRole('main')).toContainText(
+    /Back from Marina Padel desk\s*AED 150\.00/,
+  );
+  await expect(deskPage.getByRole('main')).toContainText(/To return\s*AED 150\.00/);
+
+  await deskPage.getByRole('checkbox', { name: 'Omar paid AED 150.00' }).click();
+
+  await expect(getVisibleText(playerPage, 'Back from')).toHaveCount(0);
+});
+
 test('an admin filters the ledger and opens a session from it', async ({ server, openApp }) => {
   const { admin, group, players, path } = await setUpLedger(server);
   await admin.call('settleBalance', { params: { id: group.id, userId: players[0].id } });

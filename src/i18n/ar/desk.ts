@@ -18,8 +18,8 @@ export const desk: Translation<typeof source> = {
   },
   paid: 'مدفوع',
   unpaid: 'المطلوب',
-  checkIn: 'حضر',
-  checkInPlayer: 'حضر %{name}',
+  checkIn: 'تسجيل الحضور',
+  checkInPlayer: 'تسجيل الحضور: %{name}',
   arrived: 'وصل %{time}',
   absent: 'غائب',
   playerPaid: 'دفع %{name} مبلغ %{amountFils}',
@@ -28,6 +28,7 @@ export const desk: Translation<typeof source> = {
   toReturn: 'يُردّ له %{amountFils}',
   collected: 'المحصّل',
   toCollect: 'المتبقي',
+  totalToReturn: 'للإرجاع',
   total: 'إجمالي اليوم',
   progress: 'حضر %{arrived} من %{total} · دفع %{paid}',
 };

@@ -25,6 +25,7 @@ export const desk = {
   toReturn: '%{amountFils} to return',
   collected: 'Collected',
   toCollect: 'To collect',
+  totalToReturn: 'To return',
   total: "Day's total",
   progress: '%{arrived} of %{total} in · %{paid} paid',
 };

@@ -27,7 +27,10 @@ export function DeskTotals({ day: { collectedFils, dueFils } }: { day: DeskDay }
   return (
     <Card gap="xs">
       <AmountRow label={t('desk.collected')} amountFils={collectedFils} color="success" />
-      <AmountRow label={t('desk.toCollect')} amountFils={dueFils} />
+      <AmountRow
+        label={t(dueFils < 0 ? 'desk.totalToReturn' : 'desk.toCollect')}
+        amountFils={Math.abs(dueFils)}
+      />
       <AmountRow label={t('desk.total')} amountFils={collectedFils + dueFils} />
     </Card>
   );

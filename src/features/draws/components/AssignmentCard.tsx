@@ -15,7 +15,7 @@ function PlayerList({ label, players }: { label: string; players: DrawnSignup[] 
       {players.map(({ user }) => (
         <Row key={user.id}>
           <Avatar person={user} size={28} />
-          <Text grow variant="strong" numberOfLines={1}>
+          <Text grow variant="strong" numberOfLines={2}>
             {formatPersonName(translator, user)}
           </Text>
         </Row>

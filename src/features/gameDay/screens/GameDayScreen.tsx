@@ -28,9 +28,9 @@ function TravelCards({ session }: { session: Session }): ReactNode {
   return (
     <>
       <LeaveByCard session={session} />
-      <Card gap="md">
+      {canReportLate && <RunningLateButton session={session} />}
+      <Card>
         <TripModeField session={session} />
-        {canReportLate && <RunningLateButton session={session} />}
       </Card>
     </>
   );
