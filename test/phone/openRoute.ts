@@ -1,4 +1,6 @@
+import { Agent } from 'node:http';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import axios, { getAdapter } from 'axios';
 import { createHttpApi } from '@/infrastructure/httpApi';
 import { storeCredentials } from '@/store/account';
 import { createFakeDevice } from '../fakes/fakeDevice';
@@ -8,6 +10,10 @@ import { advanceTime, renderApp } from '../fakes/renderApp';
 
 // The build of axios for phones needs XMLHttpRequest, which Jest's environment lacks.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+
+// Compiling a module can block Jest for longer than a request or an idle connection may last.
+axios.defaults.adapter = (config) =>
+  getAdapter('http')({ ...config, timeout: 0, httpAgent: new Agent({ keepAlive: false }) });
 
 const { origin, visitsByRoute } = JSON.parse(process.env.SEEDED_SERVER);
 
