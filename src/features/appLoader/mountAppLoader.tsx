@@ -5,8 +5,9 @@ import { useAreFontsReady } from '@/features/shell/hooks/useAreFontsReady';
 import { STORAGE_KEYS } from '@/store/storageKeys';
 import { createAppChunk, type ImportApp } from './appChunk';
 import { VisitorProviders } from './components/VisitorProviders';
+import { useVisitorInvite, type FetchInvitePreview } from './hooks/useVisitorInvite';
 import { LoadingScreen } from './screens/LoadingScreen';
-import { VisitorInviteScreen, type FetchInvitePreview } from './screens/VisitorInviteScreen';
+import { VisitorInviteScreen } from './screens/VisitorInviteScreen';
 
 const INVITE_PATH = /^\/join\/(\w+)\/?$/;
 
@@ -27,6 +28,7 @@ export function mountAppLoader({ importApp, fetchInvitePreview }: AppLoaderOptio
   function AppLoader(): ReactNode {
     const { status, App, loadApp } = useStore(chunk);
     const areFontsReady = useAreFontsReady();
+    const previewQuery = useVisitorInvite(inviteCode, fetchInvitePreview);
     const hasFailed = status === 'failed';
 
     if (!areFontsReady) return null;
@@ -36,11 +38,7 @@ export function mountAppLoader({ importApp, fetchInvitePreview }: AppLoaderOptio
     return (
       <VisitorProviders>
         {inviteCode && !hasFailed ? (
-          <VisitorInviteScreen
-            code={inviteCode}
-            fetchPreview={fetchInvitePreview}
-            onAgree={loadApp}
-          />
+          <VisitorInviteScreen code={inviteCode} previewQuery={previewQuery} onAgree={loadApp} />
         ) : (
           <LoadingScreen hasFailed={hasFailed} />
         )}

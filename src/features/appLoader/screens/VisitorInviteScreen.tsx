@@ -1,35 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { InvitePreview } from '@arba/domain';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { ApiResult } from '@/core/api';
 import { InvitePreviewView } from '@/features/invites/components/InvitePreviewView';
 import { InviteStatusView } from '@/features/invites/components/InviteStatusView';
 import { inviteAgreement } from '@/features/invites/inviteAgreement';
-import { createQueryClient, unwrapResult } from '@/store/queryClient';
-
-export type FetchInvitePreview = (code: string) => Promise<ApiResult<'previewInvite'>>;
+import type { ApiQuery } from '@/hooks/useApiQuery';
 
 interface VisitorInviteScreenProps {
   code: string;
-  fetchPreview: FetchInvitePreview;
+  previewQuery: ApiQuery<InvitePreview>;
   onAgree: () => void;
 }
 
 /** Shows an invite before the app has loaded. `OpenInviteScreen` continues from the agreement. */
 export function VisitorInviteScreen({
   code,
-  fetchPreview,
+  previewQuery,
   onAgree,
 }: VisitorInviteScreenProps): ReactNode {
-  const [queryClient] = useState(createQueryClient);
-  const {
-    data: preview,
-    error,
-    refetch,
-  } = useQuery(
-    { queryKey: [code], queryFn: async () => unwrapResult(await fetchPreview(code)) },
-    queryClient,
-  );
+  const { data: preview, error, refetch } = previewQuery;
   const hasAgreed = useStore(inviteAgreement, (agreement) => agreement.code === code);
 
   function agreeToInvite(): void {
