@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { InvitePreviewView } from '@/features/invites/components/InvitePreviewView';
 import { InviteStatusView } from '@/features/invites/components/InviteStatusView';
-import { inviteAgreement } from '@/features/invites/inviteAgreement';
+import { visitorAgreement } from '@/features/invites/visitorAgreement';
 import type { ApiQuery } from '@/hooks/useApiQuery';
 
 interface VisitorInviteScreenProps {
@@ -19,10 +19,10 @@ export function VisitorInviteScreen({
   onAgree,
 }: VisitorInviteScreenProps): ReactNode {
   const { data: preview, error, refetch } = previewQuery;
-  const hasAgreed = useStore(inviteAgreement, (agreement) => agreement.code === code);
+  const hasAgreed = useStore(visitorAgreement, (agreement) => agreement.code === code);
 
   function agreeToInvite(): void {
-    inviteAgreement.setState({ code });
+    visitorAgreement.setState({ code });
     onAgree();
   }
 
