@@ -5,6 +5,8 @@ import { findTablesContaining } from '../support/databaseSearch';
 import { createGroup, createSession } from '../support/factories';
 import { setUpServer } from './setUpServer';
 
+const LOCK_SESSION_SQL = 'SELECT FROM sessions WHERE id = $1 FOR NO KEY UPDATE';
+
 const server = await setUpServer();
 
 function waitForBlockedQueries(queryCount: number) {
@@ -38,11 +40,7 @@ it('leaves neither name in a stored response when two accounts are deleted at on
 
 it('leaves no name in the response to a join that the deletion waited for', async () => {
   const { admin, players, params } = await createNamesakeSession('Thuraya Noor', 1);
-  const lockHolder = await holdLocks(
-    server,
-    'SELECT FROM sessions WHERE id = $1 FOR NO KEY UPDATE',
-    [params.id],
-  );
+  const lockHolder = await holdLocks(server, LOCK_SESSION_SQL, [params.id]);
   const join = admin.call('joinSession', { params });
   await waitForBlockedQueries(1);
 
@@ -64,11 +62,36 @@ it("locks a requesting group before its session when a club's last staff is dele
   const deletion = fixture.staff.call('deleteMe');
   await waitForBlockedQueries(1);
   const { rowCount: unlockedSessionCount } = await lockHolder.query(
-    'SELECT FROM sessions WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED',
+    `${LOCK_SESSION_SQL} SKIP LOCKED`,
     [sessionId],
   );
   await lockHolder.query('COMMIT');
   await deletion;
 
   expect(unlockedSessionCount).toBe(1);
+});
+
+it('does not deadlock with a merge into the account in a friend game', async () => {
+  const fixture = await createGroup(server, { playerCount: 1 });
+  const { admin, players } = fixture;
+  const params = { id: (await createSession(server, fixture, { groupId: null })).id };
+  await players[0].call('acceptInvite', {
+    params: await admin.call('createGameInvite', { params }),
+  });
+  const record = await admin.call('createSessionNameOnlyPlayer', {
+    params,
+    body: { displayName: 'Mo', level: 3 },
+  });
+  const lockHolder = await holdLocks(server, LOCK_SESSION_SQL, [params.id]);
+  const merge = admin.request('mergeNameOnlyPlayer', {
+    params: record,
+    body: { userId: players[0].id },
+  });
+  await waitForBlockedQueries(1);
+
+  const deletion = players[0].request('deleteMe');
+  await waitForBlockedQueries(2);
+  await lockHolder.query('COMMIT');
+
+  expect(await Promise.all([merge, deletion])).toMatchObject([{ status: 200 }, { status: 200 }]);
 });

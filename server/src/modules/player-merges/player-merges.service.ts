@@ -11,6 +11,7 @@ import { NoticesService } from '#modules/notices/notices.service';
 import { GameMembershipEntity } from '#modules/sessions/game-membership.entity';
 import { SessionCommandsService } from '#modules/sessions/session-commands.service';
 import { lockSession } from '#modules/sessions/session-storage';
+import { lockUsers } from '#modules/users/lock-account';
 import { UserEntity } from '#modules/users/user.entity';
 import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
@@ -19,11 +20,17 @@ import { HistoryMover } from './history-mover';
 import { lockPlayerSessions } from './player-merge';
 import { SignupMover } from './signup-mover';
 
-/** Locks the player's group or friend game. Null if they are merged or removed before that. */
-async function lockPlayerScope(db: EntityManager, playerId: string): Promise<PlayerScope | null> {
+/** Locks the player's group or friend game, and the account. Null if the player is gone by then. */
+async function lockPlayerScope(
+  db: EntityManager,
+  playerId: string,
+  accountId: string,
+): Promise<PlayerScope | null> {
   const scope = await findPlayerScope(db, playerId);
   if (!scope) return null;
-  await ('groupId' in scope ? lockGroup(db, scope.groupId) : lockSession(db, scope.sessionId));
+  if ('groupId' in scope) await lockGroup(db, scope.groupId);
+  await lockUsers(db, [accountId]);
+  if ('sessionId' in scope) await lockSession(db, scope.sessionId);
   return findPlayerScope(db, playerId);
 }
 
@@ -46,7 +53,7 @@ export class PlayerMergesService {
 
   async mergeIntoMember(context: RequestContext<'mergeNameOnlyPlayer'>): Promise<void> {
     const { db, params, body } = context;
-    const scope = await lockPlayerScope(db, params.id);
+    const scope = await lockPlayerScope(db, params.id, body.userId);
     if (!scope || !(await hasAccountIn(db, scope, body.userId))) throw new ApiError('not_found');
     await this.mergePlayer(context, scope, params.id, body.userId);
     const { displayName: playerName } = await db.findOneByOrFail(UserEntity, params);
@@ -58,7 +65,7 @@ export class PlayerMergesService {
 
   /** Moves the record to the holder of its personal invite, without making them a member. */
   async claimPlayer(context: CallerContext, playerId: string): Promise<void> {
-    const scope = await lockPlayerScope(context.db, playerId);
+    const scope = await lockPlayerScope(context.db, playerId, context.userId);
     if (!scope) throw new ApiError('invite_invalid');
     await this.mergePlayer(context, scope, playerId, context.userId);
   }
