@@ -3,32 +3,37 @@ import type { SelectQueryBuilder } from 'typeorm';
 import { buildNameSearchSql } from '#modules/users/name-search';
 import { toPerson } from '#modules/users/user-views';
 import type { UserEntity } from '#modules/users/user.entity';
-import { createPage, decodeCursor, mapPage } from '#platform/database/pagination';
+import { createPage, decodeCursor, loadPage, mapPage } from '#platform/database/pagination';
 
-/**
- * One page, by name, of the users aliased `person` whose name contains `search`. The last
- * parameter can name indexed columns that hold the same folded name and id.
- */
+type SearchQuery = PageQuery & { search: string };
+
+/** One page, by name, of the users in `builder` whose name contains `query.search`. */
 export async function searchPeople(
   builder: SelectQueryBuilder<UserEntity>,
-  { search, cursor, limit }: PageQuery & { search: string },
-  [foldedNameSql, idSql] = ['fold_name(person.displayName)', 'person.id'],
+  query: SearchQuery,
 ): Promise<Page<Person>> {
-  if (search) builder.andWhere(buildNameSearchSql(foldedNameSql), { search });
+  const { search } = query;
+  if (search) {
+    builder.andWhere(buildNameSearchSql(`fold_name(${builder.alias}.displayName)`), { search });
+  }
+  return mapPage(await loadPage(builder, query, ['displayName', 'id']), toPerson);
+}
+
+/** `searchPeople` from an index, for a `builder` that joins one group's memberships as `member`. */
+export async function searchGroupMembers(
+  builder: SelectQueryBuilder<UserEntity>,
+  { search, cursor, limit }: SearchQuery,
+): Promise<Page<Person>> {
+  builder.orderBy('member.foldedName').addOrderBy('member.userId');
+  if (search) builder.andWhere(buildNameSearchSql('member.foldedName'), { search });
   if (cursor) {
-    const [cursorName, cursorId] = decodeCursor(cursor, 2);
-    builder.andWhere(`(${foldedNameSql}, ${idSql}) > (fold_name(:cursorName), :cursorId)`, {
-      cursorName,
-      cursorId,
+    const [name, userId] = decodeCursor(cursor, 2);
+    builder.andWhere('(member.foldedName, member.userId) > (fold_name(:name), :userId)', {
+      name,
+      userId,
     });
   }
-  const users = await builder
-    .orderBy(foldedNameSql)
-    .addOrderBy(idSql)
-    .limit(limit + 1)
-    .getMany();
-  return mapPage(
-    createPage(users, limit, (user) => [user.displayName, user.id]),
-    toPerson,
-  );
+  const users = await builder.limit(limit + 1).getMany();
+  const page = createPage(users, limit, (user) => [user.displayName, user.id]);
+  return mapPage(page, toPerson);
 }

@@ -5,7 +5,7 @@ import { UserEntity } from '#modules/users/user.entity';
 import { ApiError } from '#platform/http/api-error';
 import type { RequestContext } from '#platform/http/route';
 import { GameMembershipEntity } from './game-membership.entity';
-import { searchPeople } from './people-search';
+import { searchGroupMembers, searchPeople } from './people-search';
 import { lockSessionRole } from './session-access';
 import { SessionEntity } from './session.entity';
 import { SessionsService } from './sessions.service';
@@ -33,9 +33,9 @@ export class SessionPlayersService {
         'member.userId = person.id',
       )
       .where(IS_UNLISTED_SQL, params);
-    if (!groupId) return searchPeople(candidates.andWhere('member.sessionId = :id'), query);
-    candidates.andWhere('member.groupId = :groupId', { groupId });
-    return searchPeople(candidates, query, ['member.foldedName', 'member.userId']);
+    return groupId
+      ? searchGroupMembers(candidates.andWhere('member.groupId = :groupId', { groupId }), query)
+      : searchPeople(candidates.andWhere('member.sessionId = :id'), query);
   }
 
   /** Adds a member, or gives a place to anyone on standby, guests included. */
