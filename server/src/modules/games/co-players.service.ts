@@ -19,11 +19,12 @@ async function selectCoPlayers({
   userId,
 }: CallerContext): Promise<SelectQueryBuilder<UserEntity>> {
   const excludedIds = [userId, ...(await findBlockerIds(db, userId))];
+  // With `IN` instead of the array, the planner can choose to scan every signup.
   return db.createQueryBuilder(UserEntity, 'person').where(
     `person.kind = 'account' AND person.id <> ALL(:excludedIds) AND person.id IN (
-      SELECT "userId" FROM signups WHERE "checkInAt" IS NOT NULL AND "sessionId" IN (
+      SELECT "userId" FROM signups WHERE "checkInAt" IS NOT NULL AND "sessionId" = ANY(ARRAY(
         SELECT "sessionId" FROM signups WHERE "userId" = :userId AND "checkInAt" IS NOT NULL
-        ORDER BY "checkInAt" DESC LIMIT ${RECENT_SESSION_COUNT}))`,
+        ORDER BY "checkInAt" DESC LIMIT ${RECENT_SESSION_COUNT})))`,
     { userId, excludedIds },
   );
 }
