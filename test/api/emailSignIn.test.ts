@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutesTo, createRange } from '@arba/domain';
+import { TokenService } from '@arba/server/platform/auth/token.service';
 import { bootstrap, readSettings } from '@arba/server/bootstrap';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../dev/support/apiClient';
@@ -125,6 +126,22 @@ describe('a token', () => {
     const { token } = await signIn();
 
     expect(await findTablesContaining(server, token)).toEqual([]);
+  });
+
+  it('names its own account when it is checked in one batch with others', async () => {
+    const [first, second] = [await signIn(), await signIn()];
+    const tokens = [second.token, 'unknown', first.token, second.token];
+
+    const outcomes = await Promise.allSettled(
+      tokens.map((token) => server.app.get(TokenService).authenticateToken(token)),
+    );
+
+    expect(outcomes).toMatchObject([
+      { value: { userId: second.user.id } },
+      { reason: { status: 401 } },
+      { value: { userId: first.user.id } },
+      { value: { userId: second.user.id } },
+    ]);
   });
 
   it('expires after 90 days without use', async () => {

@@ -10,16 +10,18 @@ import { startLiveSync } from '../liveSync';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
+function observeQuery(stores, name, input) {
+  const observer = new QueryObserver(stores.queryClient, getQueryOptions(stores, name, input));
+  observer.subscribe(() => {});
+  return observer;
+}
+
 /** Observes the scenario's session as a screen does, and returns a reader of its signup count. */
 async function observeSession({ device, admin, params }) {
   const stores = await loadStores(device, admin);
   trackConnectionStatus(stores);
   startLiveSync(stores, admin.token);
-  const observer = new QueryObserver(
-    stores.queryClient,
-    getQueryOptions(stores, 'getSession', { params }),
-  );
-  observer.subscribe(() => {});
+  const observer = observeQuery(stores, 'getSession', { params });
   await jest.advanceTimersByTimeAsync(0);
   return () => observer.getCurrentResult().data?.signups.length;
 }
@@ -87,4 +89,22 @@ it('repeats a read that timed out although the network never dropped', async () 
   await jest.advanceTimersByTimeAsync(10_100);
 
   expect(countSignups()).toBe(1);
+});
+
+it('does not read in a loop while one endpoint is unreachable and another answers', async () => {
+  const { server, device, admin, params } = createFakeScenario();
+  const { call } = device.services.api;
+  call.mockImplementation(async (name, ...parameters) => {
+    if (name === 'getMe') return toFailure({ status: 0, code: 'unreachable' });
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    return server.handleRequest(name, ...parameters);
+  });
+  const stores = await loadStores(device, admin);
+  startLiveSync(stores, admin.token);
+
+  observeQuery(stores, 'getMe', {});
+  observeQuery(stores, 'getSession', { params });
+  await jest.advanceTimersByTimeAsync(4_000);
+
+  expect(call.mock.calls.filter(([name]) => name === 'getSession')).toHaveLength(2);
 });

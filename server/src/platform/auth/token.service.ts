@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { addMinutesTo } from '@arba/domain';
 import { Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import type { FastifyRequest } from 'fastify';
 import { DataSource, LessThan } from 'typeorm';
 import { Clock } from '#platform/clock';
@@ -17,14 +18,15 @@ const TOKEN_LIFETIME_MIN = 90 * 24 * 60;
 /** Using a token writes its new expiry at most this often. */
 const RENEWAL_INTERVAL_MIN = 24 * 60;
 
-const FIND_TOKEN_SQL = markPrepared(`
-  SELECT id, "userId",
+const FIND_TOKENS_SQL = markPrepared(`
+  SELECT id, "userId", "tokenHash",
     "expiresAt" <= $2::timestamptz + interval '${TOKEN_LIFETIME_MIN - RENEWAL_INTERVAL_MIN} minutes' AS "isRenewalDue"
-  FROM auth_tokens WHERE "tokenHash" = $1 AND "expiresAt" > $2`);
+  FROM auth_tokens WHERE "tokenHash" = ANY($1) AND "expiresAt" > $2`);
 
 interface TokenRow {
   id: string;
   userId: string;
+  tokenHash: string;
   isRenewalDue: boolean;
 }
 
@@ -35,6 +37,12 @@ interface Caller {
 
 @Injectable()
 export class TokenService {
+  /** The requests of one event loop turn share a query. Nothing is cached between turns. */
+  private readonly tokenLoader = new DataLoader(
+    (tokenHashes: readonly string[]) => this.findTokens(tokenHashes),
+    { cache: false, batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch) },
+  );
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly settings: Settings,
@@ -59,14 +67,12 @@ export class TokenService {
 
   async authenticateToken(token: unknown): Promise<Caller> {
     if (typeof token !== 'string') throw new ApiError('unauthenticated');
-    const db = this.dataSource.manager;
-    const now = this.clock.getNow();
-    const [row]: TokenRow[] = await db.query(FIND_TOKEN_SQL, [this.hashSecret(token), now]);
+    const row = await this.tokenLoader.load(this.hashSecret(token));
     if (!row) throw new ApiError('unauthenticated');
 
     if (row.isRenewalDue) {
-      const expiresAt = addMinutesTo(now, TOKEN_LIFETIME_MIN);
-      await db.update(AuthTokenEntity, { id: row.id }, { expiresAt });
+      const expiresAt = addMinutesTo(this.clock.getNow(), TOKEN_LIFETIME_MIN);
+      await this.dataSource.manager.update(AuthTokenEntity, { id: row.id }, { expiresAt });
     }
     return { userId: row.userId, tokenId: row.id };
   }
@@ -80,5 +86,13 @@ export class TokenService {
     where: { id: string } | { userId: string },
   ): Promise<void> {
     await db.delete(AuthTokenEntity, where);
+  }
+
+  /** Returns the unexpired token of each of `tokenHashes`, in the same order. */
+  private async findTokens(tokenHashes: readonly string[]): Promise<(TokenRow | undefined)[]> {
+    const now = this.clock.getNow();
+    const rows: TokenRow[] = await this.dataSource.query(FIND_TOKENS_SQL, [tokenHashes, now]);
+    const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash));
   }
 }
