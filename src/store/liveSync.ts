@@ -1,3 +1,4 @@
+import throttle from 'lodash/throttle';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '@/core/connection';
 import { expireToken } from './account';
@@ -5,6 +6,9 @@ import { subscribeToReconnection } from './connectionStatus';
 import type { Stores } from './createStores';
 import { createRefetchScheduler } from './refetchScheduler';
 import { refreshQueries } from './refreshQueries';
+
+/** While one endpoint is unreachable and another answers, every refetch ends in a reconnection. */
+const MIN_RECONNECTION_REFETCH_INTERVAL_MS = 5_000;
 
 /** Keeps queries fresh: on a live change, after a reconnection and on returning to the foreground. */
 export function startLiveSync(stores: Stores, token: string): Unsubscribe {
@@ -18,13 +22,15 @@ export function startLiveSync(stores: Stores, token: string): Unsubscribe {
     onUnauthenticated: () => expireToken(stores, token),
     onChange: scheduler.addChange,
   });
-  const unsubscribeFromReconnection = subscribeToReconnection(stores, refetchAll);
+  const refetchAllThrottled = throttle(refetchAll, MIN_RECONNECTION_REFETCH_INTERVAL_MS);
+  const unsubscribeFromReconnection = subscribeToReconnection(stores, refetchAllThrottled);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') refetchAll();
   });
 
   return () => {
     scheduler.cancel();
+    refetchAllThrottled.cancel();
     disconnect();
     unsubscribeFromReconnection();
     appStateSubscription.remove();
