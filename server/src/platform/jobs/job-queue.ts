@@ -25,9 +25,11 @@ const DELETE_FAILED_JOBS_SQL = `
   SELECT graphile_worker.complete_jobs(array_agg(id))
   FROM graphile_worker.jobs WHERE attempts >= max_attempts AND locked_at IS NULL`;
 
+/** A `job_spec` is identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags. */
 const ADD_JOBS_SQL = `
-  SELECT count(graphile_worker.add_job($1, payload, priority => $3))
-  FROM json_array_elements($2) AS payload`;
+  SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+    SELECT ($1, payload, NULL, NULL, NULL, NULL, $3, NULL)::graphile_worker.job_spec
+    FROM json_array_elements($2) AS payload))`;
 
 export type EnqueueJobs<Payload> = (work: UnitOfWork, payloads: Payload[]) => Promise<void>;
 
@@ -62,6 +64,7 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
     this.taskList[name] = (payload) =>
       handle(this.transactions.createAutocommitWork(null), payload as Payload);
     return async ({ db }, payloads) => {
+      if (payloads.length === 0) return;
       await db.query(ADD_JOBS_SQL, [name, JSON.stringify(payloads), priority]);
     };
   }
