@@ -397,8 +397,8 @@ export class CreateSchema1799000000001 implements MigrationInterface {
                 "end" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
                 CONSTRAINT "court_allocations_do_not_overlap" EXCLUDE USING gist (
                     "clubId" WITH =,
-                    court WITH =,
-                    tstzrange(start, "end") WITH &&
+                    tstzrange(start, "end") WITH &&,
+                    court WITH =
                 ),
                 CONSTRAINT "PK_faeda5fc0b83a23aba92daadcc4" PRIMARY KEY ("requestId", "court")
             )

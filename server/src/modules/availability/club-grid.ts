@@ -14,7 +14,10 @@ import {
 } from '@arba/domain';
 import { LessThan } from 'typeorm';
 import type { CourtRequestEntity } from '#modules/bookings/court-request.entity';
-import { selectRequestsEndingAfter } from '#modules/bookings/request-queries';
+import {
+  BOOKING_SUMMARY_COLUMNS,
+  selectRequestsEndingAfter,
+} from '#modules/bookings/request-queries';
 import type { RequestContext } from '#platform/http/route';
 import { loadSchedule, selectAllocatedRequests, selectBlocksAfter } from './club-schedule';
 
@@ -54,7 +57,9 @@ export async function loadClubGrid(
   const { db, params, query } = context;
   const day = getDayInterval(query.date);
   const blocks = await selectBlocksAfter(db, params.id, day.start).getMany();
-  const allocated = await selectAllocatedRequests(db, params.id, day).getMany();
+  const allocated = await selectAllocatedRequests(db, params.id, day)
+    .select(BOOKING_SUMMARY_COLUMNS)
+    .getMany();
   return {
     entries: [
       ...blocks.flatMap((block) => toBlockEntries(block, day)),

@@ -5,9 +5,10 @@ import { ClubEntity } from '#modules/clubs/club.entity';
 import { InstantColumn } from '#platform/database/columns';
 
 @Entity('court_allocations')
+// The time precedes the court, so that one day of all courts is in few pages of the index.
 @Exclusion(
   'court_allocations_do_not_overlap',
-  'USING gist ("clubId" WITH =, court WITH =, tstzrange(start, "end") WITH &&)',
+  'USING gist ("clubId" WITH =, tstzrange(start, "end") WITH &&, court WITH =)',
 )
 export class CourtAllocationEntity implements CourtAllocation {
   @PrimaryColumn('uuid')

@@ -3,6 +3,19 @@ import { In, MoreThan, type EntityManager, type SelectQueryBuilder } from 'typeo
 import { lockSession } from '#modules/sessions/session-storage';
 import { CourtRequestEntity } from './court-request.entity';
 
+/** What the grid and the desk read of each of a day's bookings. */
+export const BOOKING_SUMMARY_COLUMNS = [
+  'id',
+  'sessionId',
+  'state',
+  'lastEvent',
+  'start',
+  'suggestedStart',
+  'durationMin',
+  'courtNumbers',
+  'partyName',
+].map((column) => `request.${column}`);
+
 export function loadRequest(db: EntityManager, id: string): Promise<CourtRequestEntity> {
   return db.findOneByOrFail(CourtRequestEntity, { id });
 }

@@ -16,7 +16,11 @@ import {
 import { Injectable } from '@nestjs/common';
 import { LessThan } from 'typeorm';
 import type { CourtRequestEntity } from '#modules/bookings/court-request.entity';
-import { lockRequest, selectRequestsEndingAfter } from '#modules/bookings/request-queries';
+import {
+  BOOKING_SUMMARY_COLUMNS,
+  lockRequest,
+  selectRequestsEndingAfter,
+} from '#modules/bookings/request-queries';
 import { DeskReceiptsService } from '#modules/ledger/desk-receipts.service';
 import {
   getDeskAmounts,
@@ -90,6 +94,7 @@ export class DeskService {
     const earliestEnd = addMinutesTo(day.start, -FINISH_AFTER_END_MIN);
     const latestStart = addMinutesTo(day.end, CHECK_IN_OPENS_BEFORE_START_MIN);
     const requests = await selectRequestsEndingAfter(db, params.id, earliestEnd)
+      .select(BOOKING_SUMMARY_COLUMNS)
       .andWhere({ start: LessThan(latestStart) })
       .andWhere('(request.state IN (:...states) OR request.lastEvent IN (:...events))', {
         states: BOOKED_REQUEST_STATES,
