@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createRange, type LiveChange } from '@arba/domain';
 import { Transactions } from '@arba/server/platform/database/transactions';
-import { LiveUpdates } from '@arba/server/platform/live/live-updates';
+import { LiveUpdates, MIN_THROTTLED_AUDIENCE_SIZE } from '@arba/server/platform/live/live-updates';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createLiveConnection } from '../../src/infrastructure/liveConnection';
 import { cutDatabaseConnections } from '../support/cutConnections';
@@ -33,7 +33,7 @@ async function connectClient(user: TestUser) {
     await expect.poll(() => changes).toContainEqual(marker);
     return changes.filter((change) => change.topic === 'session').flatMap((change) => change.ids);
   }
-  return { ...handlers, waitForConnectionCount, readChangedIds };
+  return { ...handlers, changes, waitForConnectionCount, readChangedIds };
 }
 
 it("tells a member of a change to the group's session", async () => {
@@ -116,6 +116,20 @@ it('delivers a change with more rooms and ids than one NOTIFY payload holds', as
   );
 
   expect(await client.readChangedIds()).toEqual(ids);
+});
+
+it('tells a large audience of a change that repeats the previous one', async () => {
+  const user = await server.createUser();
+  const [client] = await Promise.all(
+    createRange(1, MIN_THROTTLED_AUDIENCE_SIZE).map(() => connectClient(user)),
+  );
+  const change: LiveChange = { topic: 'session', ids: [randomUUID()] };
+  const publishChange = () =>
+    transactions.run(null, async (work) => live.publish(work, [user.id], change));
+
+  await Promise.all([publishChange(), publishChange()]);
+
+  await expect.poll(() => client.changes).toEqual([change, change]);
 });
 
 it('tells a connected client that its token was revoked', async () => {

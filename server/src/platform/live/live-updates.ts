@@ -13,7 +13,12 @@ import type { UnitOfWork } from '#platform/database/unit-of-work';
 import { ApiError } from '#platform/http/api-error';
 import { LOGGER, type Logger } from '#platform/logger';
 import { Settings } from '#platform/settings';
+import { KeyedThrottle } from './keyed-throttle';
 import { LiveListener, sendLiveMessages, toChangeMessages, type LiveMessage } from './live-channel';
+
+/** A broadcast blocks the process for a socket write per client, and a rush repeats one change. */
+export const MIN_THROTTLED_AUDIENCE_SIZE = 50;
+export const REPEAT_INTERVAL_MS_PER_CLIENT = 0.5;
 
 /** Finds the ids of the groups or clubs whose changes `userId` may receive. */
 type RoomResolver = (db: EntityManager, userId: string) => Promise<string[]>;
@@ -29,6 +34,7 @@ export class LiveUpdates implements OnModuleInit, BeforeApplicationShutdown {
     destroyUpgrade: false,
   });
   private readonly roomResolvers: RoomResolver[] = [];
+  private readonly repeatThrottle = new KeyedThrottle();
   private readonly listener: LiveListener;
 
   constructor(
@@ -82,7 +88,12 @@ export class LiveUpdates implements OnModuleInit, BeforeApplicationShutdown {
     const { roomIds, change } = message;
     // Clients spread their reads over a time that grows with this number.
     const audienceSize = sumBy(roomIds, (id) => this.io.sockets.adapter.rooms.get(id)?.size ?? 0);
-    this.io.to(roomIds).emit('change', change, audienceSize * message.roomBatchCount);
+    const emitChange = (): void => {
+      this.io.to(roomIds).emit('change', change, audienceSize * message.roomBatchCount);
+    };
+    if (audienceSize < MIN_THROTTLED_AUDIENCE_SIZE) return emitChange();
+    const intervalMs = audienceSize * REPEAT_INTERVAL_MS_PER_CLIENT;
+    this.repeatThrottle.run(JSON.stringify(message), intervalMs, emitChange);
   }
 
   private async joinRooms(socket: Socket): Promise<void> {
