@@ -14,6 +14,10 @@ export function applySystemAppearance({
   root.style.colorScheme = palette.isDark ? 'dark' : 'light';
   root.style.backgroundColor = palette.page;
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', palette.glow);
-  // Read by public/restore-look.js at the next launch.
-  localStorage.setItem('arba.pageColor', palette.page);
+  try {
+    // Read by public/restore-look.js at the next launch.
+    localStorage.setItem('arba.pageColor', palette.page);
+  } catch (error) {
+    console.warn('Storing the page color failed; storage is blocked or full.', error);
+  }
 }

@@ -74,3 +74,20 @@ test('a failed download after Join returns to the invite on retry', async ({ ser
 
   await expect(getButton(page, 'Join group')).toBeEnabled();
 });
+
+test('an invite leads to sign-in in a browser that blocks storage', async ({ server, openApp }) => {
+  const { invite } = await createGroup(server, { playerCount: 0 });
+  const page = await openApp(null, '/manifest.json');
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'localStorage', {
+      get() {
+        throw new DOMException('Access is denied.', 'SecurityError');
+      },
+    }),
+  );
+  await page.goto(invite.url);
+
+  await getButton(page, 'Join group').click();
+
+  await expect(getButton(page, 'Send code')).toBeVisible();
+});

@@ -16,12 +16,21 @@ interface AppLoaderOptions {
   fetchInvitePreview: FetchInvitePreview;
 }
 
+function hasStoredState(): boolean {
+  try {
+    return Object.values(STORAGE_KEYS).some((key) => localStorage.getItem(key) !== null);
+  } catch {
+    // A browser that blocks site data throws on any use of `localStorage`.
+    return false;
+  }
+}
+
 /**
  * Starts the web app. A visitor, whose browser stores no account, look or language, sees an invite
  * without the app's chunk, which loads when they agree. Every other page loads it at once.
  */
 export function mountAppLoader({ importApp, fetchInvitePreview }: AppLoaderOptions): void {
-  const isVisitor = Object.values(STORAGE_KEYS).every((key) => localStorage.getItem(key) === null);
+  const isVisitor = !hasStoredState();
   const inviteCode = isVisitor ? INVITE_PATH.exec(location.pathname)?.[1] : undefined;
   const chunk = createAppChunk(importApp);
 
