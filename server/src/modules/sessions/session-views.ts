@@ -22,7 +22,7 @@ export async function getSessionJson(
 ): Promise<JsonText<Session>> {
   const [row]: SessionRow[] = await db.query(GET_SESSION_SQL, [userId, now, sessionId]);
   if (!row) throw new ApiError('not_found');
-  return new JsonText(row.json);
+  return new JsonText([row.json]);
 }
 
 export async function getSessionView(context: CallerContext, sessionId: string): Promise<Session> {

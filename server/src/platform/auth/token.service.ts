@@ -18,10 +18,11 @@ const TOKEN_LIFETIME_MIN = 90 * 24 * 60;
 /** Using a token writes its new expiry at most this often. */
 const RENEWAL_INTERVAL_MIN = 24 * 60;
 
+/** The subquery hides the length of `$1`; otherwise PostgreSQL plans the statement for every call. */
 const FIND_TOKENS_SQL = markPrepared(`
   SELECT id, "userId", "tokenHash",
     "expiresAt" <= $2::timestamptz + interval '${TOKEN_LIFETIME_MIN - RENEWAL_INTERVAL_MIN} minutes' AS "isRenewalDue"
-  FROM auth_tokens WHERE "tokenHash" = ANY($1) AND "expiresAt" > $2`);
+  FROM auth_tokens WHERE "tokenHash" = ANY((SELECT $1::text[])::text[]) AND "expiresAt" > $2`);
 
 interface TokenRow {
   id: string;

@@ -26,7 +26,7 @@ const RESERVED_CONNECTION_COUNT = 2;
 function toPayload(reply: FastifyReply, body: unknown): unknown {
   if (!(body instanceof JsonText)) return body;
   void reply.type('application/json; charset=utf-8');
-  return Buffer.from(body.text);
+  return body.toBuffer();
 }
 
 /** The one path of every API request: sign-in check, validation, command runner, access, handler. */
